@@ -1,0 +1,11 @@
+const appConfig = require('../app.config');
+
+module.exports = {
+  name: appConfig.name,
+  slug: appConfig.slug,
+  scheme: appConfig.scheme,
+  version: appConfig.version,
+  extra: appConfig.extra,
+  platforms: ['web'],
+  web: { output: 'single' },
+};
