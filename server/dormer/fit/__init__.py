@@ -1,0 +1,1 @@
+"""The lifestyle model: encodes notes and listings, scores their fit and explains it."""

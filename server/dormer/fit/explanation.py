@@ -1,0 +1,90 @@
+"""Explains a fit from stored encodings, without running the model."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+
+from dormer.fit.attributes import ATTRIBUTE_INDEXES
+from dormer.fit.scorer import FULL_EVIDENCE, NEUTRAL_FIT, Preference, unpack_vectors
+from dormer.fit.spans import Span, find_span
+
+# Weaker evidence is inferred (a condo probably has no workshop). It moves the fit but is not shown.
+MIN_STATED_EVIDENCE = 0.7 * FULL_EVIDENCE
+MAX_QUOTE_LENGTH = 220
+MAX_REASON_QUOTE_LENGTH = 80
+
+
+class EvidenceStatus(StrEnum):
+    MET = "met"
+    CONTRADICTED = "contradicted"
+    NOT_MENTIONED = "notMentioned"
+
+
+@dataclass(frozen=True)
+class Evidence:
+    """What a listing says about one preference. quote is None for a structured fact."""
+
+    preference: Preference
+    status: EvidenceStatus
+    quote: str | None
+
+
+@dataclass(frozen=True)
+class Reason:
+    preference: Preference
+    quote: str | None
+
+    @property
+    def text(self) -> str:
+        label = self.preference.label
+        return f"{label}: “{self.quote}”" if self.quote else label
+
+
+@dataclass(frozen=True)
+class FitExplanation:
+    evidence: list[Evidence]
+    reason: Reason | None
+
+
+def explain_fit(
+    preferences: Sequence[Preference], fit: float, vector: bytes, spans: bytes, description: str
+) -> FitExplanation:
+    """Explain one listing. preferences are ordered as list_preferences returns them.
+
+    A fit that is neutral or worse has no reason, which covers the fallback after a model failure.
+    """
+    values = unpack_vectors(vector)[0]
+    evidence = []
+    met: list[tuple[Preference, Span | None]] = []
+    for preference in preferences:
+        index = ATTRIBUTE_INDEXES[preference.key]
+        agreement = int(values[index]) * preference.sign
+        if abs(agreement) < MIN_STATED_EVIDENCE:
+            evidence.append(Evidence(preference, EvidenceStatus.NOT_MENTIONED, None))
+            continue
+        span = find_span(spans, index)
+        status = EvidenceStatus.MET if agreement > 0 else EvidenceStatus.CONTRADICTED
+        quote = extract_quote(description, span, MAX_QUOTE_LENGTH) if span else None
+        evidence.append(Evidence(preference, status, quote))
+        if agreement > 0:
+            met.append((preference, span))
+
+    if not met or fit <= NEUTRAL_FIT:
+        return FitExplanation(evidence, None)
+    preference, span = next((item for item in met if item[1]), met[0])
+    quote = extract_quote(description, span, MAX_REASON_QUOTE_LENGTH) if span else None
+    return FitExplanation(evidence, Reason(preference, quote))
+
+
+def extract_quote(description: str, span: Span, max_length: int) -> str:
+    """Return the span's sentence, cut at word boundaries to max_length around its focus."""
+    start = max(span.start, min(span.focus - max_length // 2, span.end - max_length))
+    end = min(span.end, start + max_length)
+    words = description[start:end].split()
+    is_start_cut, is_end_cut = start > span.start, end < span.end
+    if is_start_cut and not description[start - 1].isspace():
+        words = words[1:]
+    if is_end_cut and not description[end].isspace():
+        words = words[:-1]
+    text = " ".join(words).strip(" ,;:-")
+    return f"{'…' if is_start_cut else ''}{text}{'…' if is_end_cut else ''}"

@@ -1,0 +1,26 @@
+"""The stored form of the sentences that a listing's evidence came from."""
+
+import struct
+from collections.abc import Mapping
+from typing import NamedTuple
+
+_RECORD = struct.Struct("<BHHH")
+
+
+class Span(NamedTuple):
+    """Character offsets in a description: a sentence, and the word that carried the evidence."""
+
+    start: int
+    end: int
+    focus: int
+
+
+def pack_spans(spans_by_attribute_index: Mapping[int, Span]) -> bytes:
+    return b"".join(_RECORD.pack(index, *span) for index, span in spans_by_attribute_index.items())
+
+
+def find_span(spans: bytes, attribute_index: int) -> Span | None:
+    record_index = spans[:: _RECORD.size].find(attribute_index)
+    if record_index < 0:
+        return None
+    return Span(*_RECORD.unpack_from(spans, record_index * _RECORD.size)[1:])
