@@ -1,0 +1,65 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
+
+import { defineAccountValue } from '@/storage';
+
+import { queryClient } from './queryClient';
+
+/** Increment when a cached response's shape changes incompatibly. */
+const CACHE_VERSION = '1';
+const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60_000;
+const MAX_STORED_QUERY_COUNT = 200;
+
+const storedCache = defineAccountValue<string>('queryCache');
+
+/** Keeps the most recent queries. One whose refetch failed is stored as its last good result. */
+function serializeCache(client: PersistedClient): string {
+  const queries = [...client.clientState.queries]
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(0, MAX_STORED_QUERY_COUNT)
+    .map((query) => ({
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    }));
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+/**
+ * Restores the selected account's query cache and keeps saving it.
+ * Returns a function that stops saving and deletes the cache from memory and disk.
+ */
+export async function openQueryCache(): Promise<() => void> {
+  let isOpen = true;
+  const persister = createAsyncStoragePersister({
+    storage: {
+      getItem: () => storedCache.get(),
+      // A throttled save can run after sign-out.
+      setItem: (_key, json) => (isOpen ? storedCache.set(json) : undefined),
+      removeItem: () => storedCache.remove(),
+    },
+    serialize: serializeCache,
+  });
+  const options = { queryClient, persister, buster: CACHE_VERSION };
+
+  await persistQueryClientRestore({ ...options, maxAge: MAX_CACHE_AGE_MS });
+  // Socket events were missed while the app was closed.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  const unsubscribe = persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) =>
+        query.state.data !== undefined && query.meta?.persist !== false,
+    },
+  });
+
+  return () => {
+    isOpen = false;
+    unsubscribe();
+    queryClient.clear();
+    storedCache.remove();
+  };
+}

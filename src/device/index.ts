@@ -1,0 +1,3 @@
+export { getDevice, setDevice } from './currentDevice';
+export { DatePicker } from './DatePicker';
+export type * from './types';

@@ -1,0 +1,53 @@
+import { t } from '@lingui/core/macro';
+import * as Notifications from 'expo-notifications';
+
+import type { PushPermission, PushService } from '../types';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+function toPushPermission(response: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (response.granted) return 'granted';
+  return response.canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** Android needs a channel before it prompts or issues a token. The call does nothing on iOS. */
+async function createDefaultChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync('default', {
+    name: t`Alerts`,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export const nativePush: PushService = {
+  getPermission: async () => toPushPermission(await Notifications.getPermissionsAsync()),
+
+  async requestPermission() {
+    await createDefaultChannel();
+    return toPushPermission(await Notifications.requestPermissionsAsync());
+  },
+
+  async getToken() {
+    await createDefaultChannel();
+    return String((await Notifications.getDevicePushTokenAsync()).data);
+  },
+
+  subscribeToTaps(listener) {
+    function reportTap(response: Notifications.NotificationResponse): void {
+      Notifications.clearLastNotificationResponse();
+      listener(response.notification.request.content.data ?? {});
+    }
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) reportTap(launchResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
+    return () => subscription.remove();
+  },
+
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+};

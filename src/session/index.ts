@@ -1,0 +1,2 @@
+export { refreshCurrentUser, setCurrentUser, signIn, signOut } from './lifecycle';
+export { useCurrentUser, useSession, type User } from './store';

@@ -1,0 +1,15 @@
+import '@/i18n';
+import '@/features/queuedWrites';
+
+import { watchConnectivity } from '@/api/connectivity';
+import { setDevice, type Device } from '@/device';
+import { startWriteQueue } from '@/offline/queueRunner';
+import { startRealtime } from '@/realtime/socket';
+import { startSession } from '@/session/lifecycle';
+
+/** Starts everything that runs outside the React tree. Returns a function that stops it. */
+export function startServices(device: Device): () => void {
+  setDevice(device);
+  const stopFunctions = [watchConnectivity(), startWriteQueue(), startRealtime(), startSession()];
+  return () => stopFunctions.forEach((stop) => stop());
+}

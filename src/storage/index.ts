@@ -1,0 +1,8 @@
+export {
+  clearAccountStorage,
+  defineAccountValue,
+  defineDeviceValue,
+  selectStorageAccount,
+  useStoredValue,
+  type StoredValue,
+} from './storedValue';
