@@ -1,0 +1,40 @@
+"""The product's app with development stand-ins handed in."""
+
+from concurrent.futures import ThreadPoolExecutor
+from importlib import import_module
+from importlib.util import find_spec
+
+from flask import Flask
+from flask_cors import CORS
+
+from dev.address_policy import LoopbackAllowedPolicy
+from dev.outbox import FakeMailer, FakePushSender, FakeSmsSender, Outbox, create_outbox_blueprint
+from dev.settings import DevSettings
+from dormer.app import create_app
+from dormer.core.services import Services, SystemClock
+from dormer.fit.fallback import FallbackFitScorer
+
+# The preview is served from another port of this computer.
+PREVIEW_ORIGINS = r"^https?://(localhost|127\.0\.0\.1)(:\d+)?$"
+
+
+def create_dev_app() -> Flask:
+    outbox = Outbox()
+    if find_spec("dormer.fit.onnx_scorer"):
+        scorer = import_module("dormer.fit.onnx_scorer").OnnxFitScorer()
+    else:
+        scorer = import_module("tests.fit.fake_scorer").FakeFitScorer()
+    services = Services(
+        sms_sender=FakeSmsSender(outbox),
+        push_sender=FakePushSender(outbox),
+        mailer=FakeMailer(outbox),
+        listing_feed=None,
+        fit_scorer=FallbackFitScorer(scorer, ThreadPoolExecutor(4)),
+        clock=SystemClock(),
+        address_policy=LoopbackAllowedPolicy(),
+        cpu_executor=ThreadPoolExecutor(2),
+    )
+    app = create_app(DevSettings(redis_url=None), services)
+    app.register_blueprint(create_outbox_blueprint(outbox))
+    CORS(app, origins=[PREVIEW_ORIGINS], max_age=600)
+    return app

@@ -1,0 +1,87 @@
+"""The inbox. Its rows are the record; socket events and pushes only announce them."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, insert, select, update
+
+from dormer.core.database import db
+from dormer.core.events import emit_after_commit
+from dormer.core.pagination import PageQuery, fetch_page
+from dormer.core.services import get_now
+from dormer.core.tasks import enqueue_after_commit
+from dormer.notifications.models import Notification, NotificationKind
+from dormer.notifications.schemas import (
+    NotificationPage,
+    NotificationResponse,
+    ReadNotificationsRequest,
+)
+from dormer.notifications.tasks import send_due_pushes
+
+
+@dataclass(frozen=True, kw_only=True)
+class NewNotification:
+    user_id: UUID
+    kind: NotificationKind
+    ref_id: UUID | str
+    title: str
+    body: str = ""
+    client_id: UUID | None = None
+    send_push: bool = True
+
+
+def create_notification(notification: NewNotification) -> None:
+    create_notifications([notification])
+
+
+def create_notifications(notifications: Sequence[NewNotification]) -> None:
+    """Add inbox rows to the current transaction, and announce them after it commits."""
+    if not notifications:
+        return
+    now = get_now()
+    rows = [
+        {
+            "id": uuid4(),
+            "user_id": notification.user_id,
+            "client_id": notification.client_id,
+            "kind": notification.kind,
+            "ref_id": str(notification.ref_id),
+            "title": notification.title,
+            "body": notification.body,
+            "at": now,
+            "read": False,
+            "push_due_at": now if notification.send_push else None,
+        }
+        for notification in notifications
+    ]
+    db.session.execute(insert(Notification).execution_options(render_nulls=True), rows)
+    for row in rows:
+        payload = NotificationResponse.model_validate(row)
+        emit_after_commit(payload.user_id, "notification.new", payload)
+    if any(notification.send_push for notification in notifications):
+        enqueue_after_commit(send_due_pushes)
+
+
+def list_notifications(user_id: UUID, query: PageQuery) -> NotificationPage:
+    is_own = Notification.user_id == user_id
+    rows, cursor = fetch_page(select(Notification).where(is_own), query, [Notification.sequence])
+    unread_count = db.session.execute(
+        select(func.count()).where(is_own, ~Notification.read)
+    ).scalar_one()
+    return NotificationPage(
+        items=[NotificationResponse.model_validate(row.Notification) for row in rows],
+        next_cursor=cursor,
+        unread_count=unread_count,
+    )
+
+
+def mark_notifications_read(user_id: UUID, selection: ReadNotificationsRequest) -> None:
+    statement = update(Notification).where(Notification.user_id == user_id, ~Notification.read)
+    if selection.ids is not None:
+        statement = statement.where(Notification.id.in_(selection.ids))
+    if selection.ref_id is not None:
+        statement = statement.where(Notification.ref_id == selection.ref_id)
+    if selection.until is not None:
+        statement = statement.where(Notification.at <= selection.until)
+    db.session.execute(statement.values(read=True))

@@ -1,0 +1,192 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("buyer", "agent", "operator", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("phone_verified", sa.Boolean(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("email_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("home_lat", sa.Double(), nullable=True),
+        sa.Column("home_lng", sa.Double(), nullable=True),
+        sa.Column("muted_notification_kinds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+    )
+    op.create_index(op.f("ix_users_email"), "users", ["email"], unique=False)
+    op.create_index(
+        "ix_users_unverified",
+        "users",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT phone_verified"),
+    )
+    op.create_index(
+        "uq_users_email",
+        "users",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("email_confirmed"),
+    )
+    op.create_index(
+        "uq_users_phone",
+        "users",
+        ["phone"],
+        unique=True,
+        postgresql_where=sa.text("phone_verified"),
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("scope_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("scope_hash", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("response_body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_idempotency_records_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "key", name=op.f("pk_idempotency_records")),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "login_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_login_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_login_sessions")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_login_sessions_push_token")),
+    )
+    op.create_index(op.f("ix_login_sessions_user_id"), "login_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "newMatch",
+                "listingUpdate",
+                "prefChange",
+                "newClient",
+                "showing",
+                "offer",
+                "letter",
+                "message",
+                "agentStatus",
+                "adminReview",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("push_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["users.id"], name=op.f("fk_notifications_client_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_client_id"),
+        "notifications",
+        ["client_id"],
+        unique=False,
+        postgresql_where=sa.text("client_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_push_due_at"),
+        "notifications",
+        ["push_due_at"],
+        unique=False,
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_sequence"),
+        "notifications",
+        ["user_id", "sequence"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_notifications_user_id_sequence"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
+    )
+    op.drop_index(
+        op.f("ix_notifications_push_due_at"),
+        table_name="notifications",
+        postgresql_where=sa.text("push_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_notifications_client_id"),
+        table_name="notifications",
+        postgresql_where=sa.text("client_id IS NOT NULL"),
+    )
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
+    op.drop_table("login_sessions")
+    op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
+    op.drop_table("idempotency_records")
+    op.drop_table("verification_codes")
+    op.drop_index("uq_users_phone", table_name="users", postgresql_where=sa.text("phone_verified"))
+    op.drop_index("uq_users_email", table_name="users", postgresql_where=sa.text("email_confirmed"))
+    op.drop_index(
+        "ix_users_unverified", table_name="users", postgresql_where=sa.text("NOT phone_verified")
+    )
+    op.drop_index(op.f("ix_users_email"), table_name="users")
+    op.drop_table("users")
