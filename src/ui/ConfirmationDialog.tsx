@@ -1,0 +1,62 @@
+import { useLingui } from '@lingui/react/macro';
+import { useEffect } from 'react';
+import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+
+import { BulletList } from './BulletList';
+import { Button } from './Button';
+import { ModalWindow } from './ModalWindow';
+import { resolveConfirmation, type ConfirmationOptions } from './overlayStore';
+import { Text } from './Text';
+
+function cancelConfirmation() {
+  resolveConfirmation(false);
+}
+
+export function ConfirmationDialog({
+  title,
+  message,
+  details,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+}: ConfirmationOptions) {
+  const { t } = useLingui();
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <ModalWindow onClose={cancelConfirmation}>
+      <View className="flex-1 items-center justify-center px-6 py-16">
+        <Pressable
+          aria-hidden
+          onPress={cancelConfirmation}
+          className="absolute inset-0 bg-black/50"
+        />
+        <View role="alertdialog" className="w-full max-w-96 shrink gap-5 rounded-2xl bg-surface p-6">
+          <ScrollView className="grow-0" contentContainerClassName="gap-3">
+            <Text variant="title2" accessibilityRole="header">
+              {title}
+            </Text>
+            {message ? (
+              <Text variant="callout" color="secondary">
+                {message}
+              </Text>
+            ) : null}
+            {details && <BulletList items={details} />}
+          </ScrollView>
+          <View className="gap-2">
+            <Button
+              label={confirmLabel}
+              variant={destructive ? 'danger' : 'primary'}
+              onPress={() => resolveConfirmation(true)}
+            />
+            <Button
+              label={cancelLabel ?? t`Cancel`}
+              variant="secondary"
+              onPress={cancelConfirmation}
+            />
+          </View>
+        </View>
+      </View>
+    </ModalWindow>
+  );
+}

@@ -1,0 +1,116 @@
+import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { Pressable, Switch, View } from 'react-native';
+
+import { useTheme } from '@/theme';
+
+import { Card, Divider } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface GroupedListProps extends PropsWithChildren {
+  title?: string;
+  footer?: string;
+}
+
+export function GroupedList({ title, footer, children }: GroupedListProps) {
+  return (
+    <View className="gap-2">
+      {title ? (
+        <Text variant="overline" color="muted" accessibilityRole="header" className="px-4">
+          {title}
+        </Text>
+      ) : null}
+      <Card padded={false} className="overflow-hidden">
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider className="ml-4" />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+      {footer ? (
+        <Text variant="footnote" color="muted" className="px-4">
+          {footer}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+}
+
+interface GroupedRowProps extends RowProps {
+  value?: string;
+  /** Replaces the chevron; null removes it. */
+  trailing?: ReactNode;
+  destructive?: boolean;
+  onPress?: () => void;
+}
+
+const ROW_CLASS_NAME = 'min-h-[52px] flex-row items-center gap-3 px-4 py-3';
+
+export function GroupedRow({
+  title,
+  subtitle,
+  icon,
+  value,
+  destructive = false,
+  onPress,
+  trailing = onPress && <Icon name="chevron-forward" size={18} color="muted" />,
+}: GroupedRowProps) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={destructive ? 'danger' : 'secondary'} />}
+      <View className="flex-1">
+        <Text color={destructive ? 'danger' : 'primary'}>{title}</Text>
+        {subtitle ? (
+          <Text variant="footnote" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="callout" color="secondary" className="max-w-[55%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;
+  return (
+    <Pressable role="button" onPress={onPress} className={`${ROW_CLASS_NAME} active:bg-track`}>
+      {content}
+    </Pressable>
+  );
+}
+
+interface SwitchRowProps extends RowProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
+  const { colors } = useTheme();
+  return (
+    <GroupedRow
+      {...rowProps}
+      trailing={
+        <Switch
+          accessibilityLabel={rowProps.title}
+          value={value}
+          onValueChange={onChange}
+          disabled={disabled}
+          hitSlop={10}
+          trackColor={{ false: colors.borderStrong, true: colors.accent }}
+          thumbColor={colors.white}
+        />
+      }
+    />
+  );
+}
