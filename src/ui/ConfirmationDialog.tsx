@@ -31,7 +31,10 @@ export function ConfirmationDialog({
           onPress={cancelConfirmation}
           className="absolute inset-0 bg-black/50"
         />
-        <View role="alertdialog" className="w-full max-w-96 shrink gap-5 rounded-2xl bg-surface p-6">
+        <View
+          role="alertdialog"
+          className="w-full max-w-96 shrink gap-5 rounded-2xl bg-surface p-6"
+        >
           <ScrollView className="grow-0" contentContainerClassName="gap-3">
             <Text variant="title2" accessibilityRole="header">
               {title}

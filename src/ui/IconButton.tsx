@@ -8,7 +8,11 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 const variants = {
   plain: { className: 'h-11 w-11', color: 'primary', iconSize: 23 },
-  surface: { className: 'h-11 w-11 border border-border bg-surface', color: 'primary', iconSize: 21 },
+  surface: {
+    className: 'h-11 w-11 border border-border bg-surface',
+    color: 'primary',
+    iconSize: 21,
+  },
   tinted: { className: 'h-11 w-11 bg-accent-tint', color: 'accentText', iconSize: 21 },
   filled: { className: 'h-11 w-11 bg-accent', color: 'onAccent', iconSize: 21 },
   overlay: { className: 'h-9 w-9 bg-black/55', color: 'white', iconSize: 20 },

@@ -59,7 +59,11 @@ export function Header({
       {leading}
       <View className="flex-1">
         {title ? (
-          <Text variant={hasBack ? 'title2' : 'title1'} accessibilityRole="header" numberOfLines={2}>
+          <Text
+            variant={hasBack ? 'title2' : 'title1'}
+            accessibilityRole="header"
+            numberOfLines={2}
+          >
             {title}
           </Text>
         ) : null}

@@ -67,7 +67,9 @@ function SheetPanel({ visible, onClose, title, subtitle, footer, children }: She
 
   useEffect(() => {
     openProgress.set(
-      visible ? withSpring(1, springs.quick) : withTiming(0, { duration: fadeDurationsMs.standard }),
+      visible
+        ? withSpring(1, springs.quick)
+        : withTiming(0, { duration: fadeDurationsMs.standard }),
     );
   }, [visible, openProgress]);
 

@@ -30,7 +30,13 @@ export function FormTextField<Values extends FieldValues, Output>({
   const { valueProps, focusProps } = useBinding(control, name);
   const { value, onChange, error } = valueProps;
   return (
-    <TextField {...focusProps} value={value ?? ''} onChangeText={onChange} error={error} {...props} />
+    <TextField
+      {...focusProps}
+      value={value ?? ''}
+      onChangeText={onChange}
+      error={error}
+      {...props}
+    />
   );
 }
 
