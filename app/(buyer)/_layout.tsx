@@ -1,0 +1,1 @@
+export { BuyerLayout as default } from '@/features/shell/GroupLayouts';

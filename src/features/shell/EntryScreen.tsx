@@ -1,0 +1,13 @@
+import { Redirect } from 'expo-router';
+
+import { useSession } from '@/session';
+
+/** Sends the user to the first screen that their account's state allows. */
+export function EntryScreen() {
+  const user = useSession((session) => session.user);
+  if (!user) return <Redirect href="/welcome" />;
+  if (!user.phoneVerified) return <Redirect href="/verify" />;
+  if (user.role === 'buyer') return <Redirect href="/home" />;
+  if (user.role === 'agent') return <Redirect href="/pipeline" />;
+  return <Redirect href="/admin" />;
+}

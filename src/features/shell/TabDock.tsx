@@ -1,0 +1,117 @@
+import { useLingui } from '@lingui/react/macro';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN, shadows, springs } from '@/theme';
+import { Icon, Text, Touchable, UnreadDot, type IconName } from '@/ui';
+
+import type { TabDefinition } from './tabs';
+
+const DOCK_HEIGHT = 58;
+const DOCK_PADDING = 6;
+const MIN_ITEM_WIDTH = 44;
+const MAX_ITEM_WIDTH = 54;
+const ACTIVE_ITEM_WIDTH = 118;
+
+function useDockOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom, SCREEN_MARGIN);
+}
+
+/** The distance from the bottom of the screen to the top of the dock. */
+export function useDockHeight(): number {
+  return useDockOffset() + DOCK_HEIGHT;
+}
+
+interface DockItemProps {
+  tab: TabDefinition;
+  isActive: boolean;
+  hasDot: boolean;
+  inactiveWidth: number;
+  onPress: () => void;
+}
+
+function DockItem({ tab, isActive, hasDot, inactiveWidth, onPress }: DockItemProps) {
+  const { t } = useLingui();
+  const label = t(tab.label);
+  const widthStyle = useAnimatedStyle(() => ({
+    width: withSpring(isActive ? ACTIVE_ITEM_WIDTH : inactiveWidth, springs.quick),
+  }));
+
+  return (
+    <Animated.View style={widthStyle}>
+      <Touchable
+        accessibilityRole="tab"
+        accessibilityLabel={hasDot ? t`${label}, needs attention` : label}
+        aria-selected={isActive}
+        onPress={onPress}
+        className={`h-11 flex-row items-center justify-center gap-1.5 overflow-hidden rounded-full ${isActive ? 'bg-accent-tint' : ''}`}
+      >
+        <View>
+          <Icon
+            name={isActive ? tab.icon : (`${tab.icon}-outline` as IconName)}
+            color={isActive ? 'accentText' : 'secondary'}
+          />
+          {hasDot && <UnreadDot className="absolute -right-1 -top-0.5" />}
+        </View>
+        {isActive && (
+          <Text
+            variant="footnote"
+            weight="semibold"
+            color="accentText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+          >
+            {label}
+          </Text>
+        )}
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+export function TabDock({
+  state,
+  navigation,
+  tabs,
+}: BottomTabBarProps & { tabs: TabDefinition[] }) {
+  const bottom = useDockOffset();
+  const { width: windowWidth } = useWindowDimensions();
+  const sharedWidth = windowWidth - 2 * (SCREEN_MARGIN + DOCK_PADDING) - ACTIVE_ITEM_WIDTH;
+  const inactiveWidth = Math.min(
+    MAX_ITEM_WIDTH,
+    Math.max(MIN_ITEM_WIDTH, sharedWidth / (tabs.length - 1)),
+  );
+
+  function openTab(route: (typeof state.routes)[number]) {
+    // A list that uses useScrollToTop listens for this event.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View className="absolute inset-x-0 items-center" pointerEvents="box-none" style={{ bottom }}>
+      <View
+        role="tablist"
+        className="flex-row items-center rounded-full border border-border bg-surface"
+        style={[shadows.floating, { height: DOCK_HEIGHT, paddingHorizontal: DOCK_PADDING }]}
+      >
+        {state.routes.map((route, index) => {
+          const tab = tabs.find(({ name }) => name === route.name);
+          if (!tab) return null;
+          return (
+            <DockItem
+              key={route.key}
+              tab={tab}
+              isActive={index === state.index}
+              hasDot={false}
+              inactiveWidth={inactiveWidth}
+              onPress={() => openTab(route)}
+            />
+          );
+        })}
+      </View>
+    </View>
+  );
+}
