@@ -61,6 +61,112 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("scope_hash", name=op.f("pk_verification_codes")),
     )
     op.create_table(
+        "agent_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("code", "premiumMatch", name="linksource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("active", "ended", name="linkstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("since", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "last_activity_kind",
+            sa.Enum(
+                "linked",
+                "opened",
+                "viewFirst",
+                "saved",
+                "dismissed",
+                "preferencesChanged",
+                "showingRequested",
+                "showingCancelled",
+                "offerStarted",
+                "offerSubmitted",
+                "offerWithdrawn",
+                "letterUploaded",
+                "messageSent",
+                name="activitykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_activity_property_id", sa.Uuid(), nullable=True),
+        sa.Column("badges", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["users.id"], name=op.f("fk_agent_links_agent_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_agent_links_buyer_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agent_links")),
+    )
+    op.create_index(
+        op.f("ix_agent_links_agent_id_last_activity_at_id"),
+        "agent_links",
+        ["agent_id", "last_activity_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_agent_links_buyer_id"), "agent_links", ["buyer_id"], unique=False)
+    op.create_index(
+        "uq_agent_links_active_buyer",
+        "agent_links",
+        ["buyer_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.create_table(
+        "agent_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("license_no", sa.Text(), nullable=False),
+        sa.Column("license_state", sa.Text(), nullable=False),
+        sa.Column("brokerage", sa.Text(), nullable=False),
+        sa.Column("service_zips", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "approved", "rejected", name="agentstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("premium", sa.Boolean(), nullable=False),
+        sa.Column("rotation_index", sa.BigInteger(), nullable=False),
+        sa.Column("agent_code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_agent_profiles_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_agent_profiles")),
+        sa.UniqueConstraint("agent_code", name=op.f("uq_agent_profiles_agent_code")),
+    )
+    op.create_index(
+        op.f("ix_agent_profiles_license_no"), "agent_profiles", ["license_no"], unique=False
+    )
+    op.create_index(
+        op.f("ix_agent_profiles_service_zips"),
+        "agent_profiles",
+        ["service_zips"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_where=sa.text("premium"),
+    )
+    op.create_index(
+        op.f("ix_agent_profiles_status_submitted_at_user_id"),
+        "agent_profiles",
+        ["status", "submitted_at", "user_id"],
+        unique=False,
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -160,9 +266,61 @@ def upgrade() -> None:
         ["user_id", "sequence"],
         unique=False,
     )
+    op.create_table(
+        "client_activities",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "linked",
+                "opened",
+                "viewFirst",
+                "saved",
+                "dismissed",
+                "preferencesChanged",
+                "showingRequested",
+                "showingCancelled",
+                "offerStarted",
+                "offerSubmitted",
+                "offerWithdrawn",
+                "letterUploaded",
+                "messageSent",
+                name="activitykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["link_id"],
+            ["agent_links.id"],
+            name=op.f("fk_client_activities_link_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_client_activities")),
+        sa.UniqueConstraint(
+            "link_id",
+            "kind",
+            "property_id",
+            name=op.f("uq_client_activities_link_id_kind_property_id"),
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_index(
+        op.f("ix_client_activities_link_id_sequence"),
+        "client_activities",
+        ["link_id", "sequence"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_client_activities_link_id_sequence"), table_name="client_activities")
+    op.drop_table("client_activities")
     op.drop_index(op.f("ix_notifications_user_id_sequence"), table_name="notifications")
     op.drop_index(
         "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
@@ -182,6 +340,25 @@ def downgrade() -> None:
     op.drop_table("login_sessions")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
+    op.drop_index(
+        op.f("ix_agent_profiles_status_submitted_at_user_id"), table_name="agent_profiles"
+    )
+    op.drop_index(
+        op.f("ix_agent_profiles_service_zips"),
+        table_name="agent_profiles",
+        postgresql_using="gin",
+        postgresql_where=sa.text("premium"),
+    )
+    op.drop_index(op.f("ix_agent_profiles_license_no"), table_name="agent_profiles")
+    op.drop_table("agent_profiles")
+    op.drop_index(
+        "uq_agent_links_active_buyer",
+        table_name="agent_links",
+        postgresql_where=sa.text("state = 'active'"),
+    )
+    op.drop_index(op.f("ix_agent_links_buyer_id"), table_name="agent_links")
+    op.drop_index(op.f("ix_agent_links_agent_id_last_activity_at_id"), table_name="agent_links")
+    op.drop_table("agent_links")
     op.drop_table("verification_codes")
     op.drop_index("uq_users_phone", table_name="users", postgresql_where=sa.text("phone_verified"))
     op.drop_index("uq_users_email", table_name="users", postgresql_where=sa.text("email_confirmed"))

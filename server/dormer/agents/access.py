@@ -1,0 +1,49 @@
+"""Decides which agent may see a buyer. Every agent read and event goes through this module."""
+
+from uuid import UUID
+
+from sqlalchemy import and_, exists, select
+
+from dormer.accounts.guards import require_agent
+from dormer.agents.models import AgentLink, AgentProfile, AgentStatus, LinkState
+from dormer.core.database import db
+from dormer.core.errors import ForbiddenError, NotFoundError
+
+# The access rule, as a condition on AgentLink: the link is active and its agent is approved.
+GRANTS_ACCESS = and_(
+    AgentLink.state == LinkState.ACTIVE,
+    exists()
+    .where(AgentProfile.user_id == AgentLink.agent_id, AgentProfile.status == AgentStatus.APPROVED)
+    .correlate(AgentLink),
+)
+
+
+def find_active_link(buyer_id: UUID, *, lock: bool = False) -> AgentLink | None:
+    """Return the link through which an agent may see `buyer_id`, if there is one.
+
+    Pass `lock=True` before writing anything for that agent. Unlinking then waits for this
+    transaction, and removes what it wrote.
+    """
+    statement = select(AgentLink).where(AgentLink.buyer_id == buyer_id, GRANTS_ACCESS)
+    if lock:
+        statement = statement.with_for_update(key_share=True).execution_options(
+            populate_existing=True
+        )
+    return db.session.scalar(statement)
+
+
+def require_client(agent_id: UUID, buyer_id: UUID, *, lock: bool = False) -> AgentLink:
+    """Return the link between the two, or raise the same 404 as for an unknown `buyer_id`."""
+    link = find_active_link(buyer_id, lock=lock)
+    if link is None or link.agent_id != agent_id:
+        raise NotFoundError("client_not_found", f"buyerId {buyer_id} is not the caller's client")
+    return link
+
+
+def require_approved_agent() -> UUID:
+    """A route guard that admits an agent whose license an operator has approved."""
+    agent_id = require_agent()
+    status = db.session.scalar(select(AgentProfile.status).where(AgentProfile.user_id == agent_id))
+    if status != AgentStatus.APPROVED:
+        raise ForbiddenError("agent_not_approved", f"The agent's status is {status}, not approved")
+    return agent_id
