@@ -1,4 +1,10 @@
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  type RefCallBack,
+} from 'react-hook-form';
 
 import { ChoiceField, MultiChoiceField, type ChipFieldProps } from './ChipField';
 import { DateField, type DateFieldProps } from './DateField';
@@ -11,13 +17,22 @@ type BoundProps<Props, Values extends FieldValues, Output> = Omit<Props, 'value'
   name: FieldPath<Values>;
 };
 
-function useBinding<Values extends FieldValues, Output>(
+type Binding<Value> = {
+  valueProps: { value: Value; onChange: (value: Value) => void; error?: string };
+  focusProps: { ref: RefCallBack; onBlur: () => void };
+};
+
+function useBinding<Value, Values extends FieldValues, Output>(
   control: Control<Values, unknown, Output>,
   name: FieldPath<Values>,
-) {
+): Binding<Value> {
   const { field, fieldState } = useController({ control, name });
   return {
-    valueProps: { value: field.value, onChange: field.onChange, error: fieldState.error?.message },
+    valueProps: {
+      value: field.value as Value,
+      onChange: field.onChange,
+      error: fieldState.error?.message,
+    },
     focusProps: { ref: field.ref, onBlur: field.onBlur },
   };
 }
@@ -27,7 +42,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<TextFieldProps, Values, Output>) {
-  const { valueProps, focusProps } = useBinding(control, name);
+  const { valueProps, focusProps }: Binding<string | null> = useBinding(control, name);
   const { value, onChange, error } = valueProps;
   return (
     <TextField
@@ -45,7 +60,7 @@ export function FormMoneyField<Values extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<MoneyFieldProps, Values, Output>) {
-  const { valueProps, focusProps } = useBinding(control, name);
+  const { valueProps, focusProps }: Binding<number | null> = useBinding(control, name);
   return <MoneyField {...valueProps} {...focusProps} value={valueProps.value ?? null} {...props} />;
 }
 
@@ -54,7 +69,8 @@ export function FormDateField<Values extends FieldValues, Output>({
   name,
   ...props
 }: BoundProps<DateFieldProps, Values, Output>) {
-  return <DateField {...useBinding(control, name).valueProps} {...props} />;
+  const { valueProps }: Binding<string> = useBinding(control, name);
+  return <DateField {...valueProps} {...props} />;
 }
 
 export function FormChoiceField<Values extends FieldValues, Output, Value>({
@@ -62,7 +78,8 @@ export function FormChoiceField<Values extends FieldValues, Output, Value>({
   name,
   ...props
 }: BoundProps<ChipFieldProps<Value, Value>, Values, Output>) {
-  return <ChoiceField<Value> {...useBinding(control, name).valueProps} {...props} />;
+  const { valueProps }: Binding<Value> = useBinding(control, name);
+  return <ChoiceField {...valueProps} {...props} />;
 }
 
 export function FormMultiChoiceField<Values extends FieldValues, Output, Value>({
@@ -70,5 +87,6 @@ export function FormMultiChoiceField<Values extends FieldValues, Output, Value>(
   name,
   ...props
 }: BoundProps<ChipFieldProps<Value, Value[]>, Values, Output>) {
-  return <MultiChoiceField<Value> {...useBinding(control, name).valueProps} {...props} />;
+  const { valueProps }: Binding<Value[]> = useBinding(control, name);
+  return <MultiChoiceField {...valueProps} {...props} />;
 }
