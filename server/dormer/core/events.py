@@ -18,6 +18,7 @@ EventName = Literal[
     "offer.updated",
     "notification.new",
     "client.updated",
+    "crm.updated",
     "letter.updated",
     "link.updated",
     "matches.updated",

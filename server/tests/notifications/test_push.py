@@ -1,0 +1,70 @@
+from dev.outbox import FakePushSender
+from dormer.core.database import db
+from dormer.core.services import SendError
+from dormer.notifications.models import NotificationKind
+from dormer.notifications.service import NewNotification, create_notification
+from dormer.notifications.tasks import send_due_pushes
+from tests.accounts.factories import UserFactory
+
+
+class FailingPushSender:
+    def send(self, token, title, body, data):
+        raise SendError
+
+
+def notify_user(user):
+    create_notification(
+        NewNotification(user_id=user.id, kind=NotificationKind.MESSAGE, ref_id="1", title="Hello")
+    )
+    db.session.commit()
+
+
+def list_push_tokens(outbox):
+    return [entry.to for entry in outbox.list_entries("push")]
+
+
+def test_notification_is_pushed_once(buyer, buyer_client, outbox):
+    buyer_client.patch("/me", {"pushToken": "device"})
+
+    notify_user(buyer)
+    send_due_pushes()
+
+    assert list_push_tokens(outbox) == ["device"]
+
+
+def test_muted_kind_is_not_pushed(buyer, buyer_client, outbox):
+    buyer_client.patch("/me", {"pushToken": "device", "mutedNotificationKinds": ["message"]})
+
+    notify_user(buyer)
+
+    assert list_push_tokens(outbox) == []
+
+
+def test_token_moves_to_the_next_user_of_the_device(buyer, buyer_client, sign_in, outbox):
+    buyer_client.patch("/me", {"pushToken": "device"})
+    sign_in(UserFactory()).patch("/me", {"pushToken": "device"})
+
+    notify_user(buyer)
+
+    assert list_push_tokens(outbox) == []
+
+
+def test_failed_push_still_fills_the_inbox(buyer, buyer_client, replace_services):
+    buyer_client.patch("/me", {"pushToken": "device"})
+    replace_services(push_sender=FailingPushSender())
+
+    notify_user(buyer)
+
+    assert buyer_client.get("/notifications").json["unreadCount"] == 1
+
+
+def test_failed_push_is_retried(buyer, buyer_client, replace_services, outbox, clock):
+    buyer_client.patch("/me", {"pushToken": "device"})
+    replace_services(push_sender=FailingPushSender())
+    notify_user(buyer)
+    replace_services(push_sender=FakePushSender(outbox))
+
+    clock.advance(minutes=1)
+    send_due_pushes()
+
+    assert list_push_tokens(outbox) == ["device"]
