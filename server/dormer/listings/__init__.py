@@ -1,0 +1,1 @@
+"""Listings: the stored properties, their import from feeds, reports and moderation."""

@@ -1,0 +1,1 @@
+"""Reads listing files: RESO JSON, and CSV with RESO names or common export headers."""
