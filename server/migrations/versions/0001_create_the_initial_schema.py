@@ -10,6 +10,142 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "imported_batches",
+        sa.Column("feed_name", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("outcome", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("feed_name", "key", name=op.f("pk_imported_batches")),
+    )
+    op.create_table(
+        "properties",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("feed_name", sa.Text(), nullable=False),
+        sa.Column("source_system", sa.Text(), nullable=False),
+        sa.Column("source_id", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "pending",
+                "sold",
+                "offMarket",
+                "hidden",
+                name="propertystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "feed_status",
+            sa.Enum(
+                "active",
+                "pending",
+                "sold",
+                "offMarket",
+                "hidden",
+                name="propertystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "house",
+                "condo",
+                "townhouse",
+                "multiFamily",
+                "manufactured",
+                "land",
+                name="propertytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("address_key", sa.LargeBinary(), nullable=True),
+        sa.Column("is_address_withheld", sa.Boolean(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("zip", sa.String(length=5, collation="C"), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("geo_verified", sa.Boolean(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("price", sa.Integer(), nullable=False),
+        sa.Column("previous_price", sa.Integer(), nullable=True),
+        sa.Column("beds", sa.Integer(), nullable=True),
+        sa.Column("baths", sa.Double(), nullable=True),
+        sa.Column("sqft", sa.Integer(), nullable=True),
+        sa.Column("lot_sqft", sa.Integer(), nullable=True),
+        sa.Column("year_built", sa.Integer(), nullable=True),
+        sa.Column("hoa_monthly", sa.Integer(), nullable=True),
+        sa.Column("tax_annual", sa.Integer(), nullable=True),
+        sa.Column("feature_mask", sa.BigInteger(), nullable=False),
+        sa.Column("listed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fit_vector", sa.LargeBinary(), nullable=True),
+        sa.Column("fit_spans", sa.LargeBinary(), nullable=True),
+        sa.Column("fit_model_version", sa.Text(), nullable=True),
+        sa.Column("list_office", sa.Text(), nullable=True),
+        sa.Column("photos", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("schools", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("feed_prices", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("observed_prices", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_properties")),
+        sa.UniqueConstraint(
+            "source_id",
+            "source_system",
+            "feed_name",
+            name=op.f("uq_properties_source_id_source_system_feed_name"),
+        ),
+    )
+    op.create_index(
+        "ix_properties_active_unverified_location",
+        "properties",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active' AND NOT geo_verified"),
+    )
+    op.create_index(
+        "ix_properties_active_zip",
+        "properties",
+        ["zip"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "listed_at",
+            "price",
+            "beds",
+            "baths",
+            "type",
+            "lat",
+            "lng",
+            "geo_verified",
+            "feature_mask",
+            "fit_vector",
+            "sqft",
+        ],
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(op.f("ix_properties_address_key"), "properties", ["address_key"], unique=False)
+    op.create_index(
+        op.f("ix_properties_fit_model_version"), "properties", ["fit_model_version"], unique=False
+    )
+    op.create_index(
+        op.f("ix_properties_hidden_at"),
+        "properties",
+        ["hidden_at"],
+        unique=False,
+        postgresql_where=sa.text("hidden_at IS NOT NULL"),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -59,6 +195,22 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("scope_hash", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "zip_statistics",
+        sa.Column("zip", sa.String(length=5, collation="C"), nullable=False),
+        sa.Column("is_stale", sa.Boolean(), nullable=False),
+        sa.Column("listing_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("median_price", sa.Integer(), nullable=True),
+        sa.Column("median_price_per_sqft", sa.Double(), nullable=True),
+        sa.PrimaryKeyConstraint("zip", name=op.f("pk_zip_statistics")),
+    )
+    op.create_index(
+        "ix_zip_statistics_stale",
+        "zip_statistics",
+        ["zip"],
+        unique=False,
+        postgresql_where=sa.text("is_stale"),
     )
     op.create_table(
         "agent_links",
@@ -188,6 +340,33 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "listing_changes",
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_price", sa.Integer(), nullable=True),
+        sa.Column(
+            "previous_status",
+            sa.Enum(
+                "active",
+                "pending",
+                "sold",
+                "offMarket",
+                "hidden",
+                name="propertystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_listing_changes_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("property_id", name=op.f("pk_listing_changes")),
+    )
+    op.create_table(
         "login_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -267,6 +446,73 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "wrongPrice",
+                "sold",
+                "wrongPhotos",
+                "wrongLocation",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_reports_buyer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_reports_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_buyer_id"), "reports", ["buyer_id"], unique=False)
+    op.create_index(
+        "uq_reports_open",
+        "reports",
+        ["property_id", "buyer_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
+        "suspicions",
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "priceOutlier",
+                "duplicateAddress",
+                "outsideZip",
+                name="suspicionreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("evidence", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_suspicions_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("property_id", "reason", name=op.f("pk_suspicions")),
+    )
+    op.create_table(
         "client_activities",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -321,6 +567,12 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_index(op.f("ix_client_activities_link_id_sequence"), table_name="client_activities")
     op.drop_table("client_activities")
+    op.drop_table("suspicions")
+    op.drop_index(
+        "uq_reports_open", table_name="reports", postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.drop_index(op.f("ix_reports_buyer_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_notifications_user_id_sequence"), table_name="notifications")
     op.drop_index(
         "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
@@ -338,6 +590,7 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
     op.drop_table("login_sessions")
+    op.drop_table("listing_changes")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(
@@ -359,6 +612,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_agent_links_buyer_id"), table_name="agent_links")
     op.drop_index(op.f("ix_agent_links_agent_id_last_activity_at_id"), table_name="agent_links")
     op.drop_table("agent_links")
+    op.drop_index(
+        "ix_zip_statistics_stale", table_name="zip_statistics", postgresql_where=sa.text("is_stale")
+    )
+    op.drop_table("zip_statistics")
     op.drop_table("verification_codes")
     op.drop_index("uq_users_phone", table_name="users", postgresql_where=sa.text("phone_verified"))
     op.drop_index("uq_users_email", table_name="users", postgresql_where=sa.text("email_confirmed"))
@@ -367,3 +624,36 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_users_email"), table_name="users")
     op.drop_table("users")
+    op.drop_index(
+        op.f("ix_properties_hidden_at"),
+        table_name="properties",
+        postgresql_where=sa.text("hidden_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_properties_fit_model_version"), table_name="properties")
+    op.drop_index(op.f("ix_properties_address_key"), table_name="properties")
+    op.drop_index(
+        "ix_properties_active_zip",
+        table_name="properties",
+        postgresql_include=[
+            "id",
+            "listed_at",
+            "price",
+            "beds",
+            "baths",
+            "type",
+            "lat",
+            "lng",
+            "geo_verified",
+            "feature_mask",
+            "fit_vector",
+            "sqft",
+        ],
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(
+        "ix_properties_active_unverified_location",
+        table_name="properties",
+        postgresql_where=sa.text("status = 'active' AND NOT geo_verified"),
+    )
+    op.drop_table("properties")
+    op.drop_table("imported_batches")
