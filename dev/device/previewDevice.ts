@@ -39,7 +39,7 @@ export const previewDevice: Device = {
   apiUrl:
     localStorage.getItem('preview.apiUrl') ??
     process.env.EXPO_PUBLIC_PREVIEW_API_URL ??
-    'http://127.0.0.1:5000',
+    'http://127.0.0.1:8000',
   secureStore: {
     getItem: async (key) => localStorage.getItem(`preview.secure.${key}`),
     setItem: async (key, value) => localStorage.setItem(`preview.secure.${key}`, value),

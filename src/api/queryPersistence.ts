@@ -28,10 +28,7 @@ function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-/**
- * Restores the selected account's query cache and keeps saving it.
- * Returns a function that stops saving and deletes the cache from memory and disk.
- */
+/** Restores the selected account's query cache. Saves it until the returned function is called. */
 export async function openQueryCache(): Promise<() => void> {
   let isOpen = true;
   const persister = createAsyncStoragePersister({
@@ -59,7 +56,11 @@ export async function openQueryCache(): Promise<() => void> {
   return () => {
     isOpen = false;
     unsubscribe();
-    queryClient.clear();
-    storedCache.remove();
   };
+}
+
+/** Deletes the selected account's query cache from memory and disk. */
+export function deleteQueryCache(): void {
+  queryClient.clear();
+  storedCache.remove();
 }

@@ -34,7 +34,10 @@ export function defineWrite<Payload, Result = unknown>(
     submit: (payload) =>
       new Promise((resolve, reject) => {
         const id = randomUUID();
-        submitters.set(id, { resolve, reject });
+        submitters.set(id, {
+          resolve: (outcome) => resolve(outcome as SubmitOutcome<Result>),
+          reject,
+        });
         appendWrite(id, payload);
       }),
   };

@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { api, ApiError, unwrapResponse } from '@/api';
-import { openQueryCache } from '@/api/queryPersistence';
+import { deleteQueryCache, openQueryCache } from '@/api/queryPersistence';
 import { getDevice } from '@/device';
 import { clearAccountStorage, defineDeviceValue, selectStorageAccount } from '@/storage';
 
@@ -10,13 +10,14 @@ import { revokeScheduledTokens, scheduleRevocation, storedToken } from './tokenS
 
 const storedUser = defineDeviceValue<User>('currentUser');
 
-let deleteQueryCache: (() => void) | undefined;
+let stopSavingCache: (() => void) | undefined;
 
 async function openAccount(token: string, user: User): Promise<void> {
-  if (user.id !== useSession.getState().user?.id) {
-    deleteQueryCache?.();
+  const previousUser = useSession.getState().user;
+  if (user.id !== previousUser?.id) {
+    if (previousUser) closeAccount({ hasExpired: false });
     selectStorageAccount(user.id);
-    deleteQueryCache = await openQueryCache();
+    stopSavingCache = await openQueryCache();
   }
   storedUser.set(user);
   useSession.setState({ status: 'signedIn', token, user, hasExpired: false });
@@ -27,8 +28,8 @@ async function openAccount(token: string, user: User): Promise<void> {
 function closeAccount({ hasExpired }: { hasExpired: boolean }): void {
   useSession.setState({ status: 'guest', token: undefined, user: undefined, hasExpired });
   storedUser.remove();
-  deleteQueryCache?.();
-  deleteQueryCache = undefined;
+  stopSavingCache?.();
+  deleteQueryCache();
   selectStorageAccount(undefined);
 }
 
@@ -109,5 +110,9 @@ export function startSession(): () => void {
     console.error('restoreSession() failed', error);
     closeAccount({ hasExpired: true });
   });
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  return () => {
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    stopSavingCache?.();
+    selectStorageAccount(undefined);
+  };
 }

@@ -1,0 +1,131 @@
+/**
+ * Captures screens into screenshots/NAME/, and one contact sheet per size into screenshots/.
+ * STATE, SCHEME and SIZE are comma-separated filters, such as `STATE=loaded SIZE=390x2000`.
+ */
+import { expect, test, type Browser, type Page, type Request } from '@playwright/test';
+
+import { signInSample, type Account, type SampleAccountName } from './accounts';
+import { createPhonePage, setNetwork } from './pages';
+import { SCREEN_STATES, simulateState, type ScreenState, type StateOptions } from './screenStates';
+
+export interface ScreenDeclaration extends StateOptions {
+  name: string;
+  /** A sample account, a function that arranges one, or null for a guest. */
+  account: SampleAccountName | (() => Promise<Account>) | null;
+  path: string | ((account: Account) => Promise<string>);
+  /** Default: all six. */
+  states?: readonly ScreenState[];
+  /** Runs before the capture, for example to open a sheet or fill in a form. */
+  interact?(page: Page, state: ScreenState): Promise<unknown>;
+}
+
+interface Capture {
+  size: string;
+  scheme: string;
+  state: ScreenState;
+  image: Buffer;
+}
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const QUIET_PERIOD_MS = 600;
+const STATES = process.env.STATE?.split(',') ?? SCREEN_STATES;
+const SCHEMES = (process.env.SCHEME ?? 'light,dark').split(',') as ('light' | 'dark')[];
+const SIZES = (process.env.SIZE ?? '390x844,320x568').split(',');
+
+function parseSize(size: string) {
+  const [width = 0, height = 0] = size.split('x').map(Number);
+  return { width, height };
+}
+
+function trackRequests(page: Page) {
+  const openRequests = new Set<Request>();
+  let lastActivityAt = Date.now();
+  function endRequest(request: Request) {
+    openRequests.delete(request);
+    lastActivityAt = Date.now();
+  }
+  page.on('request', (request) => openRequests.add(request));
+  page.on('requestfinished', endRequest).on('requestfailed', endRequest);
+
+  /** Resolves once no request has run for long enough that animations have ended too. */
+  async function waitUntilQuiet() {
+    lastActivityAt = Date.now();
+    const isQuiet = () => openRequests.size === 0 && Date.now() - lastActivityAt > QUIET_PERIOD_MS;
+    await expect.poll(isQuiet, { intervals: [100], timeout: 30_000 }).toBe(true);
+  }
+  return { endRequest, waitUntilQuiet };
+}
+
+async function captureState(
+  page: Page,
+  screen: ScreenDeclaration,
+  path: string,
+  state: ScreenState,
+) {
+  const { endRequest, waitUntilQuiet } = trackRequests(page);
+  page.on('pageerror', (error) => expect.soft(error, `${state}: uncaught error`).toBeUndefined());
+  await simulateState(page, state, screen, (route) => endRequest(route.request()));
+  await page.goto(path);
+  await page.locator('#root > *').first().waitFor({ state: 'attached' });
+  await waitUntilQuiet();
+  await screen.interact?.(page, state);
+  if (state === 'offline') await setNetwork(page, 'offline');
+
+  const captures: Capture[] = [];
+  for (const size of SIZES) {
+    await page.setViewportSize(parseSize(size));
+    for (const scheme of SCHEMES) {
+      await page.emulateMedia({ colorScheme: scheme });
+      await waitUntilQuiet();
+      const file = `${OUTPUT_DIRECTORY}/${screen.name}/${state}-${scheme}-${size}.png`;
+      captures.push({ size, scheme, state, image: await page.screenshot({ path: file }) });
+    }
+  }
+  return captures;
+}
+
+async function saveContactSheet(browser: Browser, file: string, captures: Capture[]) {
+  const columnCount = Math.max(captures.length / SCHEMES.length, Math.min(captures.length, 2));
+  const figures = SCHEMES.flatMap((scheme) =>
+    captures.filter((item) => item.scheme === scheme),
+  ).map(
+    ({ state, image }) =>
+      `<div>${state}<br><img src="data:image/png;base64,${image.toString('base64')}"></div>`,
+  );
+  const page = await browser.newPage();
+  await page.setContent(
+    `<main style="display: inline-grid; grid-template-columns: repeat(${columnCount}, auto);
+      gap: 8px; padding: 8px; background: #888; font: 16px sans-serif">${figures.join('')}</main>`,
+  );
+  await page.locator('main').screenshot({ path: file });
+  await page.context().close();
+}
+
+function resolveAccount(account: ScreenDeclaration['account']) {
+  return typeof account === 'string' ? signInSample(account) : (account?.() ?? null);
+}
+
+export function declareScreen(screen: ScreenDeclaration) {
+  const states = (screen.states ?? SCREEN_STATES).filter((state) => STATES.includes(state));
+  if (states.length === 0) return;
+
+  test(screen.name, async ({ browser }) => {
+    const account = await resolveAccount(screen.account);
+    const path = typeof screen.path === 'string' ? screen.path : await screen.path(account!);
+    const captures: Capture[] = [];
+    for (const state of states) {
+      const page = await createPhonePage(browser, account);
+      captures.push(...(await captureState(page, screen, path, state)));
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
+      await page.context().close();
+    }
+    for (const size of SIZES) {
+      const file = `${OUTPUT_DIRECTORY}/${screen.name}-${size}.png`;
+      await saveContactSheet(
+        browser,
+        file,
+        captures.filter((capture) => capture.size === size),
+      );
+    }
+  });
+}

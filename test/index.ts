@@ -1,0 +1,4 @@
+export { createPage, createProblem, stubApi, type StubRequest } from './apiStub';
+export { device, QueryProvider, renderRoute, signInAs, startApp, stopApp } from './app';
+export { createUser } from './factories';
+export { countOpenSockets, emitSocketEvent } from './fakeSocket';
