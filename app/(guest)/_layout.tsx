@@ -1,1 +1,1 @@
-export { StackLayout as default } from '@/features/shell/GroupLayouts';
+export { GuestLayout as default } from '@/features/shell/GroupLayouts';

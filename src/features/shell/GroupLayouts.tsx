@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 
-import { useCurrentUser, type User } from '@/session';
+import { useCurrentUser, useSession, type User } from '@/session';
 
 import { WrongRoleScreen } from './RouteErrorScreens';
 
@@ -12,6 +12,22 @@ export function RoleGuard({ roles, children }: PropsWithChildren<{ roles: User['
 
 export function StackLayout() {
   return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+/** An account that has not verified its phone can reach only the verification screen. */
+export function GuestLayout() {
+  const isGuest = useSession((session) => session.user === undefined);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={isGuest}>
+        <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
+        <Stack.Screen name="sign-up" />
+        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="reset-password" />
+      </Stack.Protected>
+      <Stack.Screen name="verify" />
+    </Stack>
+  );
 }
 
 export function BuyerLayout() {

@@ -1,0 +1,92 @@
+import { t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { api, unwrapResponse } from '@/api';
+import { signIn } from '@/session';
+import { Button, FormScreen, SegmentedControl } from '@/ui';
+
+import { EmailField, PasswordField, PhoneField } from './accountFields';
+import { createEmailSchema, createPasswordSchema, createPhoneSchema } from './fieldSchemas';
+import { PhotoIntro } from './FormIntro';
+import { requestSignInCode } from './pendingCode';
+import { SubmitBar } from './SubmitBar';
+import { useAccountForm } from './useAccountForm';
+
+export function SignInScreen() {
+  const [method, setMethod] = useState<'email' | 'phone'>('email');
+  const emailForm = useAccountForm({
+    schema: z.object({ email: createEmailSchema(), password: createPasswordSchema() }),
+    defaultValues: { email: '', password: '' },
+    send: async (body) => signIn(await unwrapResponse(api.POST('/auth/login', { body }))),
+  });
+  const phoneForm = useAccountForm({
+    schema: z.object({ phone: createPhoneSchema() }),
+    defaultValues: { phone: '' },
+    send: async ({ phone }) => {
+      await requestSignInCode(phone);
+      router.push('/verify');
+    },
+  });
+
+  function openPasswordReset() {
+    router.push({ pathname: '/reset-password', params: { email: emailForm.getValues('email') } });
+  }
+
+  return (
+    <FormScreen
+      footer={
+        method === 'email' ? (
+          <SubmitBar form={emailForm} label={t`Sign in`} />
+        ) : (
+          <SubmitBar form={phoneForm} label={t`Text me a code`} />
+        )
+      }
+    >
+      <PhotoIntro
+        photo={require('@assets/brand/sign-in.webp')}
+        title={t`Welcome back`}
+        message={t`Pick up where you left off.`}
+      />
+      <SegmentedControl
+        className="mb-2"
+        value={method}
+        onChange={setMethod}
+        options={[
+          { value: 'email', label: t`Use email` },
+          { value: 'phone', label: t`Use phone` },
+        ]}
+      />
+      {method === 'email' ? (
+        <>
+          <EmailField
+            control={emailForm.control}
+            name="email"
+            returnKeyType="next"
+            onSubmitEditing={() => emailForm.setFocus('password')}
+          />
+          <PasswordField
+            control={emailForm.control}
+            name="password"
+            returnKeyType="go"
+            onSubmitEditing={emailForm.submit}
+          />
+          <Button
+            label={t`Forgot your password?`}
+            variant="text"
+            className="-mt-2"
+            onPress={openPasswordReset}
+          />
+        </>
+      ) : (
+        <PhoneField
+          control={phoneForm.control}
+          name="phone"
+          hint={t`We’ll text you a code. No password needed.`}
+          onSubmitEditing={phoneForm.submit}
+        />
+      )}
+    </FormScreen>
+  );
+}

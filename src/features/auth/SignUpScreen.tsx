@@ -1,0 +1,149 @@
+import { t } from '@lingui/core/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { Controller, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { api, hasErrorCode, unwrapResponse } from '@/api';
+import { formatPhone } from '@/lib';
+import { signIn } from '@/session';
+import { Button, Checkbox, FormScreen, SegmentedControl } from '@/ui';
+
+import { EmailField, NameField, NewPasswordField, PhoneField } from './accountFields';
+import {
+  allowEmpty,
+  createEmailSchema,
+  createNameSchema,
+  createNewPasswordSchema,
+  createPhoneSchema,
+  MIN_PASSWORD_LENGTH,
+} from './fieldSchemas';
+import { PhotoIntro } from './FormIntro';
+import { SubmitBar } from './SubmitBar';
+import { useAccountForm } from './useAccountForm';
+
+function createSignUpSchema() {
+  return z
+    .object({
+      role: z.enum(['buyer', 'agent']),
+      displayName: createNameSchema(),
+      phone: createPhoneSchema(),
+      email: allowEmpty(createEmailSchema()),
+      password: allowEmpty(createNewPasswordSchema()),
+      hasAcceptedTerms: z.boolean().refine(Boolean, t`Agree to the terms to create your account.`),
+    })
+    .refine(({ email, password }) => email || !password, {
+      path: ['email'],
+      error: t`Add the email that you’ll use with this password.`,
+    });
+}
+
+function LegalLinks() {
+  return (
+    <View className="-mt-3 ml-[22px] flex-row flex-wrap">
+      <Button
+        label={t`Terms of use`}
+        variant="text"
+        size="small"
+        onPress={() => router.push('/legal/terms')}
+      />
+      <Button
+        label={t`Privacy policy`}
+        variant="text"
+        size="small"
+        onPress={() => router.push('/legal/privacy')}
+      />
+    </View>
+  );
+}
+
+export function SignUpScreen() {
+  const params = useLocalSearchParams<{ role?: string; phone?: string }>();
+  const form = useAccountForm({
+    schema: createSignUpSchema(),
+    defaultValues: {
+      role: params.role === 'agent' ? 'agent' : 'buyer',
+      displayName: '',
+      phone: formatPhone(params.phone ?? ''),
+      email: '',
+      password: '',
+      hasAcceptedTerms: false,
+    },
+    guardsInput: true,
+    send: async ({ role, displayName, phone, email, password }) => {
+      const body = { role, displayName, phone, email, password };
+      await signIn(await unwrapResponse(api.POST('/auth/register', { body })));
+    },
+  });
+  const { control } = form;
+  const role = useWatch({ control, name: 'role' });
+
+  // The checkbox cannot take focus and may be scrolled out of view, so the bar shows its error.
+  const errorMessage = form.errorMessage ?? form.formState.errors.hasAcceptedTerms?.message;
+
+  return (
+    <FormScreen footer={<SubmitBar form={{ ...form, errorMessage }} label={t`Create account`} />}>
+      <PhotoIntro
+        photo={require('@assets/brand/sign-up.webp')}
+        title={t`Create your account`}
+        message={
+          role === 'agent'
+            ? t`Follow every client from first look to offer.`
+            : t`Your first matches are a minute away.`
+        }
+      />
+      <SegmentedControl
+        className="mb-2"
+        value={role}
+        onChange={(nextRole) => form.setValue('role', nextRole)}
+        options={[
+          { value: 'buyer', label: t`I’m buying` },
+          { value: 'agent', label: t`I’m an agent` },
+        ]}
+      />
+      <NameField
+        control={control}
+        name="displayName"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <PhoneField control={control} name="phone" hint={t`We’ll text you a code to verify it.`} />
+      {hasErrorCode(form.sendError, 'phone_taken', 'email_taken') && (
+        <Button
+          label={t`Sign in instead`}
+          variant="tinted"
+          className="mb-2"
+          onPress={() => {
+            form.allowLeave();
+            router.replace('/sign-in');
+          }}
+        />
+      )}
+      <EmailField
+        control={control}
+        name="email"
+        label={t`Email (optional)`}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <NewPasswordField
+        control={control}
+        name="password"
+        label={t`Password (optional)`}
+        hint={t`${MIN_PASSWORD_LENGTH} characters or more. Or skip it and sign in by text.`}
+      />
+      <Controller
+        control={control}
+        name="hasAcceptedTerms"
+        render={({ field }) => (
+          <Checkbox
+            label={t`I agree to the terms of use and privacy policy`}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <LegalLinks />
+    </FormScreen>
+  );
+}
