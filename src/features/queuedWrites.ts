@@ -1,2 +1,2 @@
 // Routes load lazily, but the queue replays at startup: import every `defineWrite` module here.
-export {};
+import './settings/queuedWrites';
