@@ -1,0 +1,61 @@
+import type { ColorScheme } from '@/theme/colors';
+
+const lightColors = {
+  water: '#A9D6F0',
+  land: '#E9EFDD',
+  urban: '#F6F3ED',
+  park: '#CDE6B9',
+  school: '#F0EAD8',
+  hospital: '#F6E3E0',
+  sand: '#F5ECD0',
+  airport: '#E2E3EB',
+  border: '#C4B6C6',
+  rail: '#D3D0CC',
+  street: '#FFFFFF',
+  streetCasing: '#D5D0C6',
+  minorStreet: '#FFFFFF',
+  minorStreetCasing: '#E7E3DB',
+  highway: '#C3C7CF',
+  highwayCasing: '#AEB3BD',
+  halo: 'rgba(255, 255, 255, 0.85)',
+  majorLabel: '#33363B',
+  label: '#5D6168',
+  minorLabel: '#6C6F76',
+  stateLabel: '#786A7D',
+  parkLabel: '#3F7338',
+  transitLabel: '#456DA3',
+  interstateShield: '#5677AB',
+  interstateShieldText: '#FFFFFF',
+};
+
+export type MapColors = typeof lightColors;
+
+const darkColors: MapColors = {
+  water: '#0E2038',
+  land: '#1E2826',
+  urban: '#23272E',
+  park: '#1F392D',
+  school: '#2B2D30',
+  hospital: '#342A30',
+  sand: '#35342C',
+  airport: '#2E333D',
+  border: '#5A566B',
+  rail: '#383D46',
+  street: '#414753',
+  streetCasing: '#2F343D',
+  minorStreet: '#31363F',
+  minorStreetCasing: '#292D35',
+  highway: '#596579',
+  highwayCasing: '#434D5E',
+  halo: 'rgba(24, 27, 33, 0.9)',
+  majorLabel: '#EEF0F4',
+  label: '#BAC0CA',
+  minorLabel: '#9CA3AF',
+  stateLabel: '#9A94AD',
+  parkLabel: '#86BD94',
+  transitLabel: '#8DB2E8',
+  interstateShield: '#3F5F94',
+  interstateShieldText: '#EEF0F4',
+};
+
+export const mapPalettes: Record<ColorScheme, MapColors> = { light: lightColors, dark: darkColors };

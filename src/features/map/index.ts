@@ -1,0 +1,4 @@
+export { CircleEditor } from './CircleEditor';
+export { MapCredits } from './MapCredits';
+export { PinMap } from './PinMap';
+export type { SearchCircle } from './types';

@@ -1,0 +1,99 @@
+import { useLingui } from '@lingui/react/macro';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { GroupedList, GroupedRow, IconButton, Text, TextField } from '@/ui';
+
+import { MyLocationRow } from './MyLocationRow';
+import { searchPlaces } from './searchPlaces';
+import type { Place } from './types';
+
+interface PlaceSearchProps {
+  onSelect: (place: Place, source: 'search' | 'location') => void;
+  label?: string;
+  error?: string;
+  autoFocus?: boolean;
+  showsMyLocation?: boolean;
+}
+
+const MAX_QUERY_LENGTH = 100;
+
+function PlaceSuggestions({ query, onSelect }: { query: string; onSelect(place: Place): void }) {
+  const { t } = useLingui();
+  const places = useMemo(() => searchPlaces(query), [query]);
+
+  if (places.length === 0) {
+    return (
+      <Text variant="subhead" color="secondary" aria-live="polite" className="py-2">
+        {t`We couldn’t find “${query}”. Check the spelling, or try a ZIP code.`}
+      </Text>
+    );
+  }
+  return (
+    <GroupedList>
+      {places.map((place) => (
+        <GroupedRow
+          key={place.id}
+          icon="location-outline"
+          title={place.label}
+          subtitle={place.detail}
+          trailing={null}
+          onPress={() => onSelect(place)}
+        />
+      ))}
+    </GroupedList>
+  );
+}
+
+/** A city or ZIP field with inline suggestions. It clears itself after a selection. */
+export function PlaceSearch({
+  onSelect,
+  label,
+  error,
+  autoFocus,
+  showsMyLocation = true,
+}: PlaceSearchProps) {
+  const { t } = useLingui();
+  const [text, setText] = useState('');
+  const query = useDeferredValue(text.trim());
+
+  function selectSuggestion(place: Place | undefined): void {
+    if (!place) return;
+    setText('');
+    onSelect(place, 'search');
+  }
+
+  return (
+    <View>
+      <TextField
+        label={label ?? t`City or ZIP code`}
+        placeholder={t`City, neighborhood or ZIP`}
+        icon="search"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => selectSuggestion(searchPlaces(text)[0])}
+        error={error}
+        autoFocus={autoFocus}
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={MAX_QUERY_LENGTH}
+        trailing={
+          text !== '' && (
+            <IconButton
+              icon="close-circle"
+              label={t`Clear search`}
+              color="muted"
+              className="-mr-3"
+              onPress={() => setText('')}
+            />
+          )
+        }
+      />
+      {query !== '' && <PlaceSuggestions query={query} onSelect={selectSuggestion} />}
+      {query === '' && showsMyLocation && (
+        <MyLocationRow onSelect={(place) => onSelect(place, 'location')} />
+      )}
+    </View>
+  );
+}
