@@ -146,6 +146,15 @@ def upgrade() -> None:
         postgresql_where=sa.text("hidden_at IS NOT NULL"),
     )
     op.create_table(
+        "rematch_requests",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("set_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rematch_requests")),
+    )
+    op.create_index(
+        op.f("ix_rematch_requests_set_id"), "rematch_requests", ["set_id"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -195,6 +204,12 @@ def upgrade() -> None:
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("scope_hash", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "zip_changes",
+        sa.Column("zip", sa.Text(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("zip", name=op.f("pk_zip_changes")),
     )
     op.create_table(
         "zip_statistics",
@@ -446,6 +461,105 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "preference_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("set_id", sa.Uuid(), nullable=False),
+        sa.Column("set_name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "created", "updated", "deleted", name="changekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("changed_fields", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "old_values", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column(
+            "new_values", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
+        ),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"],
+            ["users.id"],
+            name=op.f("fk_preference_changes_buyer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_preference_changes")),
+    )
+    op.create_index(
+        op.f("ix_preference_changes_buyer_id_sequence"),
+        "preference_changes",
+        ["buyer_id", "sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "preference_sets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "home",
+                "investment",
+                "vacation",
+                "other",
+                name="purpose",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("area_label", sa.Text(), nullable=True),
+        sa.Column("zips", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("center_lat", sa.Double(), nullable=True),
+        sa.Column("center_lng", sa.Double(), nullable=True),
+        sa.Column("radius_mi", sa.Double(), nullable=True),
+        sa.Column("south", sa.Double(), nullable=True),
+        sa.Column("west", sa.Double(), nullable=True),
+        sa.Column("north", sa.Double(), nullable=True),
+        sa.Column("east", sa.Double(), nullable=True),
+        sa.Column("price_min", sa.Integer(), nullable=True),
+        sa.Column("price_max", sa.Integer(), nullable=True),
+        sa.Column("beds_min", sa.Integer(), nullable=True),
+        sa.Column("baths_min", sa.Double(), nullable=True),
+        sa.Column("types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("must_have_mask", sa.BigInteger(), nullable=False),
+        sa.Column("lifestyle", sa.Text(), nullable=False),
+        sa.Column("removed_attributes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("alerts_on", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_preference_sets_buyer_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_preference_sets")),
+    )
+    op.create_index(
+        "ix_preference_sets_bounds",
+        "preference_sets",
+        [sa.literal_column("box(point(west, south), point(east, north))")],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("radius_mi IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_preference_sets_buyer_id"), "preference_sets", ["buyer_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_preference_sets_zips"),
+        "preference_sets",
+        ["zips"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
@@ -513,6 +627,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("property_id", "reason", name=op.f("pk_suspicions")),
     )
     op.create_table(
+        "triage",
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "viewFirst", "saved", "dismissed", name="triagestate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("rank", sa.Integer(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_triage_buyer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_triage_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("buyer_id", "property_id", name=op.f("pk_triage")),
+    )
+    op.create_index(
+        op.f("ix_triage_buyer_id_state_rank_property_id"),
+        "triage",
+        ["buyer_id", "state", "rank", "property_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_triage_property_id"), "triage", ["property_id"], unique=False)
+    op.create_table(
         "client_activities",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -562,17 +707,165 @@ def upgrade() -> None:
         ["link_id", "sequence"],
         unique=False,
     )
+    op.create_table(
+        "interactions",
+        sa.Column("set_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "open",
+                "save",
+                "dismiss",
+                "showing",
+                "offer",
+                name="interactionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_interactions_buyer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_interactions_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["set_id"],
+            ["preference_sets.id"],
+            name=op.f("fk_interactions_set_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("set_id", "property_id", "kind", name=op.f("pk_interactions")),
+    )
+    op.create_index(
+        op.f("ix_interactions_buyer_id_property_id"),
+        "interactions",
+        ["buyer_id", "property_id"],
+        unique=False,
+    )
+    op.create_table(
+        "match_states",
+        sa.Column("set_id", sa.Uuid(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("matched_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("preference_vector", sa.LargeBinary(), nullable=False),
+        sa.Column("fit_model_version", sa.Text(), nullable=False),
+        sa.Column("learned_coefficients", sa.LargeBinary(), nullable=True),
+        sa.Column("learned_intercept", sa.Double(), nullable=False),
+        sa.Column("tendency_indexes", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("cutoff_score", sa.Integer(), nullable=True),
+        sa.Column("cutoff_listed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_alert_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["set_id"],
+            ["preference_sets.id"],
+            name=op.f("fk_match_states_set_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("set_id", name=op.f("pk_match_states")),
+    )
+    op.create_table(
+        "match_alerts",
+        sa.Column("set_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["set_id"],
+            ["match_states.set_id"],
+            name=op.f("fk_match_alerts_set_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("set_id", "property_id", name=op.f("pk_match_alerts")),
+    )
+    op.create_index(
+        op.f("ix_match_alerts_due_at"),
+        "match_alerts",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_match_alerts_unsent",
+        "match_alerts",
+        ["set_id"],
+        unique=False,
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.create_table(
+        "matches",
+        sa.Column("set_id", sa.Uuid(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("score", sa.SmallInteger(), nullable=False),
+        sa.Column("listed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("must_have_share", sa.Double(), nullable=False),
+        sa.Column("fit", sa.Double(), nullable=False),
+        sa.Column("learned_weight", sa.Double(), nullable=False),
+        sa.Column("is_lifted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_matches_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["set_id"], ["match_states.set_id"], name=op.f("fk_matches_set_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("set_id", "property_id", name=op.f("pk_matches")),
+    )
+    op.create_index(op.f("ix_matches_property_id"), "matches", ["property_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_matches_property_id"), table_name="matches")
+    op.drop_table("matches")
+    op.drop_index(
+        "ix_match_alerts_unsent",
+        table_name="match_alerts",
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_match_alerts_due_at"),
+        table_name="match_alerts",
+        postgresql_where=sa.text("due_at IS NOT NULL"),
+    )
+    op.drop_table("match_alerts")
+    op.drop_table("match_states")
+    op.drop_index(op.f("ix_interactions_buyer_id_property_id"), table_name="interactions")
+    op.drop_table("interactions")
     op.drop_index(op.f("ix_client_activities_link_id_sequence"), table_name="client_activities")
     op.drop_table("client_activities")
+    op.drop_index(op.f("ix_triage_property_id"), table_name="triage")
+    op.drop_index(op.f("ix_triage_buyer_id_state_rank_property_id"), table_name="triage")
+    op.drop_table("triage")
     op.drop_table("suspicions")
     op.drop_index(
         "uq_reports_open", table_name="reports", postgresql_where=sa.text("closed_at IS NULL")
     )
     op.drop_index(op.f("ix_reports_buyer_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(
+        op.f("ix_preference_sets_zips"),
+        table_name="preference_sets",
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.drop_index(op.f("ix_preference_sets_buyer_id"), table_name="preference_sets")
+    op.drop_index(
+        "ix_preference_sets_bounds",
+        table_name="preference_sets",
+        postgresql_using="gist",
+        postgresql_where=sa.text("radius_mi IS NOT NULL"),
+    )
+    op.drop_table("preference_sets")
+    op.drop_index(op.f("ix_preference_changes_buyer_id_sequence"), table_name="preference_changes")
+    op.drop_table("preference_changes")
     op.drop_index(op.f("ix_notifications_user_id_sequence"), table_name="notifications")
     op.drop_index(
         "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
@@ -616,6 +909,7 @@ def downgrade() -> None:
         "ix_zip_statistics_stale", table_name="zip_statistics", postgresql_where=sa.text("is_stale")
     )
     op.drop_table("zip_statistics")
+    op.drop_table("zip_changes")
     op.drop_table("verification_codes")
     op.drop_index("uq_users_phone", table_name="users", postgresql_where=sa.text("phone_verified"))
     op.drop_index("uq_users_email", table_name="users", postgresql_where=sa.text("email_confirmed"))
@@ -624,6 +918,8 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_users_email"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_rematch_requests_set_id"), table_name="rematch_requests")
+    op.drop_table("rematch_requests")
     op.drop_index(
         op.f("ix_properties_hidden_at"),
         table_name="properties",

@@ -1,0 +1,109 @@
+"""New-match alerts: at most one per set per hour, which bundles the matches held until then."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import DateTime, Row, any_, bindparam, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from dormer.core.database import db
+from dormer.core.services import get_now
+from dormer.listings.addresses import format_address
+from dormer.listings.models import Property
+from dormer.matching.bulk_rows import bind_rows
+from dormer.matching.match_store import ID_ARRAY, MATCH_KEYS, MatchKey
+from dormer.matching.models import Match, MatchAlert, MatchState
+from dormer.matching.visibility import select_visible_matches
+from dormer.notifications.models import NotificationKind
+from dormer.notifications.service import NewNotification, create_notifications
+from dormer.preferences.models import PreferenceSet
+
+ALERT_INTERVAL = timedelta(hours=1)
+MAX_SET_COUNT_PER_BATCH = 10_000
+
+_now = bindparam("now", type_=DateTime(timezone=True))
+_insert_alerts = (
+    insert(MatchAlert)
+    .from_select(
+        ["set_id", "property_id", "due_at"],
+        select(MATCH_KEYS, func.greatest(_now, MatchState.last_alert_at + ALERT_INTERVAL)).join(
+            MatchState, MatchState.set_id == MATCH_KEYS.c.set_id
+        ),
+    )
+    .on_conflict_do_nothing()
+)
+_lock_due_sets = (
+    select(MatchState.set_id)
+    .where(
+        MatchState.set_id.in_(select(MatchAlert.set_id).where(MatchAlert.due_at <= _now)),
+        # Checked again on the locked row, in case another worker has just alerted this set.
+        func.coalesce(MatchState.last_alert_at + ALERT_INTERVAL, _now) <= _now,
+    )
+    .limit(MAX_SET_COUNT_PER_BATCH)
+    .with_for_update(key_share=True, skip_locked=True)
+)
+_claimed_alerts = (
+    update(MatchAlert)
+    .where(MatchAlert.set_id == any_(ID_ARRAY), MatchAlert.due_at.is_not(None))
+    .values(due_at=None)
+    .returning(MatchAlert.set_id, MatchAlert.property_id)
+    .cte()
+)
+_claim_alerted_homes = (
+    select_visible_matches(
+        Match.set_id,
+        PreferenceSet.buyer_id,
+        PreferenceSet.name,
+        Property.address,
+        Property.city,
+        Property.price,
+    )
+    .where(
+        Match.set_id == _claimed_alerts.c.set_id,
+        Match.property_id == _claimed_alerts.c.property_id,
+        PreferenceSet.alerts_on,
+    )
+    .order_by(Match.score.desc())
+)
+_set_last_alert_time = (
+    update(MatchState).where(MatchState.set_id == any_(ID_ARRAY)).values(last_alert_at=_now)
+)
+
+
+def queue_alerts(keys: Sequence[MatchKey]) -> None:
+    """Queue the matches that have never alerted. The caller holds the locks of their sets."""
+    if keys:
+        db.session.connection().execute(_insert_alerts, bind_rows(keys) | {"now": get_now()})
+
+
+def send_due_alerts() -> None:
+    """Notify each set that is due of its held homes, except those that stopped matching."""
+    connection = db.session.connection()
+    now = get_now()
+    set_ids = connection.scalars(_lock_due_sets, {"now": now}).all()
+    if not set_ids:
+        return
+    homes_by_set: dict[UUID, list[Row[*tuple[Any, ...]]]] = defaultdict(list)
+    for home in connection.execute(_claim_alerted_homes, {"ids": set_ids}):
+        homes_by_set[home.set_id].append(home)
+    connection.execute(_set_last_alert_time, {"ids": list(homes_by_set), "now": now})
+    create_notifications([_build_notification(homes) for homes in homes_by_set.values()])
+
+
+def _build_notification(homes: Sequence[Row[*tuple[Any, ...]]]) -> NewNotification:
+    best_home = homes[0]
+    title = f"New match for {best_home.name}"
+    body = f"${best_home.price:,} · {format_address(best_home.address, best_home.city)}"
+    if len(homes) > 1:
+        title = f"{len(homes)} new matches for {best_home.name}"
+        body += f", and {len(homes) - 1} more"
+    return NewNotification(
+        user_id=best_home.buyer_id,
+        kind=NotificationKind.NEW_MATCH,
+        ref_id=best_home.set_id,
+        title=title,
+        body=body,
+    )

@@ -1,0 +1,102 @@
+"""Builds match items. Explanations are derived when read, so they follow the listing's text."""
+
+import math
+from base64 import b64encode
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Row, Select, select
+
+from dormer.core.services import get_services
+from dormer.fit.explanation import explain_fit
+from dormer.fit.scorer import NEUTRAL_VECTOR, list_preferences
+from dormer.listings.enums import PropertyStatus
+from dormer.listings.models import Property
+from dormer.listings.schemas import PropertySummary
+from dormer.listings.summaries import SUMMARY_COLUMNS, build_summary
+from dormer.matching.candidates import ScoredHome, get_current_vector
+from dormer.matching.models import Match, MatchState
+from dormer.matching.reasons import list_reasons
+from dormer.matching.schemas import LifestyleEvidence, MatchExplanation, MatchItem, Tendency
+from dormer.matching.tendencies import list_tendencies
+from dormer.preferences.models import PreferenceSet
+from dormer.triage.models import Triage, is_triage_of
+
+EXPLAINED_COLUMNS = (
+    *SUMMARY_COLUMNS,
+    Property.description,
+    Property.fit_vector,
+    Property.fit_spans,
+    Property.fit_model_version,
+    Triage.state.label("triage_state"),
+)
+STORED_SCORE_COLUMNS = (
+    Match.score,
+    Match.must_have_share,
+    Match.fit,
+    Match.learned_weight,
+    Match.is_lifted,
+)
+
+
+def select_explained_homes(buyer_id: UUID) -> Select[*tuple[Any, ...]]:
+    return select(*EXPLAINED_COLUMNS).outerjoin_from(Property, Triage, is_triage_of(buyer_id))
+
+
+def read_stored_score(row: Row[*tuple[Any, ...]]) -> ScoredHome:
+    return ScoredHome(
+        row.id, row.score, row.must_have_share, row.fit, row.learned_weight, row.is_lifted
+    )
+
+
+class MatchExplainer:
+    """Explains homes against one set."""
+
+    def __init__(self, preference_set: PreferenceSet, state: MatchState) -> None:
+        self._preference_set = preference_set
+        self._must_haves = preference_set.must_haves
+        self._model_version = get_services().fit_scorer.model_version
+        self.preference_vector = get_current_vector(state, self._model_version)
+        self._preferences = list_preferences(self.preference_vector)
+        self._liked_tendencies = [
+            tendency for tendency in list_tendencies(state) if tendency.direction == "saves"
+        ]
+
+    def build_item(self, row: Row[*tuple[Any, ...]], home: ScoredHome) -> MatchItem:
+        """`row` holds EXPLAINED_COLUMNS."""
+        summary = build_summary(row)
+        is_encoded = row.fit_model_version == self._model_version
+        # A quote would disclose the description of a hidden listing.
+        is_quotable = is_encoded and summary.status is not PropertyStatus.HIDDEN
+        vector = row.fit_vector if is_quotable else NEUTRAL_VECTOR
+        fit = explain_fit(self._preferences, home.fit, vector, row.fit_spans, row.description)
+        explanation = MatchExplanation(
+            must_have_share=home.must_have_share,
+            fit=home.fit,
+            learned_weight=home.learned_weight,
+            must_haves_met=[item for item in self._must_haves if item in summary.features],
+            must_haves_missed=[item for item in self._must_haves if item not in summary.features],
+            lifestyle=[
+                LifestyleEvidence(**vars(item.preference), status=item.status, quote=item.quote)
+                for item in fit.evidence
+            ],
+            lifted_by=self._find_tendency(summary) if home.is_lifted else None,
+        )
+        return MatchItem(
+            property=summary,
+            triage_state=row.triage_state,
+            score=home.score,
+            reasons=list_reasons(self._preference_set, explanation, fit.reason),
+            explanation=explanation,
+            fit_vector=b64encode(vector).decode(),
+            fit_model_version=self._model_version,
+        )
+
+    def _find_tendency(self, summary: PropertySummary) -> Tendency | None:
+        for tendency in self._liked_tendencies:
+            if tendency.feature:
+                if tendency.feature in summary.features:
+                    return tendency
+            elif (tendency.price_min or 0) <= summary.price < (tendency.price_max or math.inf):
+                return tendency
+        return None

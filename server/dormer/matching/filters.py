@@ -1,0 +1,161 @@
+"""The hard filters as SQL.
+
+Each condition is written once and used in both directions: with one set's criteria as bound
+parameters to search listings, and with the columns of preference_sets to search sets.
+"""
+
+from collections.abc import Mapping
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Double,
+    SQLColumnExpression,
+    Text,
+    and_,
+    any_,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    or_,
+    select,
+    union_all,
+)
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from dormer.geo import (
+    MILES_PER_DEGREE,
+    compute_bounding_box,
+    list_zips_centered_in_circle,
+    list_zips_touching_circle,
+)
+from dormer.listings.models import IS_ACTIVE, Property
+from dormer.matching.schemas import HardFilter
+from dormer.preferences.models import PreferenceSet
+from dormer.preferences.schemas import SearchCriteria
+
+Criteria = PreferenceSet | SearchCriteria
+CriteriaColumns = Mapping[str, ColumnElement[Any]]
+
+CRITERIA_NAMES = (
+    "zips",
+    "center_lat",
+    "center_lng",
+    "radius_mi",
+    "price_min",
+    "price_max",
+    "beds_min",
+    "baths_min",
+    "types",
+)
+SET_COLUMNS: CriteriaColumns = {name: PreferenceSet.__table__.c[name] for name in CRITERIA_NAMES}
+BOUND_CRITERIA: CriteriaColumns = {
+    name: cast(bindparam(name), column.type) for name, column in SET_COLUMNS.items()
+}
+
+
+def _build_circle_condition(criteria: CriteriaColumns) -> ColumnElement[bool]:
+    """Compare squared flat distances, which agree with the sphere to a few feet at 50 mi."""
+    lat_delta = Property.lat - criteria["center_lat"]
+    lng_delta = Property.lng - criteria["center_lng"]
+    lng_scale = func.cos(func.radians(Property.lat)) * func.cos(
+        func.radians(criteria["center_lat"])
+    )
+    radius = criteria["radius_mi"] / literal_column(repr(MILES_PER_DEGREE), Double)
+    return lat_delta * lat_delta + lng_delta * lng_delta * lng_scale <= radius * radius
+
+
+def build_filter_conditions(criteria: CriteriaColumns) -> dict[HardFilter, ColumnElement[bool]]:
+    """Return a condition on Property for each filter. An unknown fact gives NULL, which fails."""
+    return {
+        HardFilter.AREA: or_(
+            Property.zip == any_(criteria["zips"]), _build_circle_condition(criteria)
+        ),
+        HardFilter.PRICE: and_(
+            or_(criteria["price_min"].is_(None), Property.price >= criteria["price_min"]),
+            or_(criteria["price_max"].is_(None), Property.price <= criteria["price_max"]),
+        ),
+        HardFilter.BEDS: _build_minimum_condition(Property.beds, criteria["beds_min"]),
+        HardFilter.BATHS: _build_minimum_condition(Property.baths, criteria["baths_min"]),
+        HardFilter.TYPE: or_(
+            func.cardinality(criteria["types"]) == 0, Property.type == any_(criteria["types"])
+        ),
+    }
+
+
+def _build_minimum_condition(
+    value: SQLColumnExpression[Any], minimum: ColumnElement[Any]
+) -> ColumnElement[bool]:
+    # A minimum of 0 asks for nothing, so an unknown value passes it.
+    return or_(func.coalesce(minimum, 0) == 0, value >= minimum)
+
+
+_bound_conditions = build_filter_conditions(BOUND_CRITERIA)
+_is_in_searched_zip = Property.zip == any_(bindparam("searched_zips", type_=ARRAY(Text)))
+
+SET_PASSES_FILTERS = and_(*build_filter_conditions(SET_COLUMNS).values())
+PASSES_FACT_FILTERS = and_(
+    *(condition for name, condition in _bound_conditions.items() if name is not HardFilter.AREA)
+)
+IS_MATCHABLE = and_(IS_ACTIVE, Property.geo_verified)
+# Searching by ZIP reads only the area's part of the covering index, whatever the table's size.
+IS_CANDIDATE = and_(IS_MATCHABLE, _is_in_searched_zip, *_bound_conditions.values())
+
+
+def select_area_listings(
+    *columns: SQLColumnExpression[Any], condition: ColumnElement[bool]
+) -> CompoundSelect[*tuple[Any, ...]]:
+    """Select the active listings in the area that meet `condition`.
+
+    Either the ZIP or the point of an unverified listing may be wrong or missing, so a circle
+    holds it if it holds one of them.
+    """
+    listings = select(*columns).where(IS_ACTIVE, condition)
+    is_unverified = ~Property.geo_verified
+    is_zip_in_circle = Property.zip == any_(bindparam("centered_zips", type_=ARRAY(Text)))
+    return union_all(
+        listings.where(
+            _is_in_searched_zip,
+            or_(_bound_conditions[HardFilter.AREA], and_(is_unverified, is_zip_in_circle)),
+        ),
+        listings.where(
+            is_unverified,
+            Property.lat.between(bindparam("circle_south"), bindparam("circle_north")),
+            Property.lng.between(bindparam("circle_west"), bindparam("circle_east")),
+            _build_circle_condition(BOUND_CRITERIA),
+            ~_is_in_searched_zip,
+        ),
+    )
+
+
+def get_circle(criteria: Criteria) -> tuple[float, float, float] | None:
+    if criteria.center_lat is None or criteria.center_lng is None or criteria.radius_mi is None:
+        return None
+    return criteria.center_lat, criteria.center_lng, criteria.radius_mi
+
+
+def list_searched_zips(criteria: Criteria) -> list[str]:
+    """Return every ZIP in which a verified home of the area can be."""
+    circle = get_circle(criteria)
+    return [*criteria.zips, *(list_zips_touching_circle(*circle) if circle else [])]
+
+
+def bind_criteria(criteria: Criteria) -> dict[str, object]:
+    """Return the parameters of IS_CANDIDATE."""
+    parameters = {name: getattr(criteria, name) for name in CRITERIA_NAMES}
+    return parameters | {"searched_zips": list_searched_zips(criteria)}
+
+
+def bind_area(criteria: Criteria) -> dict[str, object]:
+    """Return the parameters of select_area_listings and PASSES_FACT_FILTERS."""
+    circle = get_circle(criteria)
+    south, west, north, east = compute_bounding_box(*circle) if circle else (None,) * 4
+    return bind_criteria(criteria) | {
+        "centered_zips": list_zips_centered_in_circle(*circle) if circle else [],
+        "circle_south": south,
+        "circle_west": west,
+        "circle_north": north,
+        "circle_east": east,
+    }

@@ -1,0 +1,103 @@
+"""Pins and clusters of Matched or All inside a viewport."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+import numpy as np
+from sqlalchemy import and_, any_, bindparam, func, null, select
+
+from dormer.core.database import db
+from dormer.listings.models import Property
+from dormer.matching import packed_columns
+from dormer.matching.area_lists import PASSES_NARROWING, bind_narrowed_area
+from dormer.matching.filters import select_area_listings
+from dormer.matching.map_grid import compute_bounds, group_points
+from dormer.matching.match_store import ID_ARRAY
+from dormer.matching.models import Match
+from dormer.matching.schemas import MapBounds, MapPin, MapQuery, MapView
+from dormer.matching.visibility import select_visible_matches
+from dormer.preferences.lookup import get_preference_set
+from dormer.preferences.models import PreferenceSet
+from dormer.triage.models import Triage, is_triage_of
+
+MAX_UNCLUSTERED_COUNT = 150
+
+_is_in_viewport = and_(
+    Property.lat.between(bindparam("south"), bindparam("north")),
+    Property.lng.between(bindparam("west"), bindparam("east")),
+)
+_pin_columns = (
+    Property.id.label("property_id"),
+    Property.lat,
+    Property.lng,
+    Property.price,
+    Triage.state.label("triage_state"),
+)
+_select_match_pins = select_visible_matches(*_pin_columns, Match.score).where(
+    Match.set_id == bindparam("set_id"), _is_in_viewport
+)
+_select_listing_pins = (
+    select(*_pin_columns, null().label("score"))
+    .outerjoin_from(Property, Triage, is_triage_of(bindparam("buyer_id")))
+    .where(Property.id == any_(ID_ARRAY))
+)
+_points = select_area_listings(
+    Property.id,
+    Property.lat,
+    Property.lng,
+    Property.geo_verified,
+    condition=and_(PASSES_NARROWING, _is_in_viewport),
+).subquery()
+_select_points = select(
+    packed_columns.pack_column(func.uuid_send(_points.c.id)),
+    packed_columns.pack_column(func.float8send(_points.c.lat)),
+    packed_columns.pack_column(func.float8send(_points.c.lng)),
+    packed_columns.pack_column(func.boolsend(_points.c.geo_verified)),
+)
+
+
+def get_map_view(buyer_id: UUID, set_id: UUID, query: MapQuery) -> MapView:
+    preference_set = get_preference_set(buyer_id, set_id)
+    viewport = MapBounds.model_validate(query)
+    if query.mode == "matched":
+        return _build_matched_view(set_id, viewport)
+    return _build_area_view(preference_set, viewport, query.narrowed)
+
+
+def _build_matched_view(set_id: UUID, viewport: MapBounds) -> MapView:
+    rows = db.session.connection().execute(_select_match_pins, dict(viewport, set_id=set_id))
+    pins = [MapPin.model_validate(row) for row in rows]
+    lats, lngs = np.array([pin.lat for pin in pins]), np.array([pin.lng for pin in pins])
+    bounds = compute_bounds(lats, lngs) if pins else None
+    return MapView(pins=pins, clusters=[], total_count=len(pins), bounds=bounds)
+
+
+def _build_area_view(
+    preference_set: PreferenceSet, viewport: MapBounds, is_narrowed: bool
+) -> MapView:
+    packed_ids, packed_lats, packed_lngs, packed_flags = packed_columns.fetch_packed_columns(
+        _select_points, bind_narrowed_area(preference_set, is_narrowed) | dict(viewport)
+    )
+    ids = packed_columns.unpack_ids(packed_ids)
+    lats = packed_columns.unpack_floats(packed_lats)
+    lngs = packed_columns.unpack_floats(packed_lngs)
+    # An unverified point can be anywhere on Earth.
+    is_verified = np.frombuffer(packed_flags, np.bool_)
+    bounds = compute_bounds(lats[is_verified], lngs[is_verified]) if is_verified.any() else None
+
+    clusters = []
+    pin_ids = ids
+    if len(ids) > MAX_UNCLUSTERED_COUNT:
+        is_unbounded = viewport == MapBounds.model_validate(MapQuery())
+        clusters, indexes = group_points(
+            lats, lngs, bounds if is_unbounded and bounds else viewport
+        )
+        pin_ids = ids[indexes]
+    pins = _load_pins(preference_set.buyer_id, packed_columns.decode_ids(pin_ids))
+    return MapView(pins=pins, clusters=clusters, total_count=len(ids), bounds=bounds)
+
+
+def _load_pins(buyer_id: UUID, property_ids: Sequence[UUID]) -> list[MapPin]:
+    parameters = {"buyer_id": buyer_id, "ids": property_ids}
+    rows = db.session.connection().execute(_select_listing_pins, parameters)
+    return [MapPin.model_validate(row) for row in rows if row.lat is not None]

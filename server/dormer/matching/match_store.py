@@ -1,0 +1,78 @@
+"""The writes that a full rematch and a batch of changed listings share."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import Uuid, any_, bindparam, delete, func, select, tuple_
+from sqlalchemy.dialects.postgresql import ARRAY, insert
+
+from dormer.core.database import db
+from dormer.matching.bulk_rows import bind_rows, declare_row_source
+from dormer.matching.models import Match, MatchState, RematchRequest
+
+# Keys of PostgreSQL advisory locks.
+REMATCH_LOCK_KEY = 4_001
+BATCH_LOCK_KEY = 4_002
+
+
+class MatchKey(NamedTuple):
+    set_id: UUID
+    property_id: UUID
+
+
+class MatchRow(NamedTuple):
+    set_id: UUID
+    property_id: UUID
+    score: int
+    listed_at: datetime
+    must_have_share: float
+    fit: float
+    learned_weight: float
+    is_lifted: bool
+
+
+MATCH_ORDER = (Match.score, Match.listed_at, Match.property_id)
+MATCH_KEYS = declare_row_source(Match.set_id, Match.property_id)
+ID_ARRAY = bindparam("ids", type_=ARRAY(Uuid))
+
+_match_rows = declare_row_source(*(getattr(Match, name) for name in MatchRow._fields))
+_insert = insert(Match).from_select(MatchRow._fields, select(_match_rows))
+_value_names = [name for name in MatchRow._fields if name not in MatchKey._fields]
+_upsert = _insert.on_conflict_do_update(
+    index_elements=MatchKey._fields,
+    set_={name: _insert.excluded[name] for name in _value_names},
+    where=tuple_(*(getattr(Match, name) for name in _value_names))
+    != tuple_(*(_insert.excluded[name] for name in _value_names)),
+)
+
+
+def upsert_matches(rows: Sequence[MatchRow]) -> None:
+    if rows:
+        db.session.connection().execute(_upsert, bind_rows(rows))
+
+
+def delete_matches(keys: Sequence[MatchKey]) -> None:
+    if keys:
+        statement = delete(Match).where(
+            Match.set_id == MATCH_KEYS.c.set_id, Match.property_id == MATCH_KEYS.c.property_id
+        )
+        db.session.connection().execute(statement, bind_rows(keys))
+
+
+def lock_match_states(set_ids: Collection[UUID]) -> dict[UUID, int]:
+    """Lock the states in a fixed order, which avoids deadlocks, and return their revisions."""
+    statement = (
+        select(MatchState.set_id, MatchState.revision)
+        .where(MatchState.set_id == any_(ID_ARRAY))
+        .order_by(MatchState.set_id)
+        .with_for_update(key_share=True)
+    )
+    return dict(db.session.execute(statement, {"ids": list(set_ids)}).tuples().all())
+
+
+def add_rematch_requests(set_ids: Collection[UUID]) -> None:
+    if set_ids:
+        statement = insert(RematchRequest).from_select(["set_id"], select(func.unnest(ID_ARRAY)))
+        db.session.connection().execute(statement, {"ids": list(set_ids)})
