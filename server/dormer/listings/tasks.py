@@ -1,0 +1,52 @@
+"""The work that follows an import. It is read from the database, so any process can do it."""
+
+from collections.abc import Callable
+from datetime import timedelta
+
+from sqlalchemy import func, select
+
+from dormer.core.database import db
+from dormer.core.services import get_services
+from dormer.core.tasks import periodic_task
+from dormer.listings.encoding import encode_new_listings, encode_outdated_listings
+from dormer.listings.polling import import_new_batches
+from dormer.listings.review import review_stale_zips
+
+MAX_BATCHES_PER_RUN = 10
+
+
+def process_imported_listings() -> None:
+    """Review and encode until nothing is left. Matching picks up each committed batch."""
+    for process_batch in (review_stale_zips, encode_new_listings):
+        while process_batch():
+            db.session.commit()
+
+
+def run_batches(process_batch: Callable[[], int]) -> None:
+    """Process a few batches, unless another run does, so that a backlog takes only one worker."""
+    lock_id = func.hashtext(process_batch.__name__)
+    for _ in range(MAX_BATCHES_PER_RUN):
+        if not db.session.scalar(select(func.pg_try_advisory_xact_lock(lock_id))):
+            return
+        batch_size = process_batch()
+        db.session.commit()
+        if batch_size == 0:
+            return
+
+
+@periodic_task(timedelta(seconds=5))
+def poll_listing_feed() -> None:
+    feed = get_services().listing_feed
+    if feed is not None:
+        import_new_batches(feed)
+
+
+@periodic_task(timedelta(seconds=1))
+def process_pending_listings() -> None:
+    run_batches(encode_new_listings)
+    run_batches(review_stale_zips)
+
+
+@periodic_task(timedelta(seconds=5))
+def refresh_outdated_encodings() -> None:
+    run_batches(encode_outdated_listings)
