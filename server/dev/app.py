@@ -9,6 +9,7 @@ from flask_cors import CORS
 
 from dev.address_policy import LoopbackAllowedPolicy
 from dev.outbox import FakeMailer, FakePushSender, FakeSmsSender, Outbox, create_outbox_blueprint
+from dev.sample_listings.photos import create_photo_blueprint
 from dev.settings import DevSettings
 from dormer.app import create_app
 from dormer.core.services import Services, SystemClock
@@ -28,6 +29,7 @@ def create_dev_app() -> Flask:
         sms_sender=FakeSmsSender(outbox),
         push_sender=FakePushSender(outbox),
         mailer=FakeMailer(outbox),
+        # Seeding imports the sample feed, so that `--no-seed` leaves the database empty.
         listing_feed=None,
         fit_scorer=FallbackFitScorer(scorer, ThreadPoolExecutor(4)),
         clock=SystemClock(),
@@ -36,5 +38,6 @@ def create_dev_app() -> Flask:
     )
     app = create_app(DevSettings(redis_url=None), services)
     app.register_blueprint(create_outbox_blueprint(outbox))
+    app.register_blueprint(create_photo_blueprint())
     CORS(app, origins=[PREVIEW_ORIGINS], max_age=600)
     return app

@@ -58,7 +58,9 @@ def write_description(random: Random, home: Home) -> str:
         sentences["outside"] + sentences["building"],
         sentences["surroundings"],
     ]
-    return "\n\n".join(" ".join(paragraph) for paragraph in paragraphs if paragraph).format(**values)
+    return "\n\n".join(" ".join(paragraph) for paragraph in paragraphs if paragraph).format(
+        **values
+    )
 
 
 def choose_opening(home: Home) -> str:

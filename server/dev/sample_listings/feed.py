@@ -19,7 +19,7 @@ FEED_NAME = "sample"
 HOMES_PER_ZIP = {"chicago": 96, "seattle": 24, "cape_cod": 28}
 HOMES_PER_DOWNTOWN_ZIP = 50
 MAX_AGE_DAYS = 75
-WATERFRONT_DISTANCE_MI = 0.15
+WATERFRONT_DISTANCES_MI = {"seattle": 0.1, "cape_cod": 0.2}
 
 
 class SampleListingFeed:
@@ -45,7 +45,7 @@ def generate_records(now: datetime) -> Iterator[ListingRecord]:
         # Listing dates follow the order of the covers, so adjacent cards differ.
         for index, location in enumerate(locations[:home_count]):
             style, cover = next(covers)
-            if location.area != "chicago" and location.shore_distance_mi <= WATERFRONT_DISTANCE_MI:
+            if location.shore_distance_mi <= WATERFRONT_DISTANCES_MI.get(location.area, -1):
                 style = WATERFRONT_HOUSES[index % 2]
                 cover = style.photo
             home = create_home(random, location, style, cover)

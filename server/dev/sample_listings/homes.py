@@ -117,7 +117,11 @@ def choose_traits(
         if prerequisite in traits and random.random() < chance:
             traits.add(trait)
 
-    if style.type is PropertyType.HOUSE and year_built < 1970 and random.random() < FIXER_UPPER_SHARE:
+    if (
+        style.type is PropertyType.HOUSE
+        and year_built < 1970
+        and random.random() < FIXER_UPPER_SHARE
+    ):
         traits = traits - RENOVATED_TRAITS | {"fixerUpper"}
     else:
         traits.add("hardwoodFloors")
