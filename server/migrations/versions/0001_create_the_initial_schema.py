@@ -334,6 +334,60 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "conduct_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "harassment",
+                "discrimination",
+                "scam",
+                "spam",
+                "other",
+                name="conductreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"],
+            ["users.id"],
+            name=op.f("fk_conduct_reports_reported_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"],
+            ["users.id"],
+            name=op.f("fk_conduct_reports_reporter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conduct_reports")),
+    )
+    op.create_index(
+        op.f("ix_conduct_reports_reported_user_id"),
+        "conduct_reports",
+        ["reported_user_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_conduct_reports_reporter_id"), "conduct_reports", ["reporter_id"], unique=False
+    )
+    op.create_index(
+        "uq_conduct_reports_open",
+        "conduct_reports",
+        ["reporter_id", "reported_user_id", "message_id"],
+        unique=True,
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
         "idempotency_records",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.Text(), nullable=False),
@@ -772,6 +826,46 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("set_id", name=op.f("pk_match_states")),
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["link_id"], ["agent_links.id"], name=op.f("fk_messages_link_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_messages_property_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("link_id", "sequence", name=op.f("uq_messages_link_id_sequence")),
+    )
+    op.create_index(
+        op.f("ix_messages_property_id"),
+        "messages",
+        ["property_id"],
+        unique=False,
+        postgresql_where=sa.text("property_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_messages_sender_id"), "messages", ["sender_id"], unique=False)
+    op.create_index(
+        "ix_messages_unread",
+        "messages",
+        ["link_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
         "match_alerts",
         sa.Column("set_id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
@@ -836,6 +930,16 @@ def downgrade() -> None:
         postgresql_where=sa.text("due_at IS NOT NULL"),
     )
     op.drop_table("match_alerts")
+    op.drop_index(
+        "ix_messages_unread", table_name="messages", postgresql_where=sa.text("read_at IS NULL")
+    )
+    op.drop_index(op.f("ix_messages_sender_id"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_property_id"),
+        table_name="messages",
+        postgresql_where=sa.text("property_id IS NOT NULL"),
+    )
+    op.drop_table("messages")
     op.drop_table("match_states")
     op.drop_index(op.f("ix_interactions_buyer_id_property_id"), table_name="interactions")
     op.drop_table("interactions")
@@ -886,6 +990,15 @@ def downgrade() -> None:
     op.drop_table("listing_changes")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
+    op.drop_index(
+        "uq_conduct_reports_open",
+        table_name="conduct_reports",
+        postgresql_nulls_not_distinct=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_conduct_reports_reporter_id"), table_name="conduct_reports")
+    op.drop_index(op.f("ix_conduct_reports_reported_user_id"), table_name="conduct_reports")
+    op.drop_table("conduct_reports")
     op.drop_index(
         op.f("ix_agent_profiles_status_submitted_at_user_id"), table_name="agent_profiles"
     )

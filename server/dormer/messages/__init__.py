@@ -1,0 +1,1 @@
+"""The thread between a buyer and their agent, and reports about its participants."""
