@@ -5,6 +5,7 @@ module.exports = {
   slug: appConfig.slug,
   scheme: appConfig.scheme,
   version: appConfig.version,
+  userInterfaceStyle: appConfig.userInterfaceStyle,
   extra: appConfig.extra,
   platforms: ['web'],
   web: { output: 'single' },

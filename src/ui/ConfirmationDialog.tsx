@@ -33,7 +33,7 @@ export function ConfirmationDialog({
         />
         <View
           role="alertdialog"
-          className="w-full max-w-96 shrink gap-5 rounded-2xl bg-surface p-6"
+          className="w-full max-w-96 shrink gap-5 rounded-2xl border border-border bg-surface p-6"
         >
           <ScrollView className="grow-0" contentContainerClassName="gap-3">
             <Text variant="title2" accessibilityRole="header">

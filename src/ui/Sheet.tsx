@@ -100,7 +100,7 @@ function SheetPanel({ visible, onClose, title, subtitle, footer, children }: She
         <Animated.View style={[styles.panel, panelStyle]}>
           <View
             onAccessibilityEscape={onClose}
-            className="shrink rounded-t-2xl bg-surface"
+            className="-mx-px shrink rounded-t-2xl border border-b-0 border-border bg-surface"
             style={{ paddingBottom: insets.bottom }}
           >
             <GestureDetector gesture={dragGesture}>

@@ -42,12 +42,14 @@ export function CodeScreen({
 
   return (
     <FormScreen onBack={onBack} footer={<SubmitBar form={form} label={t`Verify`} />}>
-      <IconIntro
-        icon={icon}
-        title={title}
-        message={t`Enter the code we sent to ${destination}. It works for 10 minutes.`}
+      <IconIntro icon={icon} title={title} message={t`We sent a code to ${destination}.`} />
+      <CodeField
+        control={form.control}
+        name="code"
+        hint={t`It works for 10 minutes.`}
+        autoFocus
+        onComplete={form.submit}
       />
-      <CodeField control={form.control} name="code" autoFocus onComplete={form.submit} />
       {resendCode && (
         <SendCodeButton
           label={t`Send a new code`}

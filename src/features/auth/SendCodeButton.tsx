@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState } from 'react';
 
 import { getErrorMessage, useApiMutation } from '@/api';
-import { Button, showToast } from '@/ui';
+import { Button, showToast, Text } from '@/ui';
 
 import { errorMessages } from './errorMessages';
 
@@ -40,11 +40,17 @@ export function SendCodeButton({ label, send, sentAt = 0 }: SendCodeButtonProps)
   const lastSentAt = Math.max(sentAt, mutation.isSuccess ? mutation.submittedAt : 0);
   const secondCount = useSecondsUntil(lastSentAt + RESEND_DELAY_MS);
 
+  if (secondCount > 0) {
+    return (
+      <Text variant="callout" color="muted" className="min-h-12 py-3 text-center">
+        {t`You can send another in ${secondCount}s`}
+      </Text>
+    );
+  }
   return (
     <Button
-      label={secondCount > 0 ? t`Send again in ${secondCount}s` : label}
+      label={label}
       variant="text"
-      disabled={secondCount > 0}
       loading={mutation.isPending}
       onPress={() => mutation.mutate()}
     />

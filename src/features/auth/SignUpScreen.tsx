@@ -18,7 +18,6 @@ import {
   createPhoneSchema,
   MIN_PASSWORD_LENGTH,
 } from './fieldSchemas';
-import { PhotoIntro } from './FormIntro';
 import { SubmitBar } from './SubmitBar';
 import { useAccountForm } from './useAccountForm';
 
@@ -82,16 +81,10 @@ export function SignUpScreen() {
   const errorMessage = form.errorMessage ?? form.formState.errors.hasAcceptedTerms?.message;
 
   return (
-    <FormScreen footer={<SubmitBar form={{ ...form, errorMessage }} label={t`Create account`} />}>
-      <PhotoIntro
-        photo={require('@assets/brand/sign-up.webp')}
-        title={t`Create your account`}
-        message={
-          role === 'agent'
-            ? t`Follow every client from first look to offer.`
-            : t`Your first matches are a minute away.`
-        }
-      />
+    <FormScreen
+      title={t`Create your account`}
+      footer={<SubmitBar form={{ ...form, errorMessage }} label={t`Create account`} />}
+    >
       <SegmentedControl
         className="mb-2"
         value={role}

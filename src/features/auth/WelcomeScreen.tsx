@@ -15,7 +15,7 @@ const COMPACT_WINDOW_HEIGHT = 700;
 
 function WelcomePhoto() {
   return (
-    <View className="-mb-14 min-h-48 grow">
+    <View className="-mb-8 min-h-48 grow">
       <Image
         source={require('@assets/brand/welcome.webp')}
         contentPosition={{ left: '34%', top: '20%' }}
