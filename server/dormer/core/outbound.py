@@ -35,6 +35,7 @@ class FailureCause(StrEnum):
     TIMEOUT = "timeout"
     REDIRECT = "redirect"
     ERROR_STATUS = "errorStatus"
+    SECRET_UNREADABLE = "secretUnreadable"
 
 
 class OutboundRequestError(Exception):

@@ -334,6 +334,50 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "approval_letters",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("image", sa.LargeBinary(), nullable=False),
+        sa.Column("lender", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column("expires_on", sa.Date(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "review_state",
+            sa.Enum(
+                "uploaded",
+                "verified",
+                "rejected",
+                "expired",
+                name="letterstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("verified_by", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"],
+            ["users.id"],
+            name=op.f("fk_approval_letters_buyer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["verified_by"],
+            ["users.id"],
+            name=op.f("fk_approval_letters_verified_by"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approval_letters")),
+        sa.UniqueConstraint("buyer_id", name=op.f("uq_approval_letters_buyer_id")),
+    )
+    op.create_index(
+        op.f("ix_approval_letters_verified_by"), "approval_letters", ["verified_by"], unique=False
+    )
+    op.create_table(
         "conduct_reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
@@ -386,6 +430,16 @@ def upgrade() -> None:
         unique=True,
         postgresql_nulls_not_distinct=True,
         postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
+        "crm_connections",
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("encrypted_secret", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agent_id"], ["users.id"], name=op.f("fk_crm_connections_agent_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("agent_id", name=op.f("pk_crm_connections")),
     )
     op.create_table(
         "idempotency_records",
@@ -762,6 +816,95 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "crm_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "event",
+            sa.Enum(
+                "lead.created",
+                "preferences.changed",
+                "showing.requested",
+                "offer.started",
+                name="crmevent",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("payload", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "sent", "failed", name="deliverystate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempts", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "last_error",
+            sa.Enum(
+                "invalidUrl",
+                "httpsRequired",
+                "addressNotAllowed",
+                "hostNotFound",
+                "connectionFailed",
+                "tlsFailed",
+                "timeout",
+                "redirect",
+                "errorStatus",
+                "secretUnreadable",
+                name="failurecause",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("last_status_code", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agent_id"],
+            ["crm_connections.agent_id"],
+            name=op.f("fk_crm_deliveries_agent_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["link_id"],
+            ["agent_links.id"],
+            name=op.f("fk_crm_deliveries_link_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_crm_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_crm_deliveries_agent_id_sequence"),
+        "crm_deliveries",
+        ["agent_id", "sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_crm_deliveries_created_at"), "crm_deliveries", ["created_at"], unique=False
+    )
+    op.create_index(
+        "ix_crm_deliveries_failed",
+        "crm_deliveries",
+        ["agent_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'failed'"),
+    )
+    op.create_index(op.f("ix_crm_deliveries_link_id"), "crm_deliveries", ["link_id"], unique=False)
+    op.create_index(
+        op.f("ix_crm_deliveries_next_attempt_at"),
+        "crm_deliveries",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_table(
         "interactions",
         sa.Column("set_id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
@@ -866,6 +1009,108 @@ def upgrade() -> None:
         postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
+        "offers",
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "reviewing",
+                "sent",
+                "accepted",
+                "rejected",
+                "withdrawn",
+                name="offerstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("price", sa.Integer(), nullable=False),
+        sa.Column("earnest", sa.Integer(), nullable=False),
+        sa.Column(
+            "financing",
+            sa.Enum(
+                "cash",
+                "conventional",
+                "FHA",
+                "VA",
+                "other",
+                name="financing",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("closing_date", sa.Date(), nullable=False),
+        sa.Column("contingencies", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=True),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("timeline", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_offers_buyer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["link_id"], ["agent_links.id"], name=op.f("fk_offers_link_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_offers_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
+    )
+    op.create_index(op.f("ix_offers_buyer_id"), "offers", ["buyer_id"], unique=False)
+    op.create_index(op.f("ix_offers_link_id"), "offers", ["link_id"], unique=False)
+    op.create_index(op.f("ix_offers_property_id"), "offers", ["property_id"], unique=False)
+    op.create_table(
+        "showings",
+        sa.Column(
+            "state",
+            sa.Enum(
+                "requested",
+                "confirmed",
+                "declined",
+                "cancelled",
+                "done",
+                name="showingstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("slots", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("confirmed_slot", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("buyer_id", sa.Uuid(), nullable=False),
+        sa.Column("link_id", sa.Uuid(), nullable=True),
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("timeline", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["buyer_id"], ["users.id"], name=op.f("fk_showings_buyer_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["link_id"], ["agent_links.id"], name=op.f("fk_showings_link_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_showings_property_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_showings")),
+    )
+    op.create_index(op.f("ix_showings_buyer_id"), "showings", ["buyer_id"], unique=False)
+    op.create_index(op.f("ix_showings_link_id"), "showings", ["link_id"], unique=False)
+    op.create_index(op.f("ix_showings_property_id"), "showings", ["property_id"], unique=False)
+    op.create_table(
         "match_alerts",
         sa.Column("set_id", sa.Uuid(), nullable=False),
         sa.Column("property_id", sa.Uuid(), nullable=False),
@@ -930,6 +1175,14 @@ def downgrade() -> None:
         postgresql_where=sa.text("due_at IS NOT NULL"),
     )
     op.drop_table("match_alerts")
+    op.drop_index(op.f("ix_showings_property_id"), table_name="showings")
+    op.drop_index(op.f("ix_showings_link_id"), table_name="showings")
+    op.drop_index(op.f("ix_showings_buyer_id"), table_name="showings")
+    op.drop_table("showings")
+    op.drop_index(op.f("ix_offers_property_id"), table_name="offers")
+    op.drop_index(op.f("ix_offers_link_id"), table_name="offers")
+    op.drop_index(op.f("ix_offers_buyer_id"), table_name="offers")
+    op.drop_table("offers")
     op.drop_index(
         "ix_messages_unread", table_name="messages", postgresql_where=sa.text("read_at IS NULL")
     )
@@ -943,6 +1196,20 @@ def downgrade() -> None:
     op.drop_table("match_states")
     op.drop_index(op.f("ix_interactions_buyer_id_property_id"), table_name="interactions")
     op.drop_table("interactions")
+    op.drop_index(
+        op.f("ix_crm_deliveries_next_attempt_at"),
+        table_name="crm_deliveries",
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_crm_deliveries_link_id"), table_name="crm_deliveries")
+    op.drop_index(
+        "ix_crm_deliveries_failed",
+        table_name="crm_deliveries",
+        postgresql_where=sa.text("state = 'failed'"),
+    )
+    op.drop_index(op.f("ix_crm_deliveries_created_at"), table_name="crm_deliveries")
+    op.drop_index(op.f("ix_crm_deliveries_agent_id_sequence"), table_name="crm_deliveries")
+    op.drop_table("crm_deliveries")
     op.drop_index(op.f("ix_client_activities_link_id_sequence"), table_name="client_activities")
     op.drop_table("client_activities")
     op.drop_index(op.f("ix_triage_property_id"), table_name="triage")
@@ -990,6 +1257,7 @@ def downgrade() -> None:
     op.drop_table("listing_changes")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
+    op.drop_table("crm_connections")
     op.drop_index(
         "uq_conduct_reports_open",
         table_name="conduct_reports",
@@ -999,6 +1267,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_conduct_reports_reporter_id"), table_name="conduct_reports")
     op.drop_index(op.f("ix_conduct_reports_reported_user_id"), table_name="conduct_reports")
     op.drop_table("conduct_reports")
+    op.drop_index(op.f("ix_approval_letters_verified_by"), table_name="approval_letters")
+    op.drop_table("approval_letters")
     op.drop_index(
         op.f("ix_agent_profiles_status_submitted_at_user_id"), table_name="agent_profiles"
     )

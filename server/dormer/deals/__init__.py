@@ -1,0 +1,1 @@
+"""What showings and offers have in common, and the effects that span them."""
