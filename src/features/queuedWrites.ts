@@ -1,2 +1,5 @@
 // Routes load lazily, but the queue replays at startup: import every `defineWrite` module here.
 import './settings/queuedWrites';
+import './onboarding/queuedWrites';
+import './preferences/queuedWrites';
+import './triage/queuedWrites';

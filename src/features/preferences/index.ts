@@ -1,0 +1,9 @@
+export {
+  describeArea,
+  describeCriteria,
+  describePriceRange,
+  describeTendency,
+  purposeIcons,
+  purposeLabels,
+} from './labels';
+export { usePreferenceSetsQuery } from './queries';

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { formatPrice } from '@/lib';
+import { shadows } from '@/theme';
+import { Text, Touchable } from '@/ui';
+import type { TouchableProps } from '@/ui/Touchable';
+
+import { CoverPhoto } from './CoverPhoto';
+import { openProperty, type PropertyContext } from './openProperty';
+import { PropertyBadges } from './PropertyBadges';
+import { describeProperty, formatStreet, listPropertyFacts } from './propertyText';
+import { ScoreBadge } from './ScoreBadge';
+
+interface PropertyRowProps extends PropertyContext, Omit<TouchableProps, 'children'> {
+  property: Schemas['PropertySummary'];
+  score?: number;
+  caption?: string;
+  /** Buttons. They stay outside the pressable area so that screen readers reach them. */
+  trailing?: ReactNode;
+}
+
+/** The compact card. A press opens the home unless `onPress` replaces that. */
+export function PropertyRow({
+  property,
+  score,
+  caption,
+  trailing,
+  setId,
+  buyerId,
+  ...touchableProps
+}: PropertyRowProps) {
+  const facts = listPropertyFacts(property);
+
+  return (
+    <View className="flex-row items-center rounded-lg bg-surface" style={shadows.card}>
+      <Touchable
+        feedback="row"
+        accessibilityLabel={describeProperty(property, score, caption)}
+        {...touchableProps}
+        onPress={touchableProps.onPress ?? (() => openProperty(property.id, { setId, buyerId }))}
+        className={`flex-1 flex-row items-center gap-3 p-2.5 ${trailing ? 'pr-0' : ''}`}
+      >
+        <CoverPhoto property={property} className="h-[88px] w-[88px] rounded-md">
+          {score !== undefined && (
+            <ScoreBadge score={score} compact className="absolute left-1 top-1" />
+          )}
+        </CoverPhoto>
+        <View className="flex-1 gap-0.5">
+          <Text variant="title3" weight="bold">
+            {formatPrice(property.price)}
+          </Text>
+          {facts.length > 0 && (
+            <Text variant="footnote" weight="medium">
+              {facts.join(' · ')}
+            </Text>
+          )}
+          <Text variant="footnote" color="secondary" numberOfLines={1}>
+            {formatStreet(property)}
+          </Text>
+          {caption ? (
+            <Text variant="caption" color="muted" numberOfLines={2}>
+              {caption}
+            </Text>
+          ) : null}
+          <PropertyBadges property={property} className="mt-1" />
+        </View>
+      </Touchable>
+      {trailing}
+    </View>
+  );
+}

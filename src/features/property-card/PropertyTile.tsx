@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { formatPrice } from '@/lib';
+import { Card, Text } from '@/ui';
+
+import { CoverPhoto } from './CoverPhoto';
+import { openProperty, type PropertyContext } from './openProperty';
+import { PropertyBadges } from './PropertyBadges';
+import { describeProperty, listPropertyFacts } from './propertyText';
+
+interface PropertyTileProps extends PropertyContext {
+  property: Schemas['PropertySummary'];
+  note: string;
+}
+
+/** The narrow card of a horizontal row. */
+export function PropertyTile({ property, note, ...context }: PropertyTileProps) {
+  return (
+    <Card
+      padded={false}
+      accessibilityLabel={describeProperty(property, undefined, note)}
+      onPress={() => openProperty(property.id, context)}
+      className="w-60"
+    >
+      <CoverPhoto property={property} className="aspect-[3/2] rounded-t-lg">
+        <PropertyBadges property={property} className="absolute inset-x-2 bottom-2" />
+      </CoverPhoto>
+      <View className="gap-0.5 p-3">
+        <Text variant="title3" weight="bold">
+          {formatPrice(property.price)}
+        </Text>
+        <Text variant="footnote" color="secondary">
+          {listPropertyFacts(property).join(' · ')}
+        </Text>
+        <Text variant="footnote" weight="semibold" color="warning" className="mt-1">
+          {note}
+        </Text>
+      </View>
+    </Card>
+  );
+}

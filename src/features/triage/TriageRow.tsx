@@ -1,0 +1,65 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { formatStreet, PropertyRow } from '@/features/property-card';
+import { Icon, IconButton } from '@/ui';
+import type { TouchableProps } from '@/ui/Touchable';
+
+/** The homes chosen for comparison; null outside selection mode. */
+export interface Selection {
+  propertyIds: string[];
+  toggleProperty(propertyId: string): void;
+}
+
+interface TriageRowProps extends Omit<TouchableProps, 'children'> {
+  item: Schemas['TriageItem'];
+  selection: Selection | null;
+  onOpenMenu(item: Schemas['TriageItem']): void;
+  dragHandle?: ReactNode;
+}
+
+export function TriageRow({ item, selection, onOpenMenu, dragHandle, ...props }: TriageRowProps) {
+  const { t } = useLingui();
+  const { property } = item;
+  const street = formatStreet(property);
+
+  if (selection) {
+    const isSelected = selection.propertyIds.includes(property.id);
+    return (
+      <View>
+        <PropertyRow
+          property={property}
+          accessibilityRole="checkbox"
+          aria-checked={isSelected}
+          onPress={() => selection.toggleProperty(property.id)}
+        />
+        <View className="pointer-events-none absolute right-2.5 top-2.5">
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            size={26}
+            color={isSelected ? 'accent' : 'muted'}
+          />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <PropertyRow
+      property={property}
+      {...props}
+      trailing={
+        <View className="justify-between self-stretch py-1">
+          <IconButton
+            icon="ellipsis-horizontal"
+            color="secondary"
+            label={t`Move ${street}`}
+            onPress={() => onOpenMenu(item)}
+          />
+          {dragHandle}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { useLingui } from '@lingui/react/macro';
+import * as Haptics from 'expo-haptics';
+import type { ComponentProps } from 'react';
+import { Pressable, View } from 'react-native';
+import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
+
+import type { Schemas } from '@/api';
+import { SCREEN_MARGIN } from '@/theme';
+import { Icon, Text, useBottomClearance } from '@/ui';
+
+import { moveViewFirstItem } from './actions';
+import { TriageRow } from './TriageRow';
+
+type RowProps = Pick<ComponentProps<typeof TriageRow>, 'selection' | 'onOpenMenu'>;
+
+interface ViewFirstListProps extends RowProps {
+  items: Schemas['TriageItem'][];
+  onEndReached(): void;
+}
+
+interface DraggableRowProps extends RowProps {
+  items: Schemas['TriageItem'][];
+  item: Schemas['TriageItem'];
+  index: number;
+}
+
+function DraggableRow({ items, index, ...props }: DraggableRowProps) {
+  const { t } = useLingui();
+  const beginDrag = useReorderableDrag();
+  const moveActions = [
+    ...(index > 0 ? [{ name: 'moveUp', label: t`Move up` }] : []),
+    ...(index < items.length - 1 ? [{ name: 'moveDown', label: t`Move down` }] : []),
+  ];
+
+  function startDrag(): void {
+    void Haptics.selectionAsync();
+    beginDrag();
+  }
+
+  return (
+    <View className="pb-3">
+      <TriageRow
+        {...props}
+        onLongPress={startDrag}
+        accessibilityActions={moveActions}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) =>
+          moveViewFirstItem(items, index, actionName === 'moveUp' ? index - 1 : index + 1)
+        }
+        dragHandle={
+          <Pressable
+            aria-hidden
+            testID="drag-handle"
+            onPressIn={startDrag}
+            className="h-11 w-11 items-center justify-center"
+          >
+            <Icon name="reorder-three" size={24} color="muted" />
+          </Pressable>
+        }
+      />
+    </View>
+  );
+}
+
+export function ViewFirstList({ items, onEndReached, ...rowProps }: ViewFirstListProps) {
+  const { t } = useLingui();
+  const paddingBottom = useBottomClearance();
+
+  return (
+    <ReorderableList
+      testID="view-first-list"
+      data={items}
+      keyExtractor={(item) => item.property.id}
+      renderItem={({ item, index }) => (
+        <DraggableRow items={items} item={item} index={index} {...rowProps} />
+      )}
+      onReorder={({ from, to }) => moveViewFirstItem(items, from, to)}
+      onEndReached={onEndReached}
+      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom }}
+      ListFooterComponent={
+        items.length > 1 && !rowProps.selection ? (
+          <Text variant="footnote" color="muted" className="py-2 text-center">
+            {t`Drag homes into the order you’d like to see them.`}
+          </Text>
+        ) : null
+      }
+    />
+  );
+}
