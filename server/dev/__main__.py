@@ -50,9 +50,7 @@ def run_background_tasks(app: Flask) -> Iterator[None]:
         without_mingle=True,
         without_gossip=True,
     )
-    beat: Any = EmbeddedService(
-        celery, thread=True, max_interval=1, scheduler_cls="celery.beat:Scheduler"
-    )
+    beat: Any = EmbeddedService(celery, thread=True, max_interval=1)
     Thread(target=worker.start, daemon=True).start()
     Thread(target=watch_revoked_sessions, args=[app], daemon=True).start()
     beat.start()

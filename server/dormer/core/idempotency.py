@@ -7,11 +7,12 @@ from uuid import UUID
 
 from celery.schedules import crontab
 from flask import request
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dormer.core.database import Base, CreationTime, UserId, db
 from dormer.core.errors import InvalidInputError
+from dormer.core.locks import acquire_transaction_lock
 from dormer.core.services import get_now
 from dormer.core.tasks import periodic_task
 
@@ -41,8 +42,7 @@ def run_once(user_id: UUID, key: str, run_write: Callable[[], str]) -> str:
     request_hash = hashlib.sha256(target + request.get_data()).digest()
 
     # A concurrent retry waits here until the first request commits or rolls back.
-    lock_id = func.hashtextextended(f"{user_id}:{key}", 0)
-    db.session.execute(select(func.pg_advisory_xact_lock(lock_id)))
+    acquire_transaction_lock(f"idempotency:{user_id}:{key}")
     record = db.session.get(IdempotencyRecord, (user_id, key))
     if record is None:
         record = IdempotencyRecord(

@@ -54,6 +54,8 @@ def create_celery(app: Flask, settings: Settings) -> "Celery[Any]":
         broker_connection_retry_on_startup=True,
         broker_transport_options={"max_retries": 0, "socket_connect_timeout": 1},
         beat_schedule=_beat_schedule,
+        # The default scheduler writes a file, and no schedule here needs to outlive beat.
+        beat_scheduler="celery.beat:Scheduler",
         task_ignore_result=True,
         worker_hijack_root_logger=False,
     )

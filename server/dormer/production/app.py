@@ -13,6 +13,7 @@ from dormer.core.outbound import AddressPolicy, PublicHttpsPolicy
 from dormer.core.services import Services, SystemClock
 from dormer.fit.fallback import FallbackFitScorer
 from dormer.fit.onnx_scorer import OnnxFitScorer
+from dormer.listings.files.file_feed import DirectoryListingFeed
 from dormer.production.senders import Gateway, GatewayPushSender, GatewaySmsSender, SmtpMailer
 from dormer.production.settings import ProductionSettings, load_settings
 
@@ -32,11 +33,12 @@ def _create_native_executor(thread_count: int) -> Executor:
 def _create_services(settings: ProductionSettings, address_policy: AddressPolicy) -> Services:
     secret = settings.gateway_secret.get_secret_value()
     push_url = settings.push_gateway_url
+    directory = settings.listing_directory
     return Services(
         sms_sender=GatewaySmsSender(Gateway(str(settings.sms_gateway_url), secret)),
         push_sender=GatewayPushSender(Gateway(str(push_url), secret) if push_url else None),
         mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
-        listing_feed=None,
+        listing_feed=DirectoryListingFeed(directory) if directory else None,
         fit_scorer=FallbackFitScorer(OnnxFitScorer(), _create_native_executor(4)),
         clock=SystemClock(),
         address_policy=address_policy,

@@ -1,0 +1,1 @@
+"""Throwaway PostgreSQL, Redis and production processes on loopback, for faults and benchmarks."""
