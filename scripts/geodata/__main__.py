@@ -10,7 +10,7 @@ from .licenses import write_license_texts
 from .nearby_places import build_nearby_place_rows
 from .place_table import write_place_table
 from .sample_locations import build_sample_location_rows
-from .shoreline import read_counties, read_shoreline
+from .shoreline import read_shoreline, read_states
 from .sources import Sources, write_csv
 from .street_layers import write_street_archive
 from .zip_table import build_zip_rows
@@ -29,7 +29,8 @@ def main() -> None:
     zip_rows = build_zip_rows(sources)
     extract = chicago.read_extract(sources)
     chicago_points = chicago.list_named_points(extract)
-    shoreline = read_shoreline(sources)
+    states = read_states(sources)
+    shoreline = read_shoreline(sources, states)
 
     write_csv("server/dormer/geo/data/zips.csv", zip_rows)
     write_csv("server/dormer/geo/data/places.csv", build_nearby_place_rows(sources, chicago_points))
@@ -39,11 +40,10 @@ def main() -> None:
     )
     write_place_table(sources, zip_rows, chicago_points)
 
-    counties = read_counties(sources)
     roads = read_roads(sources)
     write_street_archive(extract)
-    write_label_archive(sources, zip_rows, counties, roads, extract, chicago_points)
-    write_base_archives(sources, shoreline, counties, roads)
+    write_label_archive(sources, zip_rows, states, roads, extract, chicago_points)
+    write_base_archives(sources, shoreline, states, roads)
     write_license_texts(sources)
 
 

@@ -17,10 +17,10 @@ from .tile_archive import Level, write_archive
 INTERSTATE_RANK, FREEWAY_RANK, PRIMARY_RANK, SECONDARY_RANK = range(4)
 ROUTE_NETWORKS = {"Interstate": "interstate", "Federal": "us", "State": "state"}
 LOCAL_MARGIN_DEGREES = 0.2
+BORDER_GAP_DEGREES = 0.003
 # One square degree is about 9,500 km² at 40° north.
 SQUARE_KM_PER_SQUARE_DEGREE = 9500
 
-County = tuple[shapely.Geometry, str]
 
 
 def read_natural_earth(sources: Sources, name: str) -> Iterator[tuple[shapely.Geometry, Any]]:
@@ -61,29 +61,24 @@ def read_roads(sources: Sources) -> list[Feature]:
     ]
 
 
-def build_border_lines(counties: list[County], state_count: int) -> list[shapely.Geometry]:
-    """Return the edges between two counties that lie in `state_count` different states."""
-    states_by_edge = defaultdict(list)
-    for polygon, state in counties:
-        for ring in shapely.get_rings(shapely.get_parts(polygon)):
-            for start, end in itertools.pairwise(ring.coords):
-                states_by_edge[min(start, end), max(start, end)].append(state)
-    edges = [
-        edge
-        for edge, states in states_by_edge.items()
-        if len(states) == 2 and len(set(states)) == state_count
+def build_state_lines(states: dict[str, shapely.Geometry]) -> list[shapely.Geometry]:
+    """Return each border between two states once. Their outlines differ by small gaps."""
+    margins = {code: outline.buffer(BORDER_GAP_DEGREES) for code, outline in states.items()}
+    return [
+        states[code].boundary & margins[other_code]
+        for code, other_code in itertools.combinations(states, 2)
+        if states[code].intersects(margins[other_code])
     ]
-    return list(shapely.get_parts(shapely.line_merge(shapely.MultiLineString(edges))))
 
 
 def read_urban_areas(
-    sources: Sources, shoreline: Shoreline, county_index: shapely.STRtree
+    sources: Sources, shoreline: Shoreline, state_index: shapely.STRtree
 ) -> list[shapely.Geometry]:
     """Return urban areas with rounded corners, cut back to the coast."""
     urban_areas = [
         polygon.buffer(0.004).buffer(-0.004).simplify(0.0005)
         for polygon, _ in read_natural_earth(sources, "urban_areas")
-        if county_index.query(polygon).size
+        if state_index.query(polygon, "intersects").size
     ]
     land_index = shapely.STRtree(shoreline.land)
     shapely.prepare(land_index.geometries)
@@ -115,20 +110,20 @@ def select_roads(roads: list[Feature], max_rank: int) -> list[Feature]:
     return [(line, {"rank": road["rank"]}) for line, road in roads if road["rank"] <= max_rank]
 
 
-def list_local_coverage(counties: list[County]) -> list[shapely.Geometry]:
-    parts = shapely.get_parts([polygon for polygon, _ in counties])
-    boxes = shapely.buffer(shapely.envelope(parts), LOCAL_MARGIN_DEGREES, join_style="mitre")
-    return [box for box in boxes if box.bounds[0] < 0]
+def list_local_coverage(states: dict[str, shapely.Geometry]) -> list[shapely.Geometry]:
+    parts = shapely.get_parts(list(states.values()))
+    western_parts = [part for part in parts if part.bounds[0] < 0]
+    return list(shapely.buffer(shapely.simplify(western_parts, 0.02), LOCAL_MARGIN_DEGREES))
 
 
 def write_base_archives(
-    sources: Sources, shoreline: Shoreline, counties: list[County], roads: list[Feature]
+    sources: Sources, shoreline: Shoreline, states: dict[str, shapely.Geometry], roads: list[Feature]
 ) -> None:
-    county_index = shapely.STRtree([polygon for polygon, _ in counties])
-    urban_areas = wrap_geometries(read_urban_areas(sources, shoreline, county_index))
+    state_index = shapely.STRtree(list(states.values()))
+    urban_areas = wrap_geometries(read_urban_areas(sources, shoreline, state_index))
     country_lines = read_natural_earth(sources, "admin_0_boundary_lines_land")
     borders = {
-        "state": wrap_geometries(build_border_lines(counties, state_count=2)),
+        "state": wrap_geometries(build_state_lines(states)),
         "country": wrap_geometries(line for line, _ in country_lines),
     }
     major_rivers = wrap_geometries(
@@ -155,4 +150,4 @@ def write_base_archives(
 
     write_archive("overview", [Level(2, overview, world)])
     write_archive("region", [Level(5, region, world)])
-    write_archive("local", [Level(8, local, list_local_coverage(counties), extent=8192)])
+    write_archive("local", [Level(8, local, list_local_coverage(states), extent=8192)])

@@ -1,14 +1,12 @@
 """The archive of point labels. `min_zoom` and `max_zoom` are display zooms."""
 
-from collections import defaultdict
 from collections.abc import Iterator
 from typing import Any
 
 import numpy as np
 import shapely
 
-from .base_layers import County
-from .geometry import Feature, repair_polygon
+from .geometry import Feature
 from .sources import Sources
 from .tile_archive import Layers, Level, write_archive
 
@@ -47,12 +45,9 @@ def iterate_city_labels(sources: Sources) -> Iterator[Feature]:
         yield create_label(city, city["name"], min_zoom, kind=size)
 
 
-def iterate_state_labels(counties: list[County]) -> Iterator[Feature]:
-    polygons_by_state = defaultdict(list)
-    for polygon, state in counties:
-        polygons_by_state[state].append(repair_polygon(polygon))
-    for state, polygons in polygons_by_state.items():
-        mainland = max(shapely.get_parts(shapely.union_all(polygons)), key=lambda part: part.area)
+def iterate_state_labels(states: dict[str, shapely.Geometry]) -> Iterator[Feature]:
+    for state, outline in states.items():
+        mainland = max(shapely.get_parts(outline), key=lambda part: part.area)
         yield mainland.centroid, {"name": state, "min_zoom": 4, "max_zoom": 6}
 
 
@@ -80,7 +75,7 @@ def iterate_street_shields(extract: dict[str, list[Feature]]) -> Iterator[Featur
 def write_label_archive(
     sources: Sources,
     zip_rows: list[dict[str, Any]],
-    counties: list[County],
+    states: dict[str, shapely.Geometry],
     roads: list[Feature],
     extract: dict[str, list[Feature]],
     chicago_points: list[dict[str, Any]],
@@ -88,7 +83,7 @@ def write_label_archive(
     street_coverage = shapely.union_all([outline for outline, _ in extract["coverage"]])
     layers: Layers = {
         "city": list(iterate_city_labels(sources)),
-        "state": list(iterate_state_labels(counties)),
+        "state": list(iterate_state_labels(states)),
         "airport": [create_label(row, row["code"], 9) for row in sources.read_airports()],
         "shield": [*iterate_shields(roads, street_coverage), *iterate_street_shields(extract)],
         "zip": [

@@ -16,6 +16,8 @@ OUTPUT_PATH = REPOSITORY_ROOT / "assets/places/place-table.json"
 COORDINATE_SCALE = 1000
 POPULATION_UNIT = 100
 MAX_ZIPS_WITHOUT_CIRCLE = 4
+# A smaller ZCTA is a single office building.
+MIN_ZCTA_AREA_SQUARE_MILES = 0.03
 ESTIMATED_RESIDENTS_PER_ZIP = 500
 ESTIMATED_RESIDENTS_PER_SQUARE_MILE = 2500
 MAX_ESTIMATED_RADIUS_MI = 14
@@ -55,7 +57,7 @@ def normalize_name(name: str) -> str:
 
 def build_postal_place(zip_rows: list[dict[str, Any]], city: dict[str, Any] | None) -> Place:
     """Return a postal city. It is a circle if it has many ZCTAs or only PO box ZIPs."""
-    zctas = [row for row in zip_rows if row["census_lat"]]
+    zctas = [row for row in zip_rows if row["has_area"]]
     lat = statistics.median(row["lat"] for row in zctas or zip_rows)
     lng = statistics.median(row["lng"] for row in zctas or zip_rows)
     radius_mi = 0 if zctas else 2
@@ -94,6 +96,12 @@ def read_state_names(sources: Sources) -> dict[str, str]:
 def write_place_table(
     sources: Sources, zip_rows: list[dict[str, Any]], chicago_points: list[dict[str, Any]]
 ) -> None:
+    area_codes = {
+        zcta["GEOID"]
+        for zcta in sources.read_gazetteer("zcta")
+        if float(zcta["ALAND_SQMI"]) >= MIN_ZCTA_AREA_SQUARE_MILES
+    }
+    zip_rows = [row | {"has_area": row["zip"] in area_codes} for row in zip_rows]
     neighborhoods = [
         {key: point[key] for key in ("name", "lat", "lng")}
         | {"state": "IL", "population": NEIGHBORHOOD_POPULATION, "is_neighborhood": True}
@@ -130,7 +138,7 @@ def write_place_table(
         "zipPlaceIndex": [place_indexes[row["zip"]] for row in zip_rows],
         "zipLat": [round(row["lat"] * COORDINATE_SCALE) for row in zip_rows],
         "zipLng": [round(row["lng"] * COORDINATE_SCALE) for row in zip_rows],
-        "zipHasArea": [bool(row["census_lat"]) for row in zip_rows],
+        "zipHasArea": [row["has_area"] for row in zip_rows],
     }
     table = {
         "states": [{"code": code, "name": state_names.get(code, code)} for code in state_codes],

@@ -52,7 +52,8 @@ def iterate_tiles(
 ) -> Iterator[tuple[int, int, Layers]]:
     """Descend the quadtree, so that each clip works on its parent's smaller geometries."""
     size = 2**-zoom
-    if not coverage.query(shapely.box(x * size, y * size, (x + 1) * size, (y + 1) * size)).size:
+    tile_box = shapely.box(x * size, y * size, (x + 1) * size, (y + 1) * size)
+    if not coverage.query(tile_box, "intersects").size:
         return
     low, high = -BUFFER_FRACTION, 1 + BUFFER_FRACTION
     layers = clip_layers(

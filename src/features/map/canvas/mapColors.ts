@@ -31,7 +31,7 @@ const lightColors = {
 export type MapColors = typeof lightColors;
 
 const darkColors: MapColors = {
-  water: '#0E2038',
+  water: '#132B4B',
   land: '#1E2826',
   urban: '#23272E',
   park: '#1F392D',
