@@ -1,4 +1,5 @@
 export { CircleEditor } from './CircleEditor';
+export { HomeMap } from './HomeMap';
 export { MapCredits } from './MapCredits';
 export { PinMap } from './PinMap';
 export type { SearchCircle } from './types';

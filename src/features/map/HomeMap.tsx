@@ -1,0 +1,117 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { hasErrorCode } from '@/api';
+import { SCREEN_MARGIN } from '@/theme';
+import { useBottomClearance } from '@/ui';
+import type { QueryState } from '@/ui/QueryView';
+
+import {
+  createCluster,
+  createListPins,
+  createPins,
+  listPinsInBuilding,
+  type ListedHome,
+} from './homePins';
+import { MapAttribution } from './MapAttribution';
+import { CountPill, MapErrorMessage, MapMessage } from './MapStatus';
+import { MapView } from './MapView';
+import { SelectedHomeCard } from './SelectedHomeCard';
+import type { Bounds } from './types';
+import { findSearchCircle, useAreaFocus, type SearchArea } from './useAreaFocus';
+import { useAreaView } from './useAreaView';
+
+interface HomeMapProps {
+  preferenceSet: SearchArea & { id: string };
+  mode: 'matched' | 'all';
+  /** Narrows All by the set's price, beds, baths and types. */
+  narrowed?: boolean;
+  /** The homes of Home's list: all of Matched, or the loaded pages of All. */
+  list: QueryState<ListedHome[]>;
+}
+
+const COUNT_PILL_HEIGHT = 48;
+/** The room for Home's floating List button. */
+const LIST_BUTTON_HEIGHT = 52;
+
+export function HomeMap({ preferenceSet, mode, narrowed = false, list }: HomeMapProps) {
+  const { t } = useLingui();
+  const bottomClearance = useBottomClearance();
+  const [viewport, setViewport] = useState<Bounds | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [cardHeight, setCardHeight] = useState(0);
+  const setId = preferenceSet.id;
+  const isMatched = mode === 'matched';
+  const focus = useAreaFocus(preferenceSet, list.data);
+  const areaView = useAreaView({ setId, narrowed, viewport, enabled: !isMatched });
+
+  // All falls back to the list's cached homes when its own view cannot load.
+  const { data, error, refetch } = isMatched ? list : areaView;
+  const view = isMatched ? undefined : areaView.data;
+  const showsList = isMatched || (!view && Boolean(error));
+  const pins = showsList ? createListPins(list.data ?? []) : createPins(view?.pins ?? []);
+  const selectedPin = pins.find(({ id }) => id === selectedId);
+  const homeCount = view?.totalCount ?? pins.length;
+  const isEmpty = isMatched ? list.data?.length === 0 : areaView.isAreaEmpty;
+  const hasOfflinePins = hasErrorCode(error, 'offline') && pins.length > 0;
+  const hasFailed = !data && Boolean(error) && !hasOfflinePins;
+
+  function describeCount(): string | null {
+    if (!data && !error) return null;
+    if (isMatched) return plural(homeCount, { one: '# match', other: '# matches' });
+    if (!view)
+      return plural(homeCount, { one: '# home on this phone', other: '# homes on this phone' });
+    return plural(homeCount, { 0: 'No homes here', one: '# home', other: '# homes' });
+  }
+
+  function renderCard(): ReactNode {
+    if (selectedPin) {
+      return (
+        <SelectedHomeCard
+          propertyId={selectedPin.id}
+          setId={setId}
+          listedHome={list.data?.find(({ property }) => property.id === selectedPin.id)}
+          buildingPropertyIds={listPinsInBuilding(pins, selectedPin).map(({ id }) => id)}
+          onSelect={setSelectedId}
+        />
+      );
+    }
+    if (hasFailed) return <MapErrorMessage error={error} onRetry={refetch} />;
+    if (!isEmpty) return null;
+    return (
+      <MapMessage
+        icon={isMatched ? 'notifications-outline' : 'map-outline'}
+        title={isMatched ? t`No matches yet — we’ll notify you` : t`No listings in this area`}
+        message={isMatched ? t`Tap All to see every home here.` : t`Try a wider area in this set.`}
+      />
+    );
+  }
+
+  const cardBottom = bottomClearance + LIST_BUTTON_HEIGHT;
+  return (
+    <View className="flex-1">
+      <MapView
+        focus={focus}
+        insets={{ top: COUNT_PILL_HEIGHT, bottom: cardBottom + (selectedPin ? cardHeight : 0) }}
+        circle={findSearchCircle(preferenceSet)}
+        pins={pins}
+        clusters={view?.clusters.map(createCluster)}
+        selectedPinId={selectedPin?.id ?? null}
+        onPinSelect={async (pinId) => setSelectedId(pinId)}
+        onViewportChange={async (bounds) => setViewport(bounds)}
+      />
+      {!isEmpty && !hasFailed && <CountPill label={describeCount()} />}
+      <MapAttribution bottom={bottomClearance - SCREEN_MARGIN} />
+      <View
+        pointerEvents="box-none"
+        className="absolute inset-x-4"
+        style={{ bottom: cardBottom }}
+        onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+      >
+        {renderCard()}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { useLingui } from '@lingui/react/macro';
+import { useQuery } from '@tanstack/react-query';
+import { View } from 'react-native';
+
+import { api, unwrapResponse } from '@/api';
+import { PropertyRow } from '@/features/property-card';
+import { shadows } from '@/theme';
+import { Chip, IconButton, Skeleton, SkeletonPulse } from '@/ui';
+
+import type { ListedHome } from './homePins';
+import { MapErrorMessage } from './MapStatus';
+
+interface SelectedHomeCardProps {
+  propertyId: string;
+  setId: string;
+  /** The home's entry in the list, if that page is loaded. */
+  listedHome: ListedHome | undefined;
+  /** The homes that share this pin's position, including this one. */
+  buildingPropertyIds: string[];
+  onSelect: (propertyId: string | null) => void;
+}
+
+function CardSkeleton() {
+  return (
+    <View className="rounded-lg bg-surface p-2.5">
+      <SkeletonPulse>
+        <View className="flex-row items-center gap-3">
+          <Skeleton className="h-[88px] w-[88px]" />
+          <View className="flex-1 gap-2">
+            <Skeleton className="h-5 w-1/2" />
+            <Skeleton className="h-3.5 w-3/4" />
+            <Skeleton className="h-3.5 w-2/3" />
+          </View>
+        </View>
+      </SkeletonPulse>
+    </View>
+  );
+}
+
+export function SelectedHomeCard({
+  propertyId,
+  setId,
+  listedHome,
+  buildingPropertyIds,
+  onSelect,
+}: SelectedHomeCardProps) {
+  const { t } = useLingui();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['properties', propertyId],
+    queryFn: () =>
+      unwrapResponse(api.GET('/properties/{propertyId}', { params: { path: { propertyId } } })),
+    enabled: !listedHome,
+  });
+  const property = listedHome?.property ?? data;
+  const homeCount = buildingPropertyIds.length;
+  const position = buildingPropertyIds.indexOf(propertyId) + 1;
+
+  if (!property && error) return <MapErrorMessage error={error} onRetry={refetch} />;
+  return (
+    <View pointerEvents="box-none" className="gap-1">
+      {homeCount > 1 && (
+        <View pointerEvents="box-none" className="flex-row justify-end">
+          <Chip
+            label={t`${position} of ${homeCount} in this building`}
+            trailingIcon="chevron-forward"
+            onPress={() => onSelect(buildingPropertyIds[position % homeCount] ?? null)}
+          />
+        </View>
+      )}
+      <View className="rounded-lg" style={shadows.floating}>
+        {property ? (
+          <PropertyRow
+            property={property}
+            score={listedHome?.score}
+            setId={setId}
+            trailing={
+              <IconButton
+                icon="close"
+                label={t`Close preview`}
+                color="muted"
+                className="self-start"
+                onPress={() => onSelect(null)}
+              />
+            }
+          />
+        ) : (
+          <CardSkeleton />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+
+import type { Schemas } from '@/api';
+import { findZipPlace } from '@/features/places';
+
+import { computeCircleBounds, createPointBounds, mergeBounds } from './geometry';
+import type { ListedHome } from './homePins';
+import type { Bounds, SearchCircle } from './types';
+
+export type SearchArea = Pick<
+  Schemas['PreferenceSetResponse'],
+  'zips' | 'centerLat' | 'centerLng' | 'radiusMi'
+>;
+
+const ZIP_RADIUS_MI = 1;
+const CONTIGUOUS_STATES: Bounds = { south: 25, west: -125, north: 49, east: -67 };
+
+export function findSearchCircle({ centerLat, centerLng, radiusMi }: SearchArea) {
+  const isComplete = centerLat !== null && centerLng !== null && radiusMi !== null;
+  return isComplete ? ({ centerLat, centerLng, radiusMi } satisfies SearchCircle) : null;
+}
+
+function listZipBounds(zips: string[]): Bounds[] {
+  return zips.flatMap((zip) => {
+    const center = findZipPlace(zip)?.center;
+    if (!center) return [];
+    const { lat: centerLat, lng: centerLng } = center;
+    return computeCircleBounds({ centerLat, centerLng, radiusMi: ZIP_RADIUS_MI });
+  });
+}
+
+/** ZIPs have no outline in the bundled data, so their homes stand in for it where there are any. */
+export function computeAreaBounds(area: SearchArea, homes: ListedHome[]): Bounds {
+  const circle = findSearchCircle(area);
+  // The coordinates of an unverified home can be anywhere.
+  const homeBounds = homes.flatMap(({ property: { lat, lng, geoVerified } }) =>
+    geoVerified && lat !== null && lng !== null ? createPointBounds({ lat, lng }) : [],
+  );
+  const parts = homeBounds.length > 0 ? homeBounds : listZipBounds(area.zips);
+  return mergeBounds(circle ? [computeCircleBounds(circle), ...parts] : parts) ?? CONTIGUOUS_STATES;
+}
+
+/** Follows the area and its first loaded homes. Later changes of the list leave the map still. */
+export function useAreaFocus(area: SearchArea, homes: ListedHome[] | undefined): Bounds {
+  const areaKey = JSON.stringify([area.zips, findSearchCircle(area)]);
+  const createFocus = () => ({
+    areaKey,
+    hasHomes: homes !== undefined,
+    bounds: computeAreaBounds(area, homes ?? []),
+  });
+  const [focus, setFocus] = useState(createFocus);
+  if (focus.areaKey !== areaKey || (homes && !focus.hasHomes)) setFocus(createFocus());
+  return focus.bounds;
+}
