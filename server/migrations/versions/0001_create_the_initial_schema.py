@@ -228,6 +228,55 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_stale"),
     )
     op.create_table(
+        "admin_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("operator_id", sa.Uuid(), nullable=False),
+        sa.Column("operator_name", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "agentApproved",
+                "agentRejected",
+                "agentSetPending",
+                "premiumGranted",
+                "premiumRevoked",
+                "listingHidden",
+                "listingCleared",
+                "listingRestored",
+                "conductReportResolved",
+                name="adminactionkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_user_id", sa.Uuid(), nullable=True),
+        sa.Column("property_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["property_id"],
+            ["properties.id"],
+            name=op.f("fk_admin_actions_property_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_user_id"],
+            ["users.id"],
+            name=op.f("fk_admin_actions_subject_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_admin_actions")),
+        sa.UniqueConstraint("sequence", name=op.f("uq_admin_actions_sequence")),
+    )
+    op.create_index(
+        op.f("ix_admin_actions_property_id"), "admin_actions", ["property_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_admin_actions_subject_user_id"), "admin_actions", ["subject_user_id"], unique=False
+    )
+    op.create_table(
         "agent_links",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("buyer_id", sa.Uuid(), nullable=False),
@@ -1288,6 +1337,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_agent_links_buyer_id"), table_name="agent_links")
     op.drop_index(op.f("ix_agent_links_agent_id_last_activity_at_id"), table_name="agent_links")
     op.drop_table("agent_links")
+    op.drop_index(op.f("ix_admin_actions_subject_user_id"), table_name="admin_actions")
+    op.drop_index(op.f("ix_admin_actions_property_id"), table_name="admin_actions")
+    op.drop_table("admin_actions")
     op.drop_index(
         "ix_zip_statistics_stale", table_name="zip_statistics", postgresql_where=sa.text("is_stale")
     )

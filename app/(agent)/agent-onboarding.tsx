@@ -1,0 +1,1 @@
+export { AgentOnboardingScreen as default } from '@/features/agent-onboarding/AgentOnboardingScreen';

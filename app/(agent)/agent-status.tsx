@@ -1,0 +1,1 @@
+export { AgentStatusScreen as default } from '@/features/agent-onboarding/AgentStatusScreen';

@@ -1,0 +1,61 @@
+"""Ends a link, and removes everything about the buyer from the former agent."""
+
+from uuid import UUID
+
+from sqlalchemy import delete
+
+from dormer.accounts.models import User
+from dormer.agents.links import emit_link_event, lock_agent_links, select_open_links
+from dormer.agents.models import AgentLink, ClientActivity, LinkState
+from dormer.core.database import db
+from dormer.core.errors import NotFoundError
+from dormer.core.services import get_now
+from dormer.deals.unlinking import UnlinkEffects, close_link_deals, preview_unlink
+from dormer.notifications.models import Notification, NotificationKind
+from dormer.notifications.service import NewNotification, create_notification
+
+
+def list_unlink_effects(buyer_id: UUID) -> UnlinkEffects:
+    link = db.session.scalar(select_open_links().where(AgentLink.buyer_id == buyer_id))
+    if link is None:
+        raise NotFoundError("agent_link_not_found", "The buyer has no linked agent")
+    return preview_unlink(link)
+
+
+def unlink_agent(buyer_id: UUID) -> None:
+    """End the buyer's link, if there is one."""
+    statement = select_open_links().where(AgentLink.buyer_id == buyer_id).with_for_update()
+    if link := db.session.scalar(statement):
+        _end_link(link)
+
+
+def end_user_links(user: User) -> None:
+    """End every link of a buyer or an agent whose account is about to be deleted."""
+    unlink_agent(user.id)
+    for link in lock_agent_links(user.id):
+        _end_link(link)
+        create_notification(
+            NewNotification(
+                user_id=link.buyer_id,
+                kind=NotificationKind.AGENT_STATUS,
+                ref_id=user.id,
+                title="Your agent has left Dormer",
+                body="Open showings and offers were closed. Link another agent to continue.",
+            )
+        )
+    db.session.flush()
+
+
+def _end_link(link: AgentLink) -> None:
+    close_link_deals(link)
+    link.state = LinkState.ENDED
+    link.ended_at = get_now()
+    link.last_activity_property_id = None
+    link.badges = []
+    db.session.execute(delete(ClientActivity).where(ClientActivity.link_id == link.id))
+    db.session.execute(
+        delete(Notification).where(
+            Notification.user_id == link.agent_id, Notification.client_id == link.buyer_id
+        )
+    )
+    emit_link_event(link, has_access=False)

@@ -1,0 +1,176 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { Controller, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { applyErrorToForm } from '@/api';
+import {
+  ActionBar,
+  Button,
+  confirmAction,
+  FormScreen,
+  FormTextField,
+  navigateBack,
+  Notice,
+  QueryView,
+  Screen,
+  ScrollBody,
+  showToast,
+  Text,
+  useDiscardGuard,
+} from '@/ui';
+
+import { AccountButton } from './AccountButton';
+import {
+  createProfileSchema,
+  errorMessages,
+  MAX_BROKERAGE_LENGTH,
+  MAX_LICENSE_NO_LENGTH,
+  type ProfileValues,
+} from './profileForm';
+import { useAgentProfileQuery, useSaveAgentProfileMutation, type AgentProfile } from './queries';
+import { ServiceAreaField } from './ServiceAreaField';
+
+function changesApprovedLicense(profile: AgentProfile | null, values: ProfileValues): boolean {
+  return (
+    profile?.status === 'approved' &&
+    (profile.licenseNo !== values.licenseNo || profile.licenseState !== values.licenseState)
+  );
+}
+
+function useProfileForm(profile: AgentProfile | null) {
+  const { t } = useLingui();
+  const saveProfile = useSaveAgentProfileMutation();
+  const form = useForm<ProfileValues>({
+    resolver: zodResolver(createProfileSchema()),
+    defaultValues: {
+      licenseNo: profile?.licenseNo ?? '',
+      licenseState: profile?.licenseState ?? '',
+      brokerage: profile?.brokerage ?? '',
+      serviceZips: profile?.serviceZips ?? [],
+    },
+  });
+  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
+
+  function confirmLicenseChange() {
+    return confirmAction({
+      title: t`Change your license?`,
+      message: t`We check every new license. Until it’s approved, you can’t see or message your clients. They stay linked to you.`,
+      confirmLabel: t`Send for review`,
+    });
+  }
+
+  const submit = form.handleSubmit(async (values) => {
+    if (changesApprovedLicense(profile, values) && !(await confirmLicenseChange())) return;
+    try {
+      const { status } = await saveProfile.mutateAsync(values);
+      allowLeave();
+      if (status !== 'approved') return router.dismissTo('/agent-status');
+      showToast({ message: t`Details saved` });
+      navigateBack('/settings');
+    } catch (error) {
+      applyErrorToForm(error, form, errorMessages);
+    }
+  });
+
+  return { form, submit, isSaving: saveProfile.isPending };
+}
+
+function ProfileForm({ profile }: { profile: AgentProfile | null }) {
+  const { t } = useLingui();
+  const { form, submit, isSaving } = useProfileForm(profile);
+  const { control } = form;
+  const isReviewRequest = !profile || profile.status === 'rejected';
+
+  return (
+    <FormScreen
+      title={profile ? t`License and areas` : t`Verify your license`}
+      showBack={profile !== null}
+      actions={profile ? undefined : <AccountButton />}
+      footer={
+        <ActionBar error={form.formState.errors.root?.message}>
+          <Button
+            label={isReviewRequest ? t`Send for review` : t`Save`}
+            loading={isSaving}
+            className="flex-1"
+            onPress={submit}
+          />
+        </ActionBar>
+      }
+    >
+      {!profile && (
+        <Text color="secondary" className="mb-4">
+          {t`Buyers trust Dormer because every agent is licensed. We check yours before you meet your first client.`}
+        </Text>
+      )}
+      {profile?.rejectReason ? (
+        <Notice
+          tone="warning"
+          title={t`What to correct`}
+          message={profile.rejectReason}
+          className="mb-4"
+        />
+      ) : null}
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={control}
+          name="licenseNo"
+          label={t`License number`}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={MAX_LICENSE_NO_LENGTH}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('licenseState')}
+          className="flex-[5]"
+        />
+        <FormTextField
+          control={control}
+          name="licenseState"
+          label={t`State`}
+          placeholder={t`IL`}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={2}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('brokerage')}
+          className="flex-[2]"
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="brokerage"
+        label={t`Brokerage`}
+        hint={t`Buyers see this beside your name.`}
+        autoCapitalize="words"
+        textContentType="organizationName"
+        maxLength={MAX_BROKERAGE_LENGTH}
+      />
+      <Controller
+        control={control}
+        name="serviceZips"
+        render={({ field, fieldState }) => (
+          <ServiceAreaField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+    </FormScreen>
+  );
+}
+
+/** Takes a new agent's license, and edits an existing one. */
+export function AgentOnboardingScreen() {
+  const { t } = useLingui();
+  const profileQuery = useAgentProfileQuery();
+  if (profileQuery.data !== undefined) return <ProfileForm profile={profileQuery.data} />;
+  return (
+    <Screen title={t`License and areas`}>
+      <ScrollBody>
+        <QueryView query={profileQuery}>{() => null}</QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}
