@@ -19,6 +19,8 @@ interface PropertyRowProps extends PropertyContext, Omit<TouchableProps, 'childr
   caption?: string;
   /** Buttons. They stay outside the pressable area so that screen readers reach them. */
   trailing?: ReactNode;
+  /** Drops the shadow, for a row inside another card. */
+  flat?: boolean;
 }
 
 /** The compact card. A press opens the home unless `onPress` replaces that. */
@@ -27,6 +29,7 @@ export function PropertyRow({
   score,
   caption,
   trailing,
+  flat = false,
   setId,
   buyerId,
   ...touchableProps
@@ -34,7 +37,7 @@ export function PropertyRow({
   const facts = listPropertyFacts(property);
 
   return (
-    <View className="flex-row items-center rounded-lg bg-surface" style={shadows.card}>
+    <View className="flex-row items-center rounded-lg bg-surface" style={!flat && shadows.card}>
       <Touchable
         feedback="row"
         accessibilityLabel={describeProperty(property, score, caption)}
