@@ -1,4 +1,4 @@
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { hashKey, QueryClient, type QueryKey } from '@tanstack/react-query';
 
 import { hasErrorCode, isTransientError } from './ApiError';
 
@@ -31,7 +31,19 @@ export const queryClient = new QueryClient({
   },
 });
 
+async function invalidateQueryKey(queryKey: QueryKey): Promise<void> {
+  // TanStack joins a running first load instead of restarting it, and it may predate the change.
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+  await queryClient.invalidateQueries({ queryKey });
+  if (loadingQueries.length === 0) return;
+  await queryClient.invalidateQueries({ predicate: (query) => loadingQueries.includes(query) });
+}
+
 /** Marks every query below each key prefix as stale, and refetches those on screen. */
 export async function invalidateQueryKeys(...queryKeys: QueryKey[]): Promise<void> {
-  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  const distinctKeys = new Map(queryKeys.map((queryKey) => [hashKey(queryKey), queryKey]));
+  await Promise.all([...distinctKeys.values()].map(invalidateQueryKey));
 }

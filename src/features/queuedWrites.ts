@@ -1,4 +1,6 @@
 // Routes load lazily, but the queue replays at startup: import every `defineWrite` module here.
+import './messages/queuedWrites';
+import './notifications/queuedWrites';
 import './settings/queuedWrites';
 import './onboarding/queuedWrites';
 import './preferences/queuedWrites';

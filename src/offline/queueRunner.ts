@@ -1,4 +1,4 @@
-import { focusManager, hashKey, onlineManager, type QueryKey } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryKey } from '@tanstack/react-query';
 
 import { ApiError, invalidateQueryKeys, queryClient } from '@/api';
 import { useSession } from '@/session/store';
@@ -27,7 +27,7 @@ interface Run {
   /** Consecutive failures of the first pending write with the same HTTP status. */
   failure?: { status: number; count: number };
   retryTimer?: ReturnType<typeof setTimeout>;
-  staleKeys: Map<string, QueryKey>;
+  staleKeys: QueryKey[];
 }
 
 /** Replaced when the account changes, so that a late response cannot touch another's queue. */
@@ -101,7 +101,7 @@ async function processWrite(run: Run, write: QueuedWrite): Promise<boolean> {
   run.failure = undefined;
   submitters.delete(write.id);
   const staleKeys = writeDefinitions.get(write.kind)?.getStaleKeys?.(write.payload) ?? [];
-  staleKeys.forEach((key) => run.staleKeys.set(hashKey(key), key));
+  run.staleKeys.push(...staleKeys);
   return true;
 }
 
@@ -118,8 +118,7 @@ export async function flushWrites(): Promise<void> {
     run.isSending = false;
   }
   // One refetch per key follows a whole replay.
-  if (run === currentRun) void invalidateQueryKeys(...run.staleKeys.values());
-  run.staleKeys.clear();
+  if (run === currentRun) void invalidateQueryKeys(...run.staleKeys.splice(0));
 }
 
 function stopRun(): void {
@@ -130,7 +129,7 @@ function stopRun(): void {
 }
 
 function startRun(): void {
-  currentRun = { isSending: false, staleKeys: new Map() };
+  currentRun = { isSending: false, staleKeys: [] };
   loadWrites();
   applyPendingWrites();
   void flushWrites();

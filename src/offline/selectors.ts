@@ -17,15 +17,12 @@ export function useWrites<Payload>({ kind }: Write<Payload, unknown>): QueuedWri
 /** How many of the user's changes signing out would lose. */
 export function usePendingWriteCount(): number {
   return useWriteQueue(
-    ({ writes }) =>
-      writes.filter((write) => !write.refusal && !writeDefinitions.get(write.kind)?.ignoresRefusal)
-        .length,
+    ({ writes }) => writes.filter(({ kind }) => !writeDefinitions.get(kind)?.ignoresRefusal).length,
   );
 }
 
 function needsNotice({ kind, refusal }: QueuedWrite): boolean {
-  const definition = writeDefinitions.get(kind);
-  return refusal !== undefined && (!definition || definition.describe !== undefined);
+  return refusal !== undefined && !writeDefinitions.get(kind)?.showsRefusalInline?.(refusal);
 }
 
 /** Refused writes that no feature shows by itself. */

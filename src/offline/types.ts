@@ -15,11 +15,10 @@ export interface WriteDefinition<Payload, Result> {
   onSent?(result: Result, payload: Payload): void;
   /** Query key prefixes to invalidate once the server has accepted or refused the write. */
   getStaleKeys?(payload: Payload): QueryKey[];
-  /**
-   * Names the change in the notice of a refusal, such as "Saving 12 Elm St". Without it no notice
-   * is shown, and the feature shows `useWrites(...)[i].refusal` itself.
-   */
+  /** Names the change in the notice of a refusal, such as "Saving 12 Elm St". */
   describe?(payload: Payload): string;
+  /** True replaces the notice: the feature shows the refusal from `useWrites` and discards it. */
+  showsRefusalInline?(refusal: Refusal): boolean;
   /** Drops a refused write without a trace. Only for writes that the user did not ask for. */
   ignoresRefusal?: boolean;
   errorMessages?: ErrorMessages;

@@ -1,4 +1,4 @@
-import { focusManager, hashKey, type QueryKey } from '@tanstack/react-query';
+import { focusManager, type QueryKey } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 
 import { invalidateQueryKeys } from '@/api';
@@ -15,14 +15,21 @@ import {
 } from './staleKeys';
 
 const MAX_RECONNECTION_DELAY_MS = 15_000;
+/** One change arrives as several events. Those within this time share one refetch. */
+const EVENT_BATCH_MS = 25;
 
-function invalidateDistinctKeys(keys: QueryKey[]): void {
-  void invalidateQueryKeys(...new Map(keys.map((key) => [hashKey(key), key])).values());
+const batchedKeys: QueryKey[] = [];
+
+function scheduleInvalidation(keys: QueryKey[]): void {
+  if (batchedKeys.length === 0) {
+    setTimeout(() => invalidateQueryKeys(...batchedKeys.splice(0)), EVENT_BATCH_MS);
+  }
+  batchedKeys.push(...keys);
 }
 
 function handleServerEvent(name: ServerEventName, payload: { kind?: string } | undefined): void {
   const kind = name === 'notification.new' ? payload?.kind : undefined;
-  invalidateDistinctKeys([
+  scheduleInvalidation([
     ...STALE_KEYS_BY_EVENT[name],
     ...(STALE_KEYS_BY_NOTIFICATION_KIND[kind ?? ''] ?? []),
   ]);
@@ -49,7 +56,7 @@ function openSocket(token: string): () => void {
 
   socket.on('connect', () => {
     setServerReachable(true);
-    invalidateDistinctKeys(STALE_KEYS_AFTER_RECONNECT);
+    scheduleInvalidation(STALE_KEYS_AFTER_RECONNECT);
     dispatchRealtimeEvent('connected');
   });
   socket.on('connect_error', recoverFromRejection);

@@ -2,8 +2,8 @@ import type { QueryKey } from '@tanstack/react-query';
 
 /** The query key prefixes that each socket event makes stale. */
 export const STALE_KEYS_BY_EVENT = {
-  'message.new': [['threads', 'list'], ['clients']],
-  'message.read': [['threads', 'list']],
+  'message.new': [['threads']],
+  'message.read': [['threads'], ['notifications']],
   'pref.changed': [['clients']],
   'showing.updated': [['showings'], ['clients']],
   'offer.updated': [['offers'], ['clients']],

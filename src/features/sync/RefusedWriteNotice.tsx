@@ -1,12 +1,40 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
 
-import { describeRefusedWrite, useRefusedWrites } from '@/offline';
+import { describeRefusedWrite, discardWrite, useRefusedWrites } from '@/offline';
+import { Button, Notice, Sheet } from '@/ui';
+import { useOverlayStore } from '@/ui/overlayStore';
 
+/** Lists the queued writes that the server refused. They stay stored until the user closes it. */
 export function RefusedWriteNotice() {
-  const [write] = useRefusedWrites();
-  useEffect(() => {
-    if (write) AccessibilityInfo.announceForAccessibility(describeRefusedWrite(write).reason);
-  }, [write]);
-  return null;
+  const { t } = useLingui();
+  const writes = useRefusedWrites();
+  // iOS cannot present a second modal from the root, so this one waits for the other to close.
+  const isModalOpen = useOverlayStore(
+    ({ hostIds, confirmation }) => hostIds.length > 1 || confirmation !== null,
+  );
+  const [step, setStep] = useState<'closed' | 'open' | 'closing'>('closed');
+  if (step === 'closed' && writes.length > 0 && !isModalOpen) setStep('open');
+
+  function discardShownWrites() {
+    writes.forEach((write) => discardWrite(write.id));
+    setStep('closed');
+  }
+
+  const count = writes.length;
+  return (
+    <Sheet
+      visible={step === 'open'}
+      title={plural(count, { one: 'A change wasn’t saved', other: '# changes weren’t saved' })}
+      onClose={() => setStep('closing')}
+      onClosed={discardShownWrites}
+      footer={<Button label={t`Got it`} onPress={() => setStep('closing')} />}
+    >
+      {writes.map((write) => {
+        const { title, reason } = describeRefusedWrite(write);
+        return <Notice key={write.id} tone="danger" title={title} message={reason} />;
+      })}
+    </Sheet>
+  );
 }

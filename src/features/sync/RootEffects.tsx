@@ -1,6 +1,16 @@
+import { PushEffects } from '@/features/notifications/PushEffects';
+import { useSession } from '@/session';
+
 import { RefusedWriteNotice } from './RefusedWriteNotice';
 
-/** What runs beside the navigator on every screen. The root layout renders it once. */
+/** What runs beside the navigator on every screen of a verified user. */
 export function RootEffects() {
-  return <RefusedWriteNotice />;
+  const user = useSession((session) => session.user);
+  if (!user?.phoneVerified) return null;
+  return (
+    <>
+      <PushEffects />
+      <RefusedWriteNotice />
+    </>
+  );
 }

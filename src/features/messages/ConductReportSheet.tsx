@@ -1,0 +1,104 @@
+import { useLingui } from '@lingui/react/macro';
+import { useForm } from 'react-hook-form';
+
+import { applyErrorToForm, type Schemas } from '@/api';
+import {
+  Button,
+  confirmDiscard,
+  FormChoiceField,
+  FormTextField,
+  Notice,
+  Sheet,
+  showToast,
+} from '@/ui';
+
+import { conductReportWrite, errorMessages } from './queuedWrites';
+import type { Thread } from './threadHistory';
+
+const MAX_NOTE_LENGTH = 500;
+
+interface ConductReportSheetProps {
+  thread: Thread;
+  /** Without it, the report is about the other user. */
+  messageId?: string;
+  visible: boolean;
+  onClose: () => void;
+}
+
+interface ReportValues {
+  reason: Schemas['ConductReason'] | null;
+  note: string;
+}
+
+export function ConductReportSheet({
+  thread,
+  messageId,
+  visible,
+  onClose,
+}: ConductReportSheetProps) {
+  const { t } = useLingui();
+  const form = useForm<ReportValues>({ defaultValues: { reason: null, note: '' } });
+  const { errors, isSubmitting } = form.formState;
+  const name = thread.counterpart.displayName;
+
+  const submitReport = form.handleSubmit(async ({ reason, note }) => {
+    if (!reason) return form.setError('reason', { message: t`Choose a reason.` });
+    try {
+      const { status } = await conductReportWrite.submit({
+        threadId: thread.id,
+        messageId,
+        reason,
+        note,
+      });
+      onClose();
+      showToast({
+        message:
+          status === 'sent'
+            ? t`Report sent. Thank you.`
+            : t`Your report will be sent when you’re back online.`,
+      });
+    } catch (error) {
+      applyErrorToForm(error, form, errorMessages);
+    }
+  });
+
+  async function requestClose() {
+    if (!form.getValues('note').trim() || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={requestClose}
+      onClosed={() => form.reset()}
+      title={messageId ? t`Report this message` : t`Report ${name}`}
+      subtitle={
+        messageId
+          ? t`Dormer’s staff will see this one message. ${name} won’t be told.`
+          : t`Dormer’s staff will see your report, but not your messages. ${name} won’t be told.`
+      }
+      footer={<Button label={t`Send report`} loading={isSubmitting} onPress={submitReport} />}
+    >
+      <FormChoiceField
+        control={form.control}
+        name="reason"
+        label={t`What’s wrong?`}
+        options={[
+          { value: 'harassment', label: t`Harassment` },
+          { value: 'discrimination', label: t`Discrimination` },
+          { value: 'scam', label: t`Scam or fraud` },
+          { value: 'spam', label: t`Spam` },
+          { value: 'other', label: t`Something else` },
+        ]}
+      />
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t`Details (optional)`}
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+      />
+      {errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { formatStreet, listPropertyFacts, openProperty } from '@/features/property-card';
+import { CoverPhoto } from '@/features/property-card/CoverPhoto';
+import { PropertyBadges } from '@/features/property-card/PropertyBadges';
+import { describeProperty } from '@/features/property-card/propertyText';
+import { formatPrice } from '@/lib';
+import { shadows } from '@/theme';
+import { Text, Touchable } from '@/ui';
+
+interface SharedHomeCardProps {
+  property: Schemas['PropertySummary'];
+  /** The client, when an agent is looking. */
+  buyerId?: string;
+  onLongPress?: () => void;
+}
+
+export function SharedHomeCard({ property, buyerId, onLongPress }: SharedHomeCardProps) {
+  const facts = listPropertyFacts(property);
+  return (
+    <Touchable
+      feedback="card"
+      accessibilityLabel={describeProperty(property)}
+      onPress={() => openProperty(property.id, { buyerId })}
+      onLongPress={onLongPress}
+      className="w-64 max-w-[80%] rounded-xl bg-surface"
+      style={shadows.card}
+    >
+      <CoverPhoto property={property} className="aspect-[3/2] rounded-t-xl" />
+      <View className="gap-0.5 p-3">
+        <Text variant="title3" weight="bold">
+          {formatPrice(property.price)}
+        </Text>
+        {facts.length > 0 && (
+          <Text variant="footnote" weight="medium">
+            {facts.join(' · ')}
+          </Text>
+        )}
+        <Text variant="footnote" color="secondary" numberOfLines={2}>
+          {formatStreet(property)}
+        </Text>
+        <PropertyBadges property={property} className="mt-1" />
+      </View>
+    </Touchable>
+  );
+}

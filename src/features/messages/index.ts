@@ -1,0 +1,3 @@
+export { useUnreadMessageCount } from './queries';
+export { ShareHomeSheet } from './ShareHomeSheet';
+export { useOpenThread } from './useOpenThread';
