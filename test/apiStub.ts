@@ -26,6 +26,8 @@ type Handler = (request: StubRequest) => unknown;
 
 const routes: { method: string; pattern: RegExp; handler: Handler; requests: StubRequest[] }[] = [];
 
+const dropFunctions: (() => void)[] = [];
+
 /**
  * Answers a route with a body, a `createProblem` response, or a function of the request that may
  * throw to drop the connection. The latest stub of a route wins. Returns the received requests.
@@ -57,8 +59,10 @@ export function createPage<Item>(items: Item[], nextCursor: string | null = null
   return { items, nextCursor };
 }
 
+/** Removes the stubs, and drops the requests that they still hold. */
 export function resetApiStub() {
   routes.length = 0;
+  dropFunctions.splice(0).forEach((drop) => drop());
 }
 
 /** Stands in for `fetch`. A route without a stub answers 501. */
@@ -76,10 +80,11 @@ export async function fetchFromStub(address: string, init: RequestInit): Promise
     body: init.body ? JSON.parse(String(init.body)) : undefined,
   };
   route.requests.push(request);
-  const abortion = new Promise((_resolve, reject) =>
-    init.signal?.addEventListener('abort', reject),
-  );
-  const reply = await Promise.race([route.handler(request), abortion]);
+  const abortion = new Promise((_resolve, reject) => {
+    init.signal?.addEventListener('abort', reject);
+    dropFunctions.push(reject);
+  });
+  const reply = await Promise.race([Promise.resolve(request).then(route.handler), abortion]);
   if (reply instanceof Response) return reply.clone();
   return reply === undefined ? new Response(null, { status: 204 }) : Response.json(reply);
 }

@@ -7,7 +7,7 @@ import { ApiError, createResponseError } from './ApiError';
 import { setServerReachable, useConnectivity } from './connectivity';
 import type { ApiPaths } from './types';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 // `Request` needs an absolute URL when it is built, and the device is unknown at import time.
 const PLACEHOLDER_ORIGIN = 'http://api.invalid';
@@ -25,6 +25,10 @@ async function fetchWithTimeout(request: Request): Promise<{ response: Response;
       signal: controller.signal,
     });
     const body = await response.text();
+    // A captive portal answers any request with its own page.
+    if (response.ok && response.headers.get('Content-Type')?.includes('html')) {
+      throw new TypeError(`${request.method} was answered with HTML, not JSON`);
+    }
     setServerReachable(true);
     return { response, body };
   } catch (error) {

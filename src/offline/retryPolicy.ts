@@ -1,4 +1,4 @@
-import { ApiError, hasErrorStatus, isTransientError } from '@/api';
+import { ApiError, hasErrorStatus, isTransientError } from '@/api/ApiError';
 
 /** The server keeps an Idempotency-Key for longer than this. */
 export const MAX_WRITE_AGE_MS = 14 * 24 * 60 * 60_000;

@@ -67,7 +67,7 @@ function openSocket(token: string): () => void {
 
   return () => {
     clearTimeout(retryTimer);
-    socket.off().disconnect();
+    socket.removeAllListeners().disconnect();
   };
 }
 

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from dormer.accounts.models import User
+from dormer.admin.alerts import notify_operators
 from dormer.core.database import db
 from dormer.core.errors import NotFoundError
 from dormer.core.pagination import PageQuery, fetch_page
@@ -40,12 +41,15 @@ def create_report(reporter: User, thread_id: str, request: ConductReportRequest)
         )
     enforce_rate_limit(REPORT_RATE_LIMIT, "report_conduct", reporter.id)
 
-    db.session.scalar(
+    report_id = db.session.scalar(
         insert(ConductReport)
         .values(reporter_id=reporter.id, reported_user_id=reported_user_id, **request.model_dump())
         .on_conflict_do_nothing()
         .returning(ConductReport.id)
     )
+    if report_id:
+        title = "A message was reported" if request.message_id else "A user was reported"
+        notify_operators(report_id, title, "Review it in the Admin tab.")
 
 
 def list_open_reports(query: PageQuery) -> ConductReportPage:

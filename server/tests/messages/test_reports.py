@@ -1,7 +1,9 @@
 import pytest
 
+from dormer.accounts.models import Role
 from dormer.core.pagination import PageQuery
 from dormer.messages import reports
+from tests.accounts.factories import UserFactory
 
 
 @pytest.fixture
@@ -32,6 +34,15 @@ def test_own_message_cannot_be_reported(buyer_client, send_text, send_report):
     response = send_report(messageId=send_text(buyer_client, "Mine").json["id"])
 
     assert response.json["code"] == "message_not_found"
+
+
+def test_repeated_report_alerts_the_operator_once(sign_in, send_report):
+    operator_client = sign_in(UserFactory(role=Role.OPERATOR))
+
+    send_report()
+    send_report()
+
+    assert operator_client.get("/notifications").json["unreadCount"] == 1
 
 
 def test_resolved_report_leaves_the_queue(send_report):

@@ -12,6 +12,7 @@ import {
   showToast,
 } from '@/ui';
 
+import { conductReasonLabels } from './labels';
 import { conductReportWrite, errorMessages } from './queuedWrites';
 import type { Thread } from './threadHistory';
 
@@ -83,13 +84,10 @@ export function ConductReportSheet({
         control={form.control}
         name="reason"
         label={t`What’s wrong?`}
-        options={[
-          { value: 'harassment', label: t`Harassment` },
-          { value: 'discrimination', label: t`Discrimination` },
-          { value: 'scam', label: t`Scam or fraud` },
-          { value: 'spam', label: t`Spam` },
-          { value: 'other', label: t`Something else` },
-        ]}
+        options={Object.entries(conductReasonLabels).map(([value, label]) => ({
+          value,
+          label: t(label),
+        }))}
       />
       <FormTextField
         control={form.control}

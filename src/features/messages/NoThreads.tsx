@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 
+import { useAgentLinkQuery } from '@/features/agent-link/queries';
 import { useCurrentUser } from '@/session';
 import { EmptyState } from '@/ui';
 
@@ -11,6 +12,7 @@ interface NoThreadsProps {
 export function NoThreads({ search, onLinkAgent }: NoThreadsProps) {
   const { t } = useLingui();
   const isBuyer = useCurrentUser().role === 'buyer';
+  const isPaused = useAgentLinkQuery({ enabled: isBuyer }).data?.link?.isPaused;
 
   if (search) {
     return (
@@ -28,6 +30,16 @@ export function NoThreads({ search, onLinkAgent }: NoThreadsProps) {
         icon="chatbubbles-outline"
         title={t`No conversations yet`}
         message={t`When a buyer links to you with your agent code, you can message them here.`}
+      />
+    );
+  }
+  if (isPaused) {
+    return (
+      <EmptyState
+        icon="pause"
+        tone="warning"
+        title={t`Messages are paused`}
+        message={t`We’re reviewing your agent’s license. Your conversation returns once it’s approved.`}
       />
     );
   }

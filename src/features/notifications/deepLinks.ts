@@ -26,7 +26,7 @@ export function getNotificationPath(
     letter: role === 'agent' ? `/clients/${id}?tab=letter` : '/approval-letter',
     message: `/threads/${id}`,
     agentStatus: role === 'agent' ? '/agent-status' : '/agent-link',
-    adminReview: '/admin',
+    adminReview: `/admin?tab=${id}`,
   };
   return new Map(Object.entries(paths)).get(kind);
 }
