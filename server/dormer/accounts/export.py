@@ -3,6 +3,7 @@
 from dormer.accounts.credentials import reauthenticate_user
 from dormer.accounts.models import User
 from dormer.accounts.schemas import DataExportResponse, ReauthenticationRequest, UserResponse
+from dormer.agents import export as agents
 from dormer.core.services import get_now
 from dormer.deals import export as deals
 from dormer.listings import export as listings
@@ -11,7 +12,7 @@ from dormer.notifications import export as notifications
 from dormer.preferences import export as preferences
 from dormer.triage import export as triage
 
-EXPORT_MODULES = [preferences, triage, listings, deals, messages, notifications]
+EXPORT_MODULES = [preferences, triage, listings, agents, deals, messages, notifications]
 
 
 def export_account(user: User, proof: ReauthenticationRequest) -> DataExportResponse:

@@ -6,6 +6,7 @@ from dormer.accounts.credentials import reauthenticate_user
 from dormer.accounts.models import LoginSession, User
 from dormer.accounts.schemas import ReauthenticationRequest, UserUpdateRequest
 from dormer.accounts.sessions import revoke_sessions
+from dormer.agents.unlinking import end_user_links
 from dormer.core.database import db
 
 
@@ -39,5 +40,6 @@ def _set_push_token(session: LoginSession, push_token: str | None) -> None:
 def delete_user(user: User, proof: ReauthenticationRequest) -> None:
     """Every table with personal data cascades from users."""
     reauthenticate_user(user, proof)
+    end_user_links(user)
     revoke_sessions(LoginSession.user_id == user.id)
     db.session.execute(delete(User).where(User.id == user.id))
