@@ -1,0 +1,1 @@
+export { EditSetScreen as default } from '@/features/preferences/EditSetScreen';

@@ -1,0 +1,24 @@
+import { shadows } from '@/theme';
+import { Icon, Text, Touchable, type IconName } from '@/ui';
+
+interface FloatingButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+export function FloatingButton({ icon, label, onPress }: FloatingButtonProps) {
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      onPress={onPress}
+      className="min-h-11 flex-row items-center gap-2 rounded-full bg-primary px-4"
+      style={shadows.floating}
+    >
+      <Icon name={icon} size={17} color="surface" />
+      <Text variant="subhead" weight="semibold" color="surface">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

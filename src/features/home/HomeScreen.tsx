@@ -1,0 +1,108 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { invalidateQueryKeys } from '@/api';
+import { NotificationBell } from '@/features/notifications';
+import { usePreferenceSetsQuery } from '@/features/preferences';
+import { selectSet, useActiveSet } from '@/features/preferences/activeSet';
+import { setKeys, type PreferenceSet } from '@/features/preferences/queries';
+import { PropertyCardSkeletons } from '@/features/property-card';
+import { prefetchTriageLists } from '@/features/triage';
+import { EmptyState, IconButton, QueryView, Screen, ScrollBody, SegmentedControl } from '@/ui';
+
+import { AllList } from './AllList';
+import { MapResults } from './MapResults';
+import { MatchedList } from './MatchedList';
+import { prefetchSetLists, type HomeMode } from './queries';
+import { openSetEditor } from './setActions';
+import { SetPicker } from './SetPicker';
+
+/** A new-match alert opens Home with its set, whose cached lists lack the new homes. */
+function useAlertedSet(): void {
+  const { setId } = useLocalSearchParams<{ setId?: string }>();
+  useEffect(() => {
+    if (!setId) return;
+    selectSet(setId);
+    void invalidateQueryKeys(setKeys.getSet(setId));
+    router.setParams({ setId: undefined });
+  }, [setId]);
+}
+
+function SetResults({ sets, set }: { sets: PreferenceSet[]; set: PreferenceSet }) {
+  const { t } = useLingui();
+  const [mode, setMode] = useState<HomeMode>('matched');
+  const [isNarrowed, setIsNarrowed] = useState(false);
+  const [showsMap, setShowsMap] = useState(false);
+
+  const header = (
+    <View className="gap-2 px-4 pb-1 pt-1.5">
+      <View className="-mr-1 flex-row items-center">
+        <SetPicker sets={sets} activeSet={set} />
+        <IconButton
+          icon="options-outline"
+          label={t`Edit this set`}
+          onPress={() => openSetEditor(set.id)}
+        />
+        <NotificationBell />
+      </View>
+      <View className="flex-row items-center gap-2">
+        <SegmentedControl
+          className="flex-1"
+          value={mode}
+          onChange={setMode}
+          options={[
+            { value: 'matched', label: t`Matched` },
+            { value: 'all', label: t`All` },
+          ]}
+        />
+        <IconButton
+          variant="surface"
+          icon={showsMap ? 'list' : 'map-outline'}
+          label={showsMap ? t`Show list` : t`Show map`}
+          onPress={() => setShowsMap(!showsMap)}
+        />
+      </View>
+    </View>
+  );
+
+  function renderResults() {
+    if (showsMap) return <MapResults set={set} mode={mode} isNarrowed={isNarrowed} />;
+    if (mode === 'matched') return <MatchedList key={set.id} set={set} />;
+    return (
+      <AllList key={set.id} set={set} isNarrowed={isNarrowed} onNarrowedChange={setIsNarrowed} />
+    );
+  }
+
+  return <Screen header={header}>{renderResults()}</Screen>;
+}
+
+export function HomeScreen() {
+  const { t } = useLingui();
+  const query = usePreferenceSetsQuery();
+  const sets = query.data;
+  const activeSet = useActiveSet(sets);
+  useAlertedSet();
+
+  useEffect(prefetchTriageLists, []);
+  useEffect(() => sets?.forEach((set) => prefetchSetLists(set.id)), [sets]);
+
+  if (sets && activeSet) return <SetResults sets={sets} set={activeSet} />;
+  return (
+    <Screen title={t`Home`} actions={<NotificationBell />}>
+      <ScrollBody>
+        <QueryView query={query} skeleton={<PropertyCardSkeletons />}>
+          {() => (
+            <EmptyState
+              icon="sparkles-outline"
+              title={t`Tell us what home looks like`}
+              message={t`Pick a place and describe how you live. We’ll find the homes that fit.`}
+              action={{ label: t`New set`, onPress: () => router.push('/sets/new') }}
+            />
+          )}
+        </QueryView>
+      </ScrollBody>
+    </Screen>
+  );
+}

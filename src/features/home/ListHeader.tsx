@@ -1,0 +1,25 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/ui';
+
+interface ListHeaderProps extends PropsWithChildren {
+  title: string;
+  order: string;
+}
+
+/** The count and the sort order, with an optional control at the end. */
+export function ListHeader({ title, order, children }: ListHeaderProps) {
+  return (
+    <View className="-mt-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="subhead" weight="semibold" aria-live="polite">
+        {title}
+      </Text>
+      {children ?? (
+        <Text variant="footnote" color="muted">
+          {order}
+        </Text>
+      )}
+    </View>
+  );
+}

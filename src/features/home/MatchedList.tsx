@@ -1,0 +1,89 @@
+import { plural, t } from '@lingui/core/macro';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { invalidateQueryKeys, type Schemas } from '@/api';
+import { setKeys, type PreferenceSet } from '@/features/preferences/queries';
+import { PropertyCardSkeletons } from '@/features/property-card';
+import { useRealtimeEvent } from '@/realtime';
+import { PagedList } from '@/ui';
+
+import { Discoveries } from './Discoveries';
+import { NoMatches } from './EmptyLists';
+import { FloatingButton } from './FloatingButton';
+import { HomeCard } from './HomeCard';
+import { ListHeader } from './ListHeader';
+import { useMatchesQuery } from './queries';
+
+type Row = Schemas['MatchItem'] | 'discoveries';
+
+const CARD_COUNT_BEFORE_DISCOVERIES = 4;
+
+export function MatchedList({ set }: { set: PreferenceSet }) {
+  const query = useMatchesQuery(set.id);
+  const { items: matches, matchCount } = query;
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const [hasNewMatches, setHasNewMatches] = useState(false);
+  useRealtimeEvent<Schemas['NotificationResponse']>('notification.new', ({ kind, refId }) => {
+    if (kind === 'newMatch' && refId === set.id) setHasNewMatches(true);
+  });
+
+  const rows = useMemo((): Row[] => {
+    if (matches.length === 0) return [];
+    const index = CARD_COUNT_BEFORE_DISCOVERIES;
+    return [...matches.slice(0, index), 'discoveries', ...matches.slice(index)];
+  }, [matches]);
+  const renderRow = useCallback(
+    ({ item }: { item: Row }) =>
+      item === 'discoveries' ? (
+        <Discoveries set={set} />
+      ) : (
+        <View className="pb-4">
+          <HomeCard item={item} setId={set.id} />
+        </View>
+      ),
+    [set],
+  );
+
+  function refreshSet(): void {
+    setHasNewMatches(false);
+    query.refresh();
+    void invalidateQueryKeys([...setKeys.getSet(set.id), 'discoveries'], setKeys.list);
+  }
+
+  function showNewMatches(): void {
+    refreshSet();
+    listRef.current?.scrollToTop({ animated: true });
+  }
+
+  return (
+    <View className="flex-1">
+      <PagedList
+        ref={listRef}
+        query={{ ...query, refresh: refreshSet }}
+        items={rows}
+        gap={0}
+        renderItem={renderRow}
+        keyExtractor={(row) => (row === 'discoveries' ? row : row.property.id)}
+        getItemType={(row) => typeof row}
+        ListHeaderComponent={
+          matchCount > 0 ? (
+            <ListHeader
+              title={plural(matchCount, { one: '# match', other: '# matches' })}
+              order={t`Best fit first`}
+            />
+          ) : null
+        }
+        skeleton={<PropertyCardSkeletons />}
+        empty={<NoMatches set={set} />}
+        endMessage={t`That’s every match for now`}
+      />
+      {hasNewMatches && (
+        <View className="absolute top-2 self-center">
+          <FloatingButton icon="arrow-up" label={t`New matches`} onPress={showNewMatches} />
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,128 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { describeArea, describeCriteria, purposeIcons } from '@/features/preferences';
+import { selectSet } from '@/features/preferences/activeSet';
+import { MAX_SET_COUNT, type PreferenceSet } from '@/features/preferences/queries';
+import { setLimitMessage } from '@/features/preferences/queuedWrites';
+import { Button, Icon, IconButton, IconCircle, Notice, Sheet, Text, Touchable } from '@/ui';
+
+import { openSetEditor } from './setActions';
+
+function summarizeSet(set: PreferenceSet): string {
+  return [describeArea(set), ...describeCriteria(set)].join(' · ');
+}
+
+interface SetOptionProps {
+  set: PreferenceSet;
+  isActive: boolean;
+  onSelect: () => void;
+  onEdit: () => void;
+}
+
+function SetOption({ set, isActive, onSelect, onEdit }: SetOptionProps) {
+  const { t } = useLingui();
+  const { name } = set;
+  const matchCount = plural(set.matchCount, { one: '# match', other: '# matches' });
+  const border = isActive ? 'border-accent' : 'border-border';
+  return (
+    <View className={`flex-row items-center rounded-lg border pr-1 ${border}`}>
+      <Touchable
+        feedback="row"
+        accessibilityRole="radio"
+        accessibilityLabel={`${name}, ${matchCount}`}
+        aria-checked={isActive}
+        onPress={onSelect}
+        className="flex-1 flex-row items-center gap-3 p-3 pr-0"
+      >
+        <IconCircle name={purposeIcons[set.purpose]} tone={isActive ? 'accent' : 'neutral'} />
+        <View className="flex-1">
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="footnote" color="secondary" numberOfLines={2}>
+            {summarizeSet(set)}
+          </Text>
+          <Text variant="footnote" weight="medium" color="accentText">
+            {matchCount}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton icon="create-outline" label={t`Edit ${name}`} onPress={onEdit} />
+    </View>
+  );
+}
+
+/** Home's title: the active set. Pressing it lists every set. */
+export function SetPicker({
+  sets,
+  activeSet,
+}: {
+  sets: PreferenceSet[];
+  activeSet: PreferenceSet;
+}) {
+  const { t } = useLingui();
+  const [isOpen, setIsOpen] = useState(false);
+  const [showsLimit, setShowsLimit] = useState(false);
+  const navigationAfterClose = useRef<() => void>(undefined);
+  const { name } = activeSet;
+
+  function closeSheet(navigate?: () => void): void {
+    navigationAfterClose.current = navigate;
+    setIsOpen(false);
+    setShowsLimit(false);
+  }
+
+  function startNewSet(): void {
+    if (sets.length >= MAX_SET_COUNT) setShowsLimit(true);
+    else closeSheet(() => router.push('/sets/new'));
+  }
+
+  return (
+    <>
+      <Touchable
+        feedback="row"
+        accessibilityLabel={t`${name}. Switch set`}
+        onPress={() => setIsOpen(true)}
+        className="min-h-11 flex-1 justify-center"
+      >
+        <View className="flex-row items-center gap-1">
+          <Text variant="title2" weight="bold" numberOfLines={1} className="shrink">
+            {name}
+          </Text>
+          <Icon name="chevron-down" size={19} color="accentText" />
+        </View>
+        <Text variant="footnote" color="secondary" numberOfLines={1}>
+          {summarizeSet(activeSet)}
+        </Text>
+      </Touchable>
+      <Sheet
+        visible={isOpen}
+        onClose={() => closeSheet()}
+        onClosed={() => navigationAfterClose.current?.()}
+        title={t`Your sets`}
+        subtitle={t`Each has its own preferences and matches.`}
+        footer={
+          <>
+            {showsLimit && <Notice tone="danger" message={t(setLimitMessage)} />}
+            <Button label={t`New set`} icon="add" variant="tinted" onPress={startNewSet} />
+          </>
+        }
+      >
+        {sets.map((set) => (
+          <SetOption
+            key={set.id}
+            set={set}
+            isActive={set.id === activeSet.id}
+            onSelect={() => {
+              selectSet(set.id);
+              closeSheet();
+            }}
+            onEdit={() => closeSheet(() => openSetEditor(set.id))}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}

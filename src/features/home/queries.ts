@@ -1,0 +1,72 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import {
+  api,
+  createPagedQueryOptions,
+  queryClient,
+  unwrapResponse,
+  usePagedQuery,
+  type Schemas,
+} from '@/api';
+import { setKeys } from '@/features/preferences/queries';
+
+export type HomeMode = 'matched' | 'all';
+export type HomeItem = Schemas['MatchItem'] | Schemas['AreaItem'];
+
+// A refetch can reorder the list, so a short absence does not cause one.
+const STALE_TIME_MS = 10 * 60_000;
+
+function getMatchesOptions(id: string) {
+  return {
+    queryKey: setKeys.getMatches(id),
+    fetchPage: (cursor?: string) =>
+      unwrapResponse(
+        api.GET('/preference-sets/{id}/matches', { params: { path: { id }, query: { cursor } } }),
+      ),
+    staleTime: STALE_TIME_MS,
+  };
+}
+
+function getAreaOptions(id: string, narrowed: boolean) {
+  return {
+    queryKey: [...setKeys.getSet(id), 'properties', { narrowed }],
+    fetchPage: (cursor?: string) =>
+      unwrapResponse(
+        api.GET('/preference-sets/{id}/properties', {
+          params: { path: { id }, query: { cursor, narrowed } },
+        }),
+      ),
+    staleTime: STALE_TIME_MS,
+  };
+}
+
+/** A dismissed home stays in the cache until the next fetch, so that undo restores its position. */
+export function useMatchesQuery(setId: string) {
+  const query = usePagedQuery(getMatchesOptions(setId));
+  const items = useMemo(
+    () => query.items.filter((item) => item.triageState !== 'dismissed'),
+    [query.items],
+  );
+  const dismissedCount = query.items.length - items.length;
+  return { ...query, items, matchCount: (query.data?.pages[0]?.totalCount ?? 0) - dismissedCount };
+}
+
+export function useAreaQuery(setId: string, narrowed: boolean) {
+  return usePagedQuery(getAreaOptions(setId, narrowed));
+}
+
+export function useDiscoveriesQuery(id: string) {
+  return useQuery({
+    queryKey: [...setKeys.getSet(id), 'discoveries'],
+    queryFn: () =>
+      unwrapResponse(api.GET('/preference-sets/{id}/discoveries', { params: { path: { id } } })),
+    staleTime: STALE_TIME_MS,
+  });
+}
+
+/** Caches the first page of both lists, so that switching set or mode waits for no request. */
+export function prefetchSetLists(setId: string): void {
+  void queryClient.prefetchInfiniteQuery(createPagedQueryOptions(getMatchesOptions(setId)));
+  void queryClient.prefetchInfiniteQuery(createPagedQueryOptions(getAreaOptions(setId, false)));
+}

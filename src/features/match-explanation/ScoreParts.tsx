@@ -1,0 +1,40 @@
+import { useLingui } from '@lingui/react/macro';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { Text } from '@/ui';
+
+interface ScorePartProps {
+  label: string;
+  share: number;
+  maximum: number;
+}
+
+function ScorePart({ label, share, maximum }: ScorePartProps) {
+  const { t } = useLingui();
+  const points = Math.round(share * maximum * 10) / 10;
+  return (
+    <View accessible className="flex-1 gap-1">
+      <View className="h-1.5 overflow-hidden rounded-full bg-track">
+        <View className="h-full rounded-full bg-accent" style={{ width: `${share * 100}%` }} />
+      </View>
+      <Text variant="footnote" weight="semibold">
+        {label}
+      </Text>
+      <Text variant="caption" color="muted" className="-mt-1">
+        {t`${points} of ${maximum}`}
+      </Text>
+    </View>
+  );
+}
+
+export function ScoreParts({ explanation }: { explanation: Schemas['MatchExplanation'] }) {
+  const { t } = useLingui();
+  return (
+    <View className="flex-row gap-3">
+      <ScorePart label={t`Must-haves`} share={explanation.mustHaveShare} maximum={60} />
+      <ScorePart label={t`Lifestyle`} share={explanation.fit} maximum={25} />
+      <ScorePart label={t`Your taste`} share={explanation.learnedWeight} maximum={15} />
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { MatchExplanation } from './MatchExplanation';

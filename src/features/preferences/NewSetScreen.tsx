@@ -1,0 +1,43 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { EmptyState, Screen } from '@/ui';
+
+import { SetEditor } from './editor/SetEditor';
+import { EMPTY_SET_VALUES } from './editor/setForm';
+import { decodeArea, type AreaParams } from './openNewSet';
+import { MAX_SET_COUNT, usePreferenceSetsQuery } from './queries';
+import { setLimitMessage } from './queuedWrites';
+
+export function NewSetScreen() {
+  const { t } = useLingui();
+  const params = useLocalSearchParams<AreaParams>();
+  const sets = usePreferenceSetsQuery().data;
+  // Saving adds to the list, which must not replace the form while it is still on screen.
+  const [initialSetCount] = useState(sets?.length ?? 0);
+
+  if (initialSetCount >= MAX_SET_COUNT) {
+    return (
+      <Screen title={t`New set`}>
+        <EmptyState
+          icon="albums-outline"
+          title={t`You’ve reached the limit`}
+          message={t(setLimitMessage)}
+          action={{ label: t`Back to Home`, onPress: () => router.dismissTo('/home') }}
+        />
+      </Screen>
+    );
+  }
+  const isFirstSet = initialSetCount === 0;
+  return (
+    <SetEditor
+      title={isFirstSet ? t`Describe your home` : t`New set`}
+      initialValues={{
+        ...EMPTY_SET_VALUES,
+        ...decodeArea(params),
+        name: isFirstSet ? t`Main home` : '',
+      }}
+    />
+  );
+}

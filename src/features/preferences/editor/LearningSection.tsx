@@ -1,0 +1,70 @@
+import { useLingui } from '@lingui/react/macro';
+import { View } from 'react-native';
+
+import { api, getErrorMessage, invalidateQueryKeys, unwrapResponse, useApiMutation } from '@/api';
+import { Button, confirmAction, Icon, showToast, Text } from '@/ui';
+
+import { describeTendency } from '../labels';
+import { setKeys, useLearningQuery } from '../queries';
+import { EditorSection } from './EditorSection';
+
+export function LearningSection({ setId }: { setId: string }) {
+  const { t } = useLingui();
+  const learning = useLearningQuery(setId).data;
+  const reset = useApiMutation({
+    send: (_variables, headers) =>
+      unwrapResponse(
+        api.DELETE('/preference-sets/{id}/learning', { params: { path: { id: setId } }, headers }),
+      ),
+    onSuccess: () => invalidateQueryKeys(setKeys.getSet(setId)),
+    onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+  });
+  if (!learning) return null;
+
+  async function confirmReset(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t`Reset what we’ve learned?`,
+      message: t`This set will rank on your preferences alone. Your saved and dismissed homes stay.`,
+      confirmLabel: t`Reset`,
+      destructive: true,
+    });
+    if (isConfirmed) reset.mutate();
+  }
+
+  return (
+    <EditorSection
+      title={t`What we’ve learned`}
+      subtitle={
+        learning.tendencies.length === 0
+          ? t`Nothing yet. As you save and dismiss homes, we’ll pick up on your taste.`
+          : undefined
+      }
+    >
+      {learning.tendencies.map((tendency) => {
+        const description = describeTendency(tendency);
+        const isPositive = tendency.direction === 'saves';
+        return (
+          <View key={description} className="flex-row gap-2.5">
+            <Icon
+              name={isPositive ? 'trending-up' : 'trending-down'}
+              size={19}
+              color={isPositive ? 'success' : 'muted'}
+            />
+            <Text variant="callout" className="flex-1">
+              {description}
+            </Text>
+          </View>
+        );
+      })}
+      {learning.homeCount > 0 && (
+        <Button
+          label={t`Reset learning`}
+          variant="secondary"
+          size="small"
+          loading={reset.isPending}
+          onPress={() => void confirmReset()}
+        />
+      )}
+    </EditorSection>
+  );
+}

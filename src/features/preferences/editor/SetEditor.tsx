@@ -1,0 +1,134 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { plural, t } from '@lingui/core/macro';
+import { router } from 'expo-router';
+import { Controller, useForm } from 'react-hook-form';
+
+import { applyErrorToForm, type Schemas } from '@/api';
+import { PushPermissionCard } from '@/features/notifications';
+import { useCurrentUser } from '@/session';
+import {
+  ActionBar,
+  Button,
+  confirmAction,
+  FormScreen,
+  GroupedList,
+  SwitchRow,
+  useDiscardGuard,
+} from '@/ui';
+
+import type { PreferenceSet, SetValues } from '../queries';
+import { deleteSetWrite, errorMessages } from '../queuedWrites';
+import { createSet, updateSet } from '../saveSet';
+import { AreaSection } from './AreaSection';
+import { BasicsSection } from './BasicsSection';
+import { LearningSection } from './LearningSection';
+import { LifestyleSection } from './LifestyleSection';
+import { MustHavesSection } from './MustHavesSection';
+import { NameSection } from './NameSection';
+import { createSetSchema } from './setForm';
+import { useDraftPreview } from './useDraftPreview';
+
+interface SetEditorProps {
+  title: string;
+  initialValues: SetValues;
+  /** The set being edited; absent for a new one. */
+  set?: PreferenceSet;
+}
+
+function describePreview({ fitCount, areaCount }: Schemas['Preview']): string {
+  if (areaCount === 0) return t`No homes are listed in this area right now`;
+  if (fitCount === 0) return t`No homes fit yet. Loosen a filter, or save and we’ll watch.`;
+  return plural(fitCount, { one: '# home fits right now', other: '# homes fit right now' });
+}
+
+export function SetEditor({ title, initialValues, set }: SetEditorProps) {
+  const user = useCurrentUser();
+  const form = useForm({ resolver: zodResolver(createSetSchema()), defaultValues: initialValues });
+  const { control } = form;
+  const { errors, isDirty, isSubmitting } = form.formState;
+  const { allowLeave } = useDiscardGuard(isDirty);
+  const preview = useDraftPreview(control, set?.id);
+
+  function leaveEditor(): void {
+    allowLeave();
+    router.dismissTo('/home');
+  }
+
+  const saveValues = form.handleSubmit(async (values) => {
+    try {
+      await (set ? updateSet(set, values) : createSet(values, user.id));
+      leaveEditor();
+    } catch (error) {
+      applyErrorToForm(error, form, errorMessages);
+    }
+  });
+
+  async function confirmDeletion({ id, name }: PreferenceSet): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t`Delete “${name}”?`,
+      message: t`Its matches and alerts go with it. Your saved homes stay.`,
+      confirmLabel: t`Delete`,
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    leaveEditor();
+    deleteSetWrite.enqueue({ id, name });
+  }
+
+  // The area field can be far above the button, and cannot take focus as the text fields do.
+  const footerError = errors.root?.message ?? errors.zips?.message;
+  const footer = (
+    <ActionBar
+      caption={preview?.hasArea ? describePreview(preview) : undefined}
+      error={footerError}
+    >
+      <Button
+        label={t`Save and see matches`}
+        loading={isSubmitting}
+        className="flex-1"
+        onPress={() => void saveValues()}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <FormScreen title={title} footer={footer}>
+      <AreaSection
+        form={form}
+        hasNoListings={preview?.hasArea === true && preview.areaCount === 0}
+      />
+      <LifestyleSection control={control} preview={preview} />
+      <BasicsSection control={control} />
+      <MustHavesSection control={control} />
+      <NameSection control={control} />
+      <Controller
+        control={control}
+        name="alertsOn"
+        render={({ field }) => (
+          <>
+            <GroupedList>
+              <SwitchRow
+                icon="notifications-outline"
+                title={t`Alert me about new matches`}
+                subtitle={t`At most once an hour`}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            </GroupedList>
+            {field.value && <PushPermissionCard />}
+          </>
+        )}
+      />
+      {set && (
+        <>
+          <LearningSection setId={set.id} />
+          <Button
+            label={t`Delete this set`}
+            variant="dangerText"
+            onPress={() => void confirmDeletion(set)}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+}
