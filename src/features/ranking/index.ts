@@ -1,0 +1,1 @@
+export { useAttributeLabel } from './attributeLabels';
