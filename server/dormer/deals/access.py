@@ -73,16 +73,16 @@ def get_deal_row(model: type[Deal], viewer: User, deal_id: UUID) -> DealRow:
 def fetch_deal_page(
     model: type[Deal], viewer: User, query: DealQuery, buyer_id: UUID | None
 ) -> tuple[Sequence[DealRow], str | None]:
-    """Return the most recently updated rows first. An agent may narrow them to `buyer_id`."""
+    """Return open rows, then closed ones, each latest first. Only an agent passes `buyer_id`."""
     statement = select_deals(model, viewer)
     if buyer_id:
         statement = statement.where(model.link_id == require_client(viewer.id, buyer_id).id)
     if query.property_id:
         statement = statement.where(model.property_id == query.property_id)
+    is_open = model.state.in_(model.OPEN_STATES)
     if query.stage:
-        is_open = model.state.in_(model.OPEN_STATES)
         statement = statement.where(is_open if query.stage == DealStage.OPEN else ~is_open)
-    return fetch_page(statement, query, [model.updated_at, model.id])
+    return fetch_page(statement, query, [is_open, model.updated_at, model.id])
 
 
 def load_response_fields(rows: Sequence[DealRow]) -> list[dict[str, Any]]:

@@ -34,6 +34,16 @@ def test_stage_separates_open_from_closed_showings(buyer_client, link):
     assert list_ids(buyer_client, stage="closed") == {str(declined.id)}
 
 
+def test_open_showing_is_paged_before_a_later_closed_one(buyer_client, link, clock):
+    ShowingFactory(link=link)
+    clock.advance(hours=1)
+    declined = ShowingFactory(link=link, state=ShowingState.DECLINED)
+
+    cursor = buyer_client.get("/showings", query={"limit": 1}).json["nextCursor"]
+
+    assert list_ids(buyer_client, cursor=cursor) == {str(declined.id)}
+
+
 @pytest.mark.parametrize(("offset_minutes", "expected_count"), [(-30, 1), (0, 1), (59, 1), (60, 0)])
 def test_slot_within_an_hour_of_a_confirmed_showing_overlaps(
     agent, agent_client, link, offset_minutes, expected_count
