@@ -33,8 +33,8 @@ interface HomeMapProps {
 }
 
 const COUNT_PILL_HEIGHT = 48;
-/** The room for Home's floating List button. */
-const LIST_BUTTON_HEIGHT = 52;
+/** Keeps the attribution visible below a card. */
+const ATTRIBUTION_CLEARANCE = 14;
 
 export function HomeMap({ preferenceSet, mode, narrowed = false, list }: HomeMapProps) {
   const { t } = useLingui();
@@ -63,6 +63,8 @@ export function HomeMap({ preferenceSet, mode, narrowed = false, list }: HomeMap
     if (isMatched) return plural(homeCount, { one: '# match', other: '# matches' });
     if (!view)
       return plural(homeCount, { one: '# home on this phone', other: '# homes on this phone' });
+    if (narrowed)
+      return plural(homeCount, { one: '# home fits this set', other: '# homes fit this set' });
     return plural(homeCount, { 0: 'No homes here', one: '# home', other: '# homes' });
   }
 
@@ -89,7 +91,7 @@ export function HomeMap({ preferenceSet, mode, narrowed = false, list }: HomeMap
     );
   }
 
-  const cardBottom = bottomClearance + LIST_BUTTON_HEIGHT;
+  const cardBottom = bottomClearance + ATTRIBUTION_CLEARANCE;
   return (
     <View className="flex-1">
       <MapView
