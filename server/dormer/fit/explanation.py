@@ -5,11 +5,9 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
-from dormer.fit.scorer import FULL_EVIDENCE, NEUTRAL_FIT, Preference, unpack_vectors
-from dormer.fit.spans import Span, find_span
+from dormer.fit.scorer import NEUTRAL_FIT, Preference, unpack_vectors
+from dormer.fit.spans import NO_SENTENCE, Span, find_span
 
-# Weaker evidence is inferred (a condo probably has no workshop). It moves the fit but is not shown.
-MIN_STATED_EVIDENCE = 0.7 * FULL_EVIDENCE
 MAX_QUOTE_LENGTH = 220
 MAX_REASON_QUOTE_LENGTH = 80
 
@@ -55,29 +53,31 @@ def explain_fit(
     """
     values = unpack_vectors(vector)[0]
     evidence = []
-    met: list[tuple[Preference, Span | None]] = []
+    met: list[tuple[Preference, Span]] = []
     for preference in preferences:
         index = ATTRIBUTE_INDEXES[preference.key]
-        agreement = int(values[index]) * preference.sign
-        if abs(agreement) < MIN_STATED_EVIDENCE:
+        span = find_span(spans, index) if values[index] else None
+        if span is None:
             evidence.append(Evidence(preference, EvidenceStatus.NOT_MENTIONED, None))
             continue
-        span = find_span(spans, index)
-        status = EvidenceStatus.MET if agreement > 0 else EvidenceStatus.CONTRADICTED
-        quote = extract_quote(description, span, MAX_QUOTE_LENGTH) if span else None
+        is_met = int(values[index]) * preference.sign > 0
+        status = EvidenceStatus.MET if is_met else EvidenceStatus.CONTRADICTED
+        quote = extract_quote(description, span, MAX_QUOTE_LENGTH)
         evidence.append(Evidence(preference, status, quote))
-        if agreement > 0:
+        if is_met:
             met.append((preference, span))
 
     if not met or fit <= NEUTRAL_FIT:
         return FitExplanation(evidence, None)
-    preference, span = next((item for item in met if item[1]), met[0])
-    quote = extract_quote(description, span, MAX_REASON_QUOTE_LENGTH) if span else None
+    preference, span = next((item for item in met if item[1] != NO_SENTENCE), met[0])
+    quote = extract_quote(description, span, MAX_REASON_QUOTE_LENGTH)
     return FitExplanation(evidence, Reason(preference, quote))
 
 
-def extract_quote(description: str, span: Span, max_length: int) -> str:
+def extract_quote(description: str, span: Span, max_length: int) -> str | None:
     """Return the span's sentence, cut at word boundaries to max_length around its focus."""
+    if span == NO_SENTENCE:
+        return None
     start = max(span.start, min(span.focus - max_length // 2, span.end - max_length))
     end = min(span.end, start + max_length)
     words = description[start:end].split()

@@ -1,4 +1,8 @@
-"""The stored form of the sentences that a listing's evidence came from."""
+"""The stored form of the sentences that a listing's evidence came from.
+
+Only an attribute that the listing states has a span. Inferred evidence (a condo probably has no
+workshop) moves the fit but has none, so it is never shown.
+"""
 
 import struct
 from collections.abc import Mapping
@@ -13,6 +17,10 @@ class Span(NamedTuple):
     start: int
     end: int
     focus: int
+
+
+# For an attribute that is stated but has no sentence to quote, such as a structured feature.
+NO_SENTENCE = Span(0, 0, 0)
 
 
 def pack_spans(spans_by_attribute_index: Mapping[int, Span]) -> bytes:

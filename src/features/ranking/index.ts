@@ -1,1 +1,2 @@
 export { useAttributeLabel } from './attributeLabels';
+export { rerankCachedMatches } from './rerankCachedMatches';

@@ -1,0 +1,1 @@
+"""Trains and evaluates the lifestyle model. See docs/lifestyle-model.md."""

@@ -1,0 +1,1 @@
+"""Ranking quality on model-labelled notes and descriptions. Needs no training package."""

@@ -1,0 +1,230 @@
+"""Generates labelled notes and descriptions from phrases, carriers and background text."""
+
+from collections import Counter
+from dataclasses import dataclass, replace
+from itertools import accumulate
+from random import Random
+from typing import Generic, TypeVar
+
+from training.carriers import LIST_SLOT, STRENGTHS, Carrier, Polarity
+from training.concepts import RESIDENTS, Catalog, Detector, Form, PhraseGroup, Side
+from training.labels import Label, Labeler
+from training.text_rules import Words, split_words
+from training.vocabulary import GROUP_WORD, UNKNOWN_WORD
+
+UNSUPERVISED = -1
+PLACE_WORDS = {"neighborhood", "area", "community", "street", "building"}
+ADJECTIVES = split_words("beautiful nice lovely really very great wonderful pretty truly groupterm")
+FUNCTION_WORDS = split_words("a the my our some really also just very all of and to for is")
+CLAUSE_JOINS = {
+    Side.NOTE: [".", ".", ".", ".", ",", ",", ",", "and", ", and", "but", "so", "with", "\n", ""],
+    Side.LISTING: [".", ".", ".", ".", ",", ",", ",", "and", "and", "with", "with", "\n", "", ""],
+}
+# Shares of clauses that are background text, look-alikes, and phrases with the key word replaced.
+NEGATIVE_SHARES = {Side.NOTE: (0.14, 0.09, 0.04), Side.LISTING: (0.22, 0.12, 0.12)}
+
+Item = TypeVar("Item")
+
+
+@dataclass(frozen=True)
+class Segment:
+    words: Words
+    label: Label = Label()
+    polarity: int = UNSUPERVISED
+    strength: int = UNSUPERVISED
+
+
+class WeightedItems(Generic[Item]):
+    def __init__(self, items: list[Item], weights: list[float]) -> None:
+        self._items = items
+        self._cumulative_weights = list(accumulate(weights))
+
+    def choose_item(self, random: Random) -> Item:
+        return random.choices(self._items, cum_weights=self._cumulative_weights)[0]
+
+
+class ExampleGenerator:
+    def __init__(
+        self,
+        side: Side,
+        catalog: Catalog,
+        carriers: list[Carrier],
+        background: list[list[Words]],
+        random: Random,
+    ) -> None:
+        self._side = side
+        self._catalog = catalog
+        self._random = random
+        self._labeler = Labeler(catalog, side)
+        self._groups = [group for group in catalog.groups if side in group.sides]
+        side_carriers = [carrier for carrier in carriers if carrier.side is side]
+        self._carriers = WeightedItems(
+            [(carrier, self._select_fillers(carrier)) for carrier in side_carriers],
+            [carrier.weight for carrier in side_carriers],
+        )
+        self._look_alikes = self._weigh_groups([g for g in self._groups if not g.form])
+        self._positives = self._weigh_groups([g for g in self._groups if g.form])
+        self._background = WeightedItems(background, [len(p) ** 0.6 for p in background])
+        concept_words = {(g.concept_key, w) for g in self._groups for p in g.phrases for w in p}
+        self._concept_counts = Counter(word for _, word in concept_words)
+        self._background_words = sorted({w for phrases in background for p in phrases for w in p})
+
+    def generate_text(self, max_length: int) -> list[Segment]:
+        """Return segments with exactly max_length words, starting and ending at a sentence end."""
+        segments = [Segment((".",))]
+        length = 1
+        previous_is_heading = False
+        for _ in range(max_length // 3):
+            clause = self._generate_clause()
+            is_heading = any(":" in segment.words for segment in clause)
+            join = self._random.choice(CLAUSE_JOINS[self._side])
+            if previous_is_heading and not (is_heading and join == "\n"):
+                join = "."
+            if length > 1:
+                clause.insert(0, Segment(split_words(join)))
+            clause_length = sum(len(segment.words) for segment in clause)
+            if length + clause_length < max_length:
+                segments += clause
+                length += clause_length
+                previous_is_heading = is_heading
+            if length > max_length - 4:
+                break
+        segments.append(Segment((".",) * (max_length - length)))
+        return [segment for segment in segments if segment.words]
+
+    def _generate_clause(self) -> list[Segment]:
+        if self._random.random() < 0.8 * sum(NEGATIVE_SHARES[self._side]):
+            return [self._generate_negative()]
+        carrier, fillers = self._carriers.choose_item(self._random)
+        segments = []
+        for part in self._random.choice(self._random.choice(carrier.frames_by_pattern)):
+            if isinstance(part, tuple):
+                words = self._insert_word(part, FUNCTION_WORDS) if self._flip_coin(0.08) else part
+                segments.append(Segment(words, self._labeler.label_context(words)))
+            else:
+                segments += self._fill_slot(part, carrier, fillers)
+        return segments
+
+    def _fill_slot(
+        self, slot: str, carrier: Carrier, fillers: WeightedItems[PhraseGroup]
+    ) -> list[Segment]:
+        if slot == LIST_SLOT:
+            count = self._random.randint(1, 5)
+            separator = self._random.choice([",", ",", ",", "\n"])
+            last_separator = self._random.choice([separator, "and", ", and"])
+        else:
+            count = (
+                1 if carrier.filler == "statements" else self._random.choice([1] * 8 + [2, 2, 3])
+            )
+            separator = ","
+            is_positive = carrier.polarity in (Polarity.PLAIN, Polarity.SHARED)
+            last_separator = self._random.choice(["and", "and a", "or"] if is_positive else ["or"])
+        segments = []
+        for index in range(count):
+            if index:
+                join = last_separator if index == count - 1 else separator
+                segments.append(Segment(split_words(join)))
+            if self._flip_coin(0.2 * sum(NEGATIVE_SHARES[self._side]) + 0.03):
+                segments.append(self._generate_negative())
+            else:
+                segments.append(self._generate_phrase(fillers.choose_item(self._random), carrier))
+        return segments
+
+    def _generate_phrase(self, group: PhraseGroup, carrier: Carrier) -> Segment:
+        phrase = self._random.choice(group.phrases)
+        polarity: int = carrier.polarity
+        if group.concept_key == RESIDENTS:
+            polarity = Polarity.IGNORED
+        elif group.form is Form.IDIOM:
+            # "can't climb stairs" also reads correctly as a negated "stairs".
+            is_literal = self._labeler.has_nested_opposite(phrase, group.concept_key)
+            polarity = UNSUPERVISED if is_literal else Polarity.IGNORED
+        label = self._labeler.label_phrase(phrase, group)
+        return self._vary_segment(
+            Segment(phrase, label, polarity, STRENGTHS.index(carrier.strength))
+        )
+
+    def _vary_segment(self, segment: Segment) -> Segment:
+        words = segment.words
+        if self._side is Side.NOTE and words[-1] in PLACE_WORDS and self._flip_coin(0.25):
+            # "quiet Christian neighborhood" is still a quiet neighborhood.
+            index = self._labeler.get_index(Detector(RESIDENTS, Form.STATEMENT))
+            label = replace(segment.label, positive=(*segment.label.positive, index))
+            return replace(segment, words=(*words[:-1], GROUP_WORD, words[-1]), label=label)
+        if len(words) > 1 and self._flip_coin(0.18) and PLACE_WORDS.isdisjoint(words):
+            is_adjective = self._flip_coin(0.6)
+            words = self._insert_word(words, ADJECTIVES if is_adjective else FUNCTION_WORDS)
+        elif len(words) > 3 and self._flip_coin(0.15):
+            index = self._random.randrange(len(words))
+            if words[index] in FUNCTION_WORDS:
+                words = words[:index] + words[index + 1 :]
+        return replace(segment, words=words)
+
+    def _insert_word(self, words: Words, candidates: Words) -> Words:
+        if len(words) < 2:
+            return words
+        index = self._random.randrange(1, len(words))
+        word = UNKNOWN_WORD if self._flip_coin(0.3) else self._random.choice(candidates)
+        return (*words[:index], word, *words[index:])
+
+    def _generate_negative(self) -> Segment:
+        generators = [self._choose_background, self._choose_look_alike, self._generate_near_miss]
+        return self._random.choices(generators, NEGATIVE_SHARES[self._side])[0]()
+
+    def _choose_background(self) -> Segment:
+        if self._flip_coin(0.2):
+            words = tuple(self._choose_any_word() for _ in range(self._random.randint(1, 5)))
+            return Segment(words, self._labeler.label_context(words))
+        words = self._random.choice(self._background.choose_item(self._random))
+        is_known = self._labeler.is_known_phrase(words)
+        return Segment(words, self._labeler.label_context(words) if is_known else Label())
+
+    def _choose_look_alike(self) -> Segment:
+        group = self._look_alikes.choose_item(self._random)
+        phrase = self._random.choice(group.phrases)
+        return Segment(phrase, self._labeler.label_phrase(phrase, group))
+
+    def _generate_near_miss(self) -> Segment:
+        """Replace a phrase's most specific words, so that the common ones alone mean nothing."""
+        phrase = self._random.choice(self._positives.choose_item(self._random).phrases)
+        ranked_words = sorted(phrase, key=self._concept_counts.__getitem__)
+        replaced_words = ranked_words[: (len(phrase) + 1) // 2]
+        words = tuple(self._choose_any_word() if w in replaced_words else w for w in phrase)
+        return Segment(words, self._labeler.label_context(words))
+
+    def _choose_any_word(self) -> str:
+        return UNKNOWN_WORD if self._flip_coin(0.4) else self._random.choice(self._background_words)
+
+    def _select_fillers(self, carrier: Carrier) -> WeightedItems[PhraseGroup]:
+        groups = [group for group in self._groups if self._fits_carrier(group, carrier)]
+        if not carrier.concept_keys:
+            return self._weigh_groups(groups)
+        # Each listed concept gets the same share, however many patterns it has.
+        groups = [g for key in carrier.concept_keys for g in groups if g.concept_key == key]
+        group_counts = Counter(group.concept_key for group in groups)
+        shares = Counter(carrier.concept_keys)
+        return WeightedItems(
+            groups, [shares[g.concept_key] / group_counts[g.concept_key] for g in groups]
+        )
+
+    def _fits_carrier(self, group: PhraseGroup, carrier: Carrier) -> bool:
+        if group.form is None:
+            return False
+        if carrier.filler == "statements":
+            is_plain = carrier.polarity is Polarity.PLAIN
+            return group.form is not Form.NAME and (is_plain or group.form is Form.STATEMENT)
+        if carrier.filler == "names":
+            return group.form is Form.NAME or (group.form is Form.HINT and not carrier.concept_keys)
+        is_unwelcome = self._catalog.concepts[group.concept_key].is_unwelcome
+        return group.form is Form.NAME and is_unwelcome == (carrier.filler == "unwelcome")
+
+    def _weigh_groups(self, groups: list[PhraseGroup]) -> WeightedItems[PhraseGroup]:
+        weights = []
+        for group in groups:
+            weight = 1 + min(len(group.phrases), 150) ** 0.5
+            is_borrowed = self._side is Side.NOTE and group.field_name == "listing"
+            weights.append(0.25 * weight if is_borrowed else weight)
+        return WeightedItems(groups, weights)
+
+    def _flip_coin(self, probability: float) -> bool:
+        return self._random.random() < probability

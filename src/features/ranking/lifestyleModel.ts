@@ -1,0 +1,84 @@
+import { getDevice, type ModelSession, type ModelTensor } from '@/device';
+
+import modelAsset from '../../../server/dormer/fit/model/lifestyle.onnx';
+import config from '../../../server/dormer/fit/model/tokenizer.json';
+import { createNoteTokenizer, SENTENCE_END_ID } from './tokenizer';
+
+export const MODEL_VERSION = config.modelVersion;
+const VECTOR_SIZE = config.attributeKeys.length;
+
+export interface NoteScores {
+  /** The sign of each attribute that the note asks for (1) or rules out (-1). */
+  signsByKey: Map<string, number>;
+  /** One fit from 0 to 1 per listing vector. */
+  fits: number[];
+}
+
+interface LoadedModel {
+  session: ModelSession;
+  tokenizeNote(note: string): number[];
+}
+
+let loadedModel: LoadedModel | undefined;
+
+/** `listingVectors` are in base64, as matches carry them. Rejects if the runtime fails. */
+export async function scoreNote(
+  note: string,
+  removedKeys: readonly string[],
+  listingVectors: readonly string[],
+): Promise<NoteScores> {
+  loadedModel ??= {
+    session: await getDevice().loadModel(modelAsset),
+    tokenizeNote: createNoteTokenizer(config),
+  };
+  const { session, tokenizeNote } = loadedModel;
+
+  const mask = config.attributeKeys.map((key) => (removedKeys.includes(key) ? 0 : 1));
+  const weights = await computeOutput(session, 'preference_vector', {
+    note_token_ids: createIdTensor(tokenizeNote(note)),
+    attribute_mask: createFloatTensor(mask),
+  });
+  const fits = await computeOutput(session, 'fits', {
+    preference_vectors: { type: 'int8', data: Int8Array.from(weights), dims: [1, VECTOR_SIZE] },
+    listing_vectors: {
+      type: 'int8',
+      data: Int8Array.from(listingVectors.map(atob).join(''), (byte) => byte.charCodeAt(0)),
+      dims: [1, listingVectors.length, VECTOR_SIZE],
+    },
+  });
+
+  const signs = config.attributeKeys.map((key, i) => [key, Math.sign(weights[i] ?? 0)] as const);
+  return { signsByKey: new Map(signs.filter(([, sign]) => sign !== 0)), fits };
+}
+
+async function computeOutput(
+  session: ModelSession,
+  outputName: string,
+  inputs: Record<string, ModelTensor>,
+): Promise<number[]> {
+  const outputs = await session.run({ ...createIdleInputs(), ...inputs }, [outputName]);
+  const output = outputs[outputName];
+  if (!output) throw new Error(`The model has no output ${outputName}`);
+  return Array.from(output.data);
+}
+
+/** The runtime requires every input on every run. These make the unused branches trivial. */
+function createIdleInputs(): Record<string, ModelTensor> {
+  const zeros = new Array<number>(VECTOR_SIZE).fill(0);
+  return {
+    note_token_ids: createIdTensor([SENTENCE_END_ID]),
+    attribute_mask: createFloatTensor(zeros),
+    listing_token_ids: createIdTensor([SENTENCE_END_ID]),
+    listing_facts: createFloatTensor(zeros),
+    preference_vectors: { type: 'int8', data: Int8Array.from(zeros), dims: [1, VECTOR_SIZE] },
+    listing_vectors: { type: 'int8', data: Int8Array.from(zeros), dims: [1, 1, VECTOR_SIZE] },
+  };
+}
+
+function createIdTensor(ids: number[]): ModelTensor {
+  return { type: 'int32', data: Int32Array.from(ids), dims: [ids.length] };
+}
+
+function createFloatTensor(values: number[]): ModelTensor {
+  return { type: 'float32', data: Float32Array.from(values), dims: [values.length] };
+}

@@ -1,0 +1,4 @@
+declare module '*.onnx' {
+  const assetModule: number;
+  export default assetModule;
+}
