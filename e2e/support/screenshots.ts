@@ -50,7 +50,15 @@ function trackRequests(page: Page) {
   /** Resolves once no request has run for long enough that animations have ended too. */
   async function waitUntilQuiet() {
     lastActivityAt = Date.now();
-    const isQuiet = () => openRequests.size === 0 && Date.now() - lastActivityAt > QUIET_PERIOD_MS;
+    async function isQuiet() {
+      const quietSince = lastActivityAt;
+      if (openRequests.size > 0 || Date.now() - quietSince < QUIET_PERIOD_MS) return false;
+      // A busy page may be about to start a request.
+      await page.evaluate(
+        () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 })),
+      );
+      return openRequests.size === 0 && lastActivityAt === quietSince;
+    }
     await expect.poll(isQuiet, { intervals: [100], timeout: 30_000 }).toBe(true);
   }
   return { endRequest, waitUntilQuiet };
@@ -66,7 +74,8 @@ async function captureState(
   page.on('pageerror', (error) => expect.soft(error, `${state}: uncaught error`).toBeUndefined());
   await simulateState(page, state, screen, (route) => endRequest(route.request()));
   await page.goto(path);
-  await page.locator('#root > *').first().waitFor({ state: 'attached' });
+  // The app renders nothing until its fonts have loaded.
+  await page.waitForFunction(() => document.querySelectorAll('#root div').length > 10);
   await waitUntilQuiet();
   await screen.interact?.(page, state);
   if (state === 'offline') await setNetwork(page, 'offline');
