@@ -1,4 +1,4 @@
-"""Tells people when a home that they follow drops in price or changes status."""
+"""Tells people when a home that they follow changes its price or status."""
 
 from collections.abc import Sequence
 from typing import NamedTuple
@@ -43,14 +43,16 @@ def notify_listing_updates(changes: Sequence[ClaimedChange]) -> None:
     for property_id, status, price, address, city in listings:
         _, previous_price, previous_status = changes_by_id[property_id]
         body = format_address(address, city)
-        has_dropped = status is PropertyStatus.ACTIVE and price < (previous_price or 0)
-        if has_dropped:
-            body += f" is now ${price:,}, down from ${previous_price:,}"
+        is_repriced = status is PropertyStatus.ACTIVE and price != previous_price
+        is_cheaper = price < (previous_price or 0)
+        if is_repriced:
+            body += f" is now ${price:,}, {'down' if is_cheaper else 'up'} from ${previous_price:,}"
         if status is not previous_status:
             changed_status_ids.append(property_id)
             texts[property_id] = (STATUS_TITLES[status], body)
-        elif has_dropped:
-            texts[property_id] = ("Price drop on a home you saved", body)
+        elif is_repriced:
+            title = f"Price {'drop' if is_cheaper else 'rise'} on a home you saved"
+            texts[property_id] = (title, body)
     if not texts:
         return
 

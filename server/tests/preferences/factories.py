@@ -1,5 +1,6 @@
 import factory
 
+from dormer.core.database import db
 from dormer.core.services import get_now
 from dormer.matching.rematch import match_saved_set
 from dormer.preferences.models import PreferenceSet, Purpose
@@ -24,3 +25,4 @@ class PreferenceSetFactory(ModelFactory):
     def matches(self, _is_created, _value):
         update_bounds(self)
         match_saved_set(self)
+        db.session.commit()
