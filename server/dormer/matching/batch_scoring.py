@@ -5,7 +5,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import Row, any_, exists, func, select, true, union
+from sqlalchemy import Row, Text, any_, cast, exists, func, select, true, union
 from sqlalchemy.dialects.postgresql import array
 
 from dormer.core.database import db
@@ -45,9 +45,11 @@ _set_bounds = func.box(
     func.point(PreferenceSet.west, PreferenceSet.south),
     func.point(PreferenceSet.east, PreferenceSet.north),
 )
+# The GIN index answers only for its own type and collation.
+_zip = cast(Property.zip, Text).collate("default")
 # Each branch repeats a part of the area filter in the form that one index can answer.
 _passed_sets = union(
-    _sets.where(PreferenceSet.zips.bool_op("@>")(array([Property.zip.collate("default")]))),
+    _sets.where(PreferenceSet.zips.bool_op("@>")(array([_zip]))),
     _sets.where(
         PreferenceSet.radius_mi.is_not(None),
         _set_bounds.bool_op("&&")(func.box(func.point(Property.lng, Property.lat))),

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import any_, select
 
 from dormer.core.database import db
+from dormer.deals.listing_updates import notify_deal_participants
 from dormer.listings.addresses import format_address
 from dormer.listings.enums import PropertyStatus
 from dormer.listings.models import Property
@@ -56,7 +57,7 @@ def notify_listing_updates(changes: Sequence[ClaimedChange]) -> None:
     if not texts:
         return
 
-    notified_pairs: set[tuple[UUID, UUID]] = set()
+    notified_pairs = notify_deal_participants(changed_status_ids)
     saved_homes = db.session.execute(
         select(Triage.buyer_id, Triage.property_id).where(
             Triage.property_id == any_(ID_ARRAY), Triage.state != TriageState.DISMISSED

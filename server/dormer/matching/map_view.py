@@ -1,10 +1,10 @@
-"""Pins and clusters of Matched or All inside a viewport."""
+"""Pins and clusters of All inside a viewport. The app draws Matched from its list."""
 
 from collections.abc import Sequence
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import and_, any_, bindparam, func, null, select
+from sqlalchemy import and_, any_, bindparam, func, select
 
 from dormer.core.database import db
 from dormer.listings.models import Property
@@ -13,11 +13,8 @@ from dormer.matching.area_lists import PASSES_NARROWING, bind_narrowed_area
 from dormer.matching.filters import select_area_listings
 from dormer.matching.map_grid import compute_bounds, group_points
 from dormer.matching.match_store import ID_ARRAY
-from dormer.matching.models import Match
 from dormer.matching.schemas import MapBounds, MapPin, MapQuery, MapView
-from dormer.matching.visibility import select_visible_matches
 from dormer.preferences.lookup import get_preference_set
-from dormer.preferences.models import PreferenceSet
 from dormer.triage.models import Triage, is_triage_of
 
 MAX_UNCLUSTERED_COUNT = 150
@@ -26,18 +23,14 @@ _is_in_viewport = and_(
     Property.lat.between(bindparam("south"), bindparam("north")),
     Property.lng.between(bindparam("west"), bindparam("east")),
 )
-_pin_columns = (
-    Property.id.label("property_id"),
-    Property.lat,
-    Property.lng,
-    Property.price,
-    Triage.state.label("triage_state"),
-)
-_select_match_pins = select_visible_matches(*_pin_columns, Match.score).where(
-    Match.set_id == bindparam("set_id"), _is_in_viewport
-)
-_select_listing_pins = (
-    select(*_pin_columns, null().label("score"))
+_select_pins = (
+    select(
+        Property.id.label("property_id"),
+        Property.lat,
+        Property.lng,
+        Property.price,
+        Triage.state.label("triage_state"),
+    )
     .outerjoin_from(Property, Triage, is_triage_of(bindparam("buyer_id")))
     .where(Property.id == any_(ID_ARRAY))
 )
@@ -59,24 +52,8 @@ _select_points = select(
 def get_map_view(buyer_id: UUID, set_id: UUID, query: MapQuery) -> MapView:
     preference_set = get_preference_set(buyer_id, set_id)
     viewport = MapBounds.model_validate(query)
-    if query.mode == "matched":
-        return _build_matched_view(set_id, viewport)
-    return _build_area_view(preference_set, viewport, query.narrowed)
-
-
-def _build_matched_view(set_id: UUID, viewport: MapBounds) -> MapView:
-    rows = db.session.connection().execute(_select_match_pins, dict(viewport, set_id=set_id))
-    pins = [MapPin.model_validate(row) for row in rows]
-    lats, lngs = np.array([pin.lat for pin in pins]), np.array([pin.lng for pin in pins])
-    bounds = compute_bounds(lats, lngs) if pins else None
-    return MapView(pins=pins, clusters=[], total_count=len(pins), bounds=bounds)
-
-
-def _build_area_view(
-    preference_set: PreferenceSet, viewport: MapBounds, is_narrowed: bool
-) -> MapView:
     packed_ids, packed_lats, packed_lngs, packed_flags = packed_columns.fetch_packed_columns(
-        _select_points, bind_narrowed_area(preference_set, is_narrowed) | dict(viewport)
+        _select_points, bind_narrowed_area(preference_set, query.narrowed) | dict(viewport)
     )
     ids = packed_columns.unpack_ids(packed_ids)
     lats = packed_columns.unpack_floats(packed_lats)
@@ -93,11 +70,11 @@ def _build_area_view(
             lats, lngs, bounds if is_unbounded and bounds else viewport
         )
         pin_ids = ids[indexes]
-    pins = _load_pins(preference_set.buyer_id, packed_columns.decode_ids(pin_ids))
+    pins = _load_pins(buyer_id, packed_columns.decode_ids(pin_ids))
     return MapView(pins=pins, clusters=clusters, total_count=len(ids), bounds=bounds)
 
 
 def _load_pins(buyer_id: UUID, property_ids: Sequence[UUID]) -> list[MapPin]:
     parameters = {"buyer_id": buyer_id, "ids": property_ids}
-    rows = db.session.connection().execute(_select_listing_pins, parameters)
+    rows = db.session.connection().execute(_select_pins, parameters)
     return [MapPin.model_validate(row) for row in rows if row.lat is not None]

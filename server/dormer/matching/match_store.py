@@ -69,7 +69,7 @@ def lock_match_states(set_ids: Collection[UUID]) -> dict[UUID, int]:
         .order_by(MatchState.set_id)
         .with_for_update(key_share=True)
     )
-    return dict(db.session.execute(statement, {"ids": list(set_ids)}).tuples().all())
+    return dict(db.session.execute(statement, {"ids": list(set_ids)}).all())
 
 
 def add_rematch_requests(set_ids: Collection[UUID]) -> None:

@@ -49,7 +49,7 @@ def list_area_listings(path: PreferenceSetPath, query: AreaQuery) -> AreaPage:
 
 @router.get("/preference-sets/<id>/map", guard=require_buyer)
 def get_map_view(path: PreferenceSetPath, query: MapQuery) -> MapView:
-    """Get the pins and clusters of Matched or All inside a viewport."""
+    """Get the pins and clusters of All inside a viewport."""
     return map_view.get_map_view(get_current_user().id, path.id, query)
 
 

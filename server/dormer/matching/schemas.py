@@ -91,7 +91,6 @@ class AreaPage(Page[AreaItem]):
 class MapQuery(QueryModel):
     """An omitted side of the viewport is unbounded."""
 
-    mode: Literal["matched", "all"] = "all"
     narrowed: bool = False
     south: float = Field(default=-90, ge=-90, le=90)
     west: float = Field(default=-180, ge=-360, le=360)
@@ -111,7 +110,6 @@ class MapPin(ResponseModel):
     lat: float
     lng: float
     price: int
-    score: int | None
     triage_state: TriageState | None
 
 

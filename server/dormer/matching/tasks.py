@@ -7,7 +7,7 @@ from celery.schedules import crontab
 from sqlalchemy import select
 
 from dormer.core.database import db
-from dormer.core.tasks import enqueue_after_commit, periodic_task
+from dormer.core.tasks import periodic_task
 from dormer.matching.alerts import send_due_alerts
 from dormer.matching.batch import match_listing_batch
 from dormer.matching.models import RematchRequest
@@ -59,10 +59,11 @@ def rematch_requested_sets() -> None:
 @periodic_task(crontab(hour="9", minute="0"))
 def start_nightly_rematch() -> None:
     for set_ids in list_nightly_chunks():
-        enqueue_after_commit(rematch_outdated_sets, [str(set_id) for set_id in set_ids])
+        chunk = [str(set_id) for set_id in set_ids]
+        rematch_outdated_sets.apply_async((chunk,), priority=LOWEST_PRIORITY)
 
 
-@shared_task(priority=LOWEST_PRIORITY)
+@shared_task
 def rematch_outdated_sets(set_ids: list[str]) -> None:
     for set_id in list_outdated_set_ids([UUID(set_id) for set_id in set_ids]):
         refresh_matches(set_id)

@@ -12,6 +12,8 @@ from dormer.core.database import db
 from dormer.core.events import emit_after_commit
 from dormer.core.pagination import PageQuery, fetch_page
 from dormer.core.services import get_now
+from dormer.crm.events import queue_crm_event
+from dormer.crm.models import CrmEvent
 from dormer.notifications.models import NotificationKind
 from dormer.notifications.service import NewNotification, create_notification
 from dormer.preferences.models import ChangeKind, PreferenceChange
@@ -19,6 +21,7 @@ from dormer.preferences.schemas import (
     PreferenceChangedEvent,
     PreferenceChangePage,
     PreferenceChangeResponse,
+    PreferenceCrmData,
     PreferenceValues,
 )
 
@@ -98,6 +101,7 @@ def _notify_agent(buyer: User, change: PreferenceChangeResponse) -> None:
             body=body,
         )
     )
+    queue_crm_event(link, CrmEvent.PREFERENCES_CHANGED, PreferenceCrmData(change=change))
 
 
 def list_preference_changes(

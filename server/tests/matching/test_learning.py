@@ -109,7 +109,7 @@ def test_repeated_opens_count_once(buyer_client, create_set):
 
 
 def test_stronger_interaction_raises_the_score_more(buyer, create_set):
-    home, _ = PropertyFactory(features=list(Feature)[:8]), PropertyFactory()
+    home, _ = PropertyFactory(features=list(Feature)), PropertyFactory()
     preference_set = create_set()
     scores = []
 

@@ -2,8 +2,10 @@ import pytest
 
 from dormer.listings.enums import PropertyStatus
 from dormer.triage.models import TriageState
+from tests.agents.factories import AgentLinkFactory
 from tests.listings.factories import PropertyFactory
 from tests.matching.helpers import change_home, list_notifications
+from tests.showings.factories import ShowingFactory
 from tests.triage.factories import TriageFactory
 
 
@@ -48,3 +50,13 @@ def test_price_drop_of_a_dismissed_home_notifies_nobody(app):
     change_home(home, price=385_000)
 
     assert list_notifications() == []
+
+
+def test_sale_tells_buyer_and_agent_of_an_open_showing_once_each(buyer, saved_home):
+    link = AgentLinkFactory(buyer_id=buyer.id)
+    ShowingFactory(link=link, property_id=saved_home.id)
+
+    change_home(saved_home, status=PropertyStatus.SOLD)
+
+    user_ids = [update.user_id for update in list_notifications()]
+    assert sorted(user_ids) == sorted([buyer.id, link.agent_id])

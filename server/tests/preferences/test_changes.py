@@ -1,3 +1,5 @@
+import json
+
 import pytest
 
 from dormer.agents.models import LinkState
@@ -7,6 +9,8 @@ from dormer.preferences.export import export_user_data
 from dormer.preferences.schemas import PreferenceValues
 from tests.agents.factories import AgentFactory, AgentLinkFactory
 from tests.api_client import issue_token
+from tests.core.receiver import run_receiver
+from tests.crm.factories import CrmConnectionFactory
 from tests.matching.helpers import list_notifications
 from tests.preferences.factories import PreferenceSetFactory
 
@@ -64,6 +68,18 @@ def test_edit_reaches_the_agents_socket(buyer, buyer_client, path, connect_socke
 
     events = {event["name"]: event["args"][0] for event in socket.get_received()}
     assert events["pref.changed"]["changedFields"] == ["priceMax"]
+
+
+def test_edit_is_delivered_to_the_agents_crm(buyer, buyer_client, path):
+    with run_receiver() as receiver:
+        link = AgentLinkFactory(buyer_id=buyer.id)
+        CrmConnectionFactory(agent_id=link.agent_id, url=receiver.url)
+
+        buyer_client.put(path, RAISED_BODY)
+
+    payload = json.loads(receiver.requests[0].body)
+    assert payload["event"] == "preferences.changed"
+    assert payload["data"]["change"]["newValues"]["priceMax"] == 500_000
 
 
 def test_former_agent_is_not_notified(buyer, buyer_client, path):
