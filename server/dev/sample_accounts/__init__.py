@@ -9,6 +9,7 @@ from flask import current_app
 
 from dev.sample_accounts.history import BuyerHistory
 from dev.sample_accounts.people import SampleAgent, SamplePerson, load_people
+from dev.sample_deals import seed_sample_deals
 from dormer.accounts.models import Role, User
 from dormer.accounts.passwords import hash_password
 from dormer.admin.agent_review import update_agent
@@ -21,6 +22,7 @@ from dormer.notifications.schemas import ReadNotificationsRequest
 from dormer.notifications.service import mark_notifications_read
 
 PASSWORD = "open-house-2027"
+DEALS_HOURS_AGO = 1.3
 
 # How many hours ago something happened, and the function that makes it happen.
 Step = tuple[float, Callable[[], object]]
@@ -70,6 +72,10 @@ def _onboard_agent(agent: User, sample: SampleAgent, operator: User) -> None:
         mark_notifications_read(agent.id, ReadNotificationsRequest())
 
 
+def _seed_deals(histories: list[BuyerHistory]) -> None:
+    seed_sample_deals([history.get_link() for history in histories if history.sample.link])
+
+
 def _run_steps(steps: list[Step]) -> None:
     services, now = get_services(), get_now()
     try:
@@ -98,4 +104,5 @@ def seed_sample_accounts() -> None:
         steps.append((history.sample.hours_ago, history.start_search))
         for event in history.sample.events:
             steps.append((event.hours_ago, partial(history.replay_event, event)))
+    steps.append((DEALS_HOURS_AGO, partial(_seed_deals, histories)))
     _run_steps(steps)

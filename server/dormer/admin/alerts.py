@@ -1,4 +1,4 @@
-from uuid import UUID
+from typing import Literal
 
 from sqlalchemy import select
 
@@ -8,15 +8,17 @@ from dormer.notifications.models import NotificationKind
 from dormer.notifications.service import NewNotification, create_notifications
 
 
-def notify_operators(ref_id: UUID, title: str, body: str = "") -> None:
-    """Tell every operator that the agent, property or report `ref_id` needs a review."""
+def notify_operators(
+    queue: Literal["agents", "listings", "conduct"], title: str, body: str = ""
+) -> None:
+    """Tell every operator that `queue` of the Admin tab has a new entry."""
     operator_ids = db.session.scalars(select(User.id).where(User.role == Role.OPERATOR))
     create_notifications(
         [
             NewNotification(
                 user_id=operator_id,
                 kind=NotificationKind.ADMIN_REVIEW,
-                ref_id=ref_id,
+                ref_id=queue,
                 title=title,
                 body=body,
             )

@@ -74,7 +74,7 @@ def _request_review(agent: User, profile: AgentProfile) -> None:
     enforce_rate_limit(REVIEW_REQUEST_LIMITS, "request_license_review", agent.id)
     profile.submitted_at = get_now()
     set_status(profile, AgentStatus.PENDING)
-    notify_operators(agent.id, "An agent is waiting for review", f"{profile.license_state} license")
+    notify_operators("agents", "An agent is waiting for review", f"{profile.license_state} license")
 
 
 def set_status(

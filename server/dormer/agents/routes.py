@@ -11,7 +11,7 @@ from dormer.agents.schemas import (
     PremiumAgentQuery,
 )
 from dormer.core.routing import Router
-from dormer.deals.unlinking import UnlinkEffects
+from dormer.deals.schemas import UnlinkEffects
 
 router = Router(client_routes.router)
 

@@ -10,7 +10,8 @@ from dormer.agents.models import AgentLink, ClientActivity, LinkState
 from dormer.core.database import db
 from dormer.core.errors import NotFoundError
 from dormer.core.services import get_now
-from dormer.deals.unlinking import UnlinkEffects, close_link_deals, preview_unlink
+from dormer.deals.schemas import UnlinkEffects
+from dormer.deals.unlinking import close_link_deals, preview_unlink
 from dormer.notifications.models import Notification, NotificationKind
 from dormer.notifications.service import NewNotification, create_notification
 

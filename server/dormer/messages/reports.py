@@ -49,7 +49,7 @@ def create_report(reporter: User, thread_id: str, request: ConductReportRequest)
     )
     if report_id:
         title = "A message was reported" if request.message_id else "A user was reported"
-        notify_operators(report_id, title, "Review it in the Admin tab.")
+        notify_operators("conduct", title, "Review it in the Admin tab.")
 
 
 def list_open_reports(query: PageQuery) -> ConductReportPage:

@@ -56,6 +56,13 @@ function StatusCard({ profile }: { profile: AgentProfile }) {
           {t(message)}
         </Text>
       </View>
+      {profile.status === 'approved' && profile.premium && (
+        <Notice
+          icon="star"
+          title={t`You’re a premium agent`}
+          message={t`Buyers in your service area who have no agent can choose you.`}
+        />
+      )}
       {profile.rejectReason ? (
         <Notice tone="warning" title={t`What to correct`} message={profile.rejectReason} />
       ) : null}

@@ -1,4 +1,5 @@
 import { PushEffects } from '@/features/notifications/PushEffects';
+import { ClientAccessEffects } from '@/features/pipeline/ClientAccessEffects';
 import { useSession } from '@/session';
 
 import { RefusedWriteNotice } from './RefusedWriteNotice';
@@ -10,6 +11,7 @@ export function RootEffects() {
   return (
     <>
       <PushEffects />
+      {user.role === 'agent' && <ClientAccessEffects />}
       <RefusedWriteNotice />
     </>
   );

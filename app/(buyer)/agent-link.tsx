@@ -1,0 +1,1 @@
+export { AgentLinkScreen as default } from '@/features/agent-link/AgentLinkScreen';

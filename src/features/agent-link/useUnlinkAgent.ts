@@ -1,0 +1,55 @@
+import { plural, t } from '@lingui/core/macro';
+
+import { getErrorMessage, type Schemas } from '@/api';
+import { confirmAction, showToast } from '@/ui';
+
+import { useUnlinkAgentMutation, useUnlinkEffectsMutation } from './queries';
+
+function describeEffects(effects: Schemas['UnlinkEffects']): string[] {
+  const { openShowingCount, openOfferCount, draftOfferCount } = effects;
+  return [
+    t`They lose access to your searches, homes and letter.`,
+    t`Your conversation ends for both of you.`,
+    openShowingCount > 0 &&
+      plural(openShowingCount, {
+        one: '# open showing is cancelled.',
+        other: '# open showings are cancelled.',
+      }),
+    openOfferCount > 0 &&
+      plural(openOfferCount, {
+        one: '# submitted offer is withdrawn.',
+        other: '# submitted offers are withdrawn.',
+      }),
+    effects.resetsLetterVerification && t`Your approval letter will need verifying again.`,
+    draftOfferCount > 0 &&
+      plural(draftOfferCount, {
+        one: 'You keep your draft offer.',
+        other: 'You keep your # draft offers.',
+      }),
+    t`Anything already sent to their CRM stays there.`,
+  ].filter((line) => line !== false);
+}
+
+/** Loads what unlinking would change, asks the buyer to confirm that list, then unlinks. */
+export function useUnlinkAgent(agentName: string) {
+  const loadEffects = useUnlinkEffectsMutation();
+  const deleteLink = useUnlinkAgentMutation();
+
+  async function unlinkAgent() {
+    try {
+      const isConfirmed = await confirmAction({
+        title: t`Unlink ${agentName}?`,
+        details: describeEffects(await loadEffects.mutateAsync()),
+        confirmLabel: t`Unlink`,
+        destructive: true,
+      });
+      if (!isConfirmed) return;
+      await deleteLink.mutateAsync();
+      showToast({ message: t`${agentName} is no longer your agent` });
+    } catch (error) {
+      showToast({ message: getErrorMessage(error), tone: 'danger' });
+    }
+  }
+
+  return { unlinkAgent, isPending: loadEffects.isPending || deleteLink.isPending };
+}

@@ -1,0 +1,67 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { describePriceRange } from '@/features/preferences';
+import { formatRelativeTime } from '@/lib';
+import { Avatar, Badge, Card, Divider, Icon, Text, UnreadDot } from '@/ui';
+
+import { activityAppearances, BADGE_ORDER, badgeAppearances } from './labels';
+import type { Client } from './queries';
+
+export const ClientCard = memo(function ClientCard({ client }: { client: Client }) {
+  const { t } = useLingui();
+  const { buyerId, displayName, firstSet } = client;
+  const badges = BADGE_ORDER.filter((badge) => client.badges.includes(badge));
+  const activity = activityAppearances[client.lastActivityKind];
+  const activityText = [t(activity.label), client.lastActivityAddress].filter(Boolean).join(' · ');
+  const searchText = firstSet
+    ? `${firstSet.name} · ${describePriceRange(firstSet.priceMin, firstSet.priceMax)}`
+    : t`No search yet`;
+  const age = formatRelativeTime(client.lastActivityAt);
+  const badgeNames = badges.map((badge) => t(badgeAppearances[badge].label)).join(', ');
+
+  return (
+    <Card
+      accessibilityLabel={[displayName, badgeNames && t`New: ${badgeNames}`, activityText, age]
+        .filter(Boolean)
+        .join(', ')}
+      className="gap-3"
+      onPress={() =>
+        router.push({ pathname: '/clients/[buyerId]', params: { buyerId, tab: badges[0] } })
+      }
+    >
+      <View className="flex-row items-center gap-3">
+        <Avatar name={displayName} />
+        <View className="flex-1">
+          <Text weight={badges.length > 0 ? 'bold' : 'semibold'} numberOfLines={1}>
+            {displayName}
+          </Text>
+          <Text variant="subhead" color="secondary" numberOfLines={1}>
+            {searchText}
+          </Text>
+        </View>
+        {badges.length > 0 && <UnreadDot />}
+      </View>
+      {badges.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {badges.map((badge) => {
+            const { label, icon, tone } = badgeAppearances[badge];
+            return <Badge key={badge} label={t(label)} icon={icon} tone={tone} />;
+          })}
+        </View>
+      )}
+      <Divider />
+      <View className="flex-row items-center gap-2">
+        <Icon name={activity.icon} size={14} color="muted" />
+        <Text variant="footnote" color="secondary" numberOfLines={1} className="flex-1">
+          {activityText}
+        </Text>
+        <Text variant="footnote" color="muted">
+          {age}
+        </Text>
+      </View>
+    </Card>
+  );
+});

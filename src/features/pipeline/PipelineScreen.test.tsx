@@ -1,0 +1,69 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { createProblem, emitSocketEvent, renderRoute, stubApi } from '../../../test';
+import { createAgentProfile, createClient, createClientPage } from '../../../test/agentFactories';
+
+const ana = createClient({ badges: ['preferences'], lastActivityKind: 'preferencesChanged' });
+const ben = createClient({ buyerId: 'buyer-2', displayName: 'Ben Okafor' });
+
+beforeEach(() => {
+  stubApi('get', '/me/agent-profile', createAgentProfile());
+});
+
+test('a client’s card names their badges and latest action', async () => {
+  stubApi('get', '/clients', createClientPage([ana, ben]));
+  await renderRoute('/pipeline', 'agent');
+
+  const name = /^Ana Rivera, New: Preferences, Changed preferences/;
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  expect(screen.getByText('2 clients · 1 needs you')).toBeOnTheScreen();
+});
+
+test('an empty pipeline offers the agent code', async () => {
+  stubApi('get', '/clients', createClientPage([]));
+  await renderRoute('/pipeline', 'agent');
+
+  expect(await screen.findByText('No clients yet — share your agent code.')).toBeOnTheScreen();
+  expect(screen.getByText(/DANA.?2345/)).toBeOnTheScreen();
+});
+
+test('a search lists only the server’s results', async () => {
+  stubApi('get', '/clients', ({ query }) => createClientPage(query.search ? [ben] : [ana, ben]));
+  await renderRoute('/pipeline', 'agent');
+
+  await userEvent.paste(await screen.findByLabelText('Search clients'), 'ben');
+
+  await waitFor(() => expect(screen.queryByText('Ana Rivera')).not.toBeOnTheScreen());
+  expect(screen.getByText('Ben Okafor')).toBeOnTheScreen();
+});
+
+test('a badge filter is sent to the server', async () => {
+  const requests = stubApi('get', '/clients', createClientPage([ana, ben]));
+  await renderRoute('/pipeline', 'agent');
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Preferences · 1' }));
+
+  await waitFor(() => expect(requests.at(-1)?.query.badge).toBe('preferences'));
+});
+
+test('a client’s action updates the open pipeline', async () => {
+  stubApi('get', '/clients', createClientPage([ben]));
+  await renderRoute('/pipeline', 'agent');
+  await screen.findByText('Ben Okafor');
+  stubApi('get', '/clients', createClientPage([{ ...ben, lastActivityKind: 'saved' }]));
+
+  await emitSocketEvent('client.updated', { buyerId: ben.buyerId });
+
+  expect(await screen.findByText('Saved a home')).toBeOnTheScreen();
+});
+
+test('a failed load can be retried', async () => {
+  stubApi('get', '/clients', createProblem(500, 'internal_server_error'));
+  await renderRoute('/pipeline', 'agent');
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  stubApi('get', '/clients', createClientPage([ben]));
+
+  await userEvent.press(retryButton);
+
+  expect(await screen.findByText('Ben Okafor')).toBeOnTheScreen();
+});

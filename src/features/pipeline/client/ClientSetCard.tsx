@@ -1,0 +1,47 @@
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { describeArea, describeCriteria, purposeIcons } from '@/features/preferences';
+import { featureIcons, featureLabels } from '@/features/property/labels';
+import { Card, IconCircle, Tag, Text } from '@/ui';
+
+export function ClientSetCard({ set }: { set: Schemas['PreferenceSetResponse'] }) {
+  const { t } = useLingui();
+  const { matchCount, mustHaves, lifestyle } = set;
+  const criteria = describeCriteria(set);
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconCircle name={purposeIcons[set.purpose]} />
+        <View className="flex-1">
+          <Text variant="bodyStrong" accessibilityRole="header">
+            {set.name}
+          </Text>
+          <Text variant="footnote" color="secondary">
+            {describeArea(set)} · {plural(matchCount, { one: '# match', other: '# matches' })}
+          </Text>
+        </View>
+      </View>
+      {criteria.length > 0 && (
+        <Text variant="callout" weight="medium">
+          {criteria.join(' · ')}
+        </Text>
+      )}
+      {mustHaves.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {mustHaves.map((feature) => (
+            <Tag key={feature} label={t(featureLabels[feature])} icon={featureIcons[feature]} />
+          ))}
+        </View>
+      )}
+      {lifestyle ? (
+        <View className="border-l-2 border-accent pl-3">
+          <Text variant="subhead" color="secondary">{`“${lifestyle}”`}</Text>
+        </View>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+
+import { PropertyCard, PropertyCardSkeletons } from '@/features/property-card';
+import { Chip, ChipRow, EmptyState, PagedList } from '@/ui';
+
+import { useClientMatchesQuery, useClientSetsQuery } from './queries';
+
+export function MatchedTab({ buyerId }: { buyerId: string }) {
+  const { t } = useLingui();
+  const sets = useClientSetsQuery(buyerId).data ?? [];
+  const [selectedSetId, setSelectedSetId] = useState<string>();
+  const selectedSet = sets.find((set) => set.id === selectedSetId);
+  const matchesQuery = useClientMatchesQuery(buyerId, selectedSet?.id);
+  const shownSet = selectedSet ?? sets[0];
+
+  return (
+    <PagedList
+      query={matchesQuery}
+      gap={16}
+      skeleton={<PropertyCardSkeletons />}
+      ListHeaderComponentStyle={{ paddingBottom: sets.length > 1 ? 8 : 0 }}
+      ListHeaderComponent={
+        sets.length > 1 ? (
+          <ChipRow>
+            {sets.map((set) => (
+              <Chip
+                key={set.id}
+                label={`${set.name} · ${set.matchCount}`}
+                accessibilityRole="radio"
+                selected={set === shownSet}
+                onPress={() => setSelectedSetId(set.id)}
+              />
+            ))}
+          </ChipRow>
+        ) : null
+      }
+      keyExtractor={(match) => match.property.id}
+      renderItem={({ item }) => (
+        <PropertyCard
+          property={item.property}
+          score={item.score}
+          reason={item.reasons[0]}
+          buyerId={buyerId}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="home-outline"
+          title={t`No matches yet`}
+          message={t`A wider area or price range may help. Send a message to suggest one.`}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { useLingui } from '@lingui/react/macro';
+import { View } from 'react-native';
+
+import { Notice, PagedList, QueryView, Section, SkeletonRows, Text } from '@/ui';
+
+import { ChangeCard } from './ChangeCard';
+import { ClientSetCard } from './ClientSetCard';
+import { useClientChangesQuery, useClientSetsQuery } from './queries';
+
+function ClientSets({ buyerId }: { buyerId: string }) {
+  const { t } = useLingui();
+  const setsQuery = useClientSetsQuery(buyerId);
+  return (
+    <QueryView query={setsQuery} skeleton={<SkeletonRows count={2} />}>
+      {(sets) => (
+        <View className="gap-3">
+          {sets.length === 0 && (
+            <Notice tone="neutral" message={t`This client hasn’t set up a search yet.`} />
+          )}
+          {sets.map((set) => (
+            <ClientSetCard key={set.id} set={set} />
+          ))}
+        </View>
+      )}
+    </QueryView>
+  );
+}
+
+/** The latest change comes first, since an alert about it is what usually leads here. */
+export function PreferencesTab({ buyerId }: { buyerId: string }) {
+  const { t } = useLingui();
+  const changesQuery = useClientChangesQuery(buyerId);
+  const [latestChange, ...earlierChanges] = changesQuery.items;
+
+  return (
+    <PagedList
+      query={changesQuery}
+      items={earlierChanges}
+      keyExtractor={(change) => change.id}
+      renderItem={({ item }) => <ChangeCard change={item} />}
+      ListHeaderComponent={
+        changesQuery.data && (
+          <View className="gap-6 pb-3">
+            {latestChange && (
+              <Section title={t`Latest change`}>
+                <ChangeCard change={latestChange} />
+              </Section>
+            )}
+            <Section title={t`Searches`}>
+              <ClientSets buyerId={buyerId} />
+            </Section>
+            {earlierChanges.length > 0 && <Section title={t`Earlier changes`} />}
+          </View>
+        )
+      }
+      empty={null}
+      {...(changesQuery.data && {
+        ListEmptyComponent: (
+          <Text variant="footnote" color="muted" className="py-3 text-center">
+            {t`When these preferences change, you’ll see it here right away.`}
+          </Text>
+        ),
+      })}
+    />
+  );
+}
