@@ -20,7 +20,7 @@ class NotificationKind(StrEnum):
     LETTER = "letter"  # buyer
     MESSAGE = "message"  # thread
     AGENT_STATUS = "agentStatus"  # agent
-    ADMIN_REVIEW = "adminReview"  # agent, property or report
+    ADMIN_REVIEW = "adminReview"  # queue of the Admin tab
 
 
 class Notification(Base):

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api';
 import { describeTendency } from '@/features/preferences';
 import { featureLabels } from '@/features/property/labels';
+import { useAttributeLabel } from '@/features/ranking';
 import type { ColorName } from '@/theme';
 import { Icon, Text, type IconName } from '@/ui';
 
@@ -46,6 +47,7 @@ function EvidenceRow({
 /** What the buyer asked for, with the listing's own sentence for or against each. */
 export function EvidenceList({ explanation }: { explanation: Schemas['MatchExplanation'] }) {
   const { t } = useLingui();
+  const getAttributeLabel = useAttributeLabel();
   const { lifestyle, mustHavesMet, mustHavesMissed, liftedBy } = explanation;
   const joinFeatures = (features: Schemas['Feature'][]) =>
     features.map((feature) => t(featureLabels[feature])).join(', ');
@@ -54,7 +56,8 @@ export function EvidenceList({ explanation }: { explanation: Schemas['MatchExpla
   function renderEvidence(status: 'met' | 'contradicted') {
     return lifestyle
       .filter((evidence) => evidence.status === status)
-      .map(({ key, label, quote }) => {
+      .map(({ key, sign, label: serverLabel, quote }) => {
+        const label = getAttributeLabel(key, sign, serverLabel);
         return (
           <EvidenceRow
             key={key}
@@ -85,7 +88,9 @@ export function EvidenceList({ explanation }: { explanation: Schemas['MatchExpla
         <EvidenceRow
           status="notMentioned"
           title={t`The listing doesn’t say`}
-          detail={unmentioned.map(({ label }) => label).join(', ')}
+          detail={unmentioned
+            .map(({ key, sign, label: serverLabel }) => getAttributeLabel(key, sign, serverLabel))
+            .join(', ')}
         />
       )}
       {lifestyle.length === 0 && (

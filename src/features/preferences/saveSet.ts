@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { rerankCachedMatches } from '@/features/ranking';
 
 import { selectSet } from './activeSet';
 import { setKeys, type PreferenceSet, type SetValues } from './queries';
@@ -16,5 +17,7 @@ export async function createSet(values: SetValues, buyerId: string): Promise<voi
 /** As `createSet`. Without a connection, the phone ranks the cached matches itself. */
 export async function updateSet(set: PreferenceSet, values: Partial<SetValues>): Promise<void> {
   const editedSet = { ...set, ...values };
-  await saveSetWrite.submit({ set: editedSet, isNew: false });
+  const outcome = await saveSetWrite.submit({ set: editedSet, isNew: false });
   selectSet(set.id);
+  if (outcome.status === 'queued') await rerankCachedMatches(setKeys.getMatches(set.id), editedSet);
+}

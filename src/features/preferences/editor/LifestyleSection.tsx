@@ -3,6 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
+import { useAttributeLabel } from '@/features/ranking';
 import { Button, Chip, ChipRow, FormTextField, Notice, Text } from '@/ui';
 
 import type { SetValues } from '../queries';
@@ -16,6 +17,7 @@ interface LifestyleSectionProps {
 
 export function LifestyleSection({ control, preview }: LifestyleSectionProps) {
   const { t } = useLingui();
+  const getAttributeLabel = useAttributeLabel();
   const { value: removedKeys, onChange: setRemovedKeys } = useController({
     control,
     name: 'removedAttributes',
@@ -43,7 +45,8 @@ export function LifestyleSection({ control, preview }: LifestyleSectionProps) {
             {t`What we’ll look for`}
           </Text>
           <ChipRow>
-            {attributes.map(({ key, label, strength }) => {
+            {attributes.map(({ key, sign, label: serverLabel, strength }) => {
+              const label = getAttributeLabel(key, sign, serverLabel);
               return (
                 <Chip
                   key={key}
