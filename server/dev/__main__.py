@@ -50,7 +50,9 @@ def run_background_tasks(app: Flask) -> Iterator[None]:
         without_mingle=True,
         without_gossip=True,
     )
-    beat: Any = EmbeddedService(celery, thread=True, max_interval=1)
+    beat: Any = EmbeddedService(
+        celery, thread=True, max_interval=1, scheduler_cls=celery.conf.beat_scheduler
+    )
     Thread(target=worker.start, daemon=True).start()
     Thread(target=watch_revoked_sessions, args=[app], daemon=True).start()
     beat.start()

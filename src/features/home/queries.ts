@@ -16,13 +16,17 @@ export type HomeItem = Schemas['MatchItem'] | Schemas['AreaItem'];
 
 // A refetch can reorder the list, so a short absence does not cause one.
 const STALE_TIME_MS = 10 * 60_000;
+// One page holds them all: learning reorders the stored list, which would shift a second page.
+const MAX_MATCH_COUNT = 100;
 
 function getMatchesOptions(id: string) {
   return {
     queryKey: setKeys.getMatches(id),
     fetchPage: (cursor?: string) =>
       unwrapResponse(
-        api.GET('/preference-sets/{id}/matches', { params: { path: { id }, query: { cursor } } }),
+        api.GET('/preference-sets/{id}/matches', {
+          params: { path: { id }, query: { cursor, limit: MAX_MATCH_COUNT } },
+        }),
       ),
     staleTime: STALE_TIME_MS,
   };
