@@ -12,7 +12,7 @@ const collectedDataTypes = [
   'PhoneNumber',
   'UserID',
   'DeviceID',
-  'PreciseLocation',
+  'CoarseLocation',
   'SearchHistory',
   'ProductInteraction',
   'EmailsOrTextMessages',
@@ -74,8 +74,10 @@ module.exports = {
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: NIGHT_BLUE,
     },
-    // Libraries request these. The system's photo picker and event editor need no permission.
+    // Libraries request these. Finding a ZIP code needs only the coarse location, and the system's
+    // photo picker and event editor need no permission.
     blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',

@@ -19,7 +19,7 @@ export const privacyPolicy: LegalDocument = {
     {
       title: msg`Your location, camera and photos`,
       points: [
-        msg`Location is optional, and read only when you ask to search near you. You can type a city or ZIP code instead. Maps and place search run on your phone.`,
+        msg`Location is optional, and read only when you ask to search near you. Your phone turns it into a ZIP code, and only that leaves the phone. You can type a city or ZIP code instead. Maps and place search run on your phone.`,
         msg`The camera and your photos are used only for the approval letter you choose to add. We remove the photo’s hidden details, such as where it was taken.`,
       ],
     },
