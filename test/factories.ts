@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getSystemTimeZone } from '@/i18n/systemTimeZone';
 import type { User } from '@/session';
 
 const DISPLAY_NAMES = { buyer: 'Ana Rivera', agent: 'Morgan Lee', operator: 'Olive Park' };
@@ -15,7 +16,7 @@ export function createUser(overrides: Partial<User> = {}): User {
     email: `${role}@example.com`,
     emailConfirmed: true,
     hasPassword: true,
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: getSystemTimeZone(),
     homeLat: null,
     homeLng: null,
     mutedNotificationKinds: [],

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { api, ApiError, unwrapResponse } from '@/api';
 import { deleteQueryCache, openQueryCache } from '@/api/queryPersistence';
 import { getDevice } from '@/device';
+import { getSystemTimeZone } from '@/i18n/systemTimeZone';
 import { clearAccountStorage, defineDeviceValue, selectStorageAccount } from '@/storage';
 
 import { useSession, type User } from './store';
@@ -62,7 +63,7 @@ export function setCurrentUser(user: User): void {
 export async function refreshCurrentUser(): Promise<void> {
   const { token } = useSession.getState();
   if (!token) return;
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const timeZone = getSystemTimeZone();
   const isSameSession = () => useSession.getState().token === token;
   try {
     let user = await unwrapResponse(api.GET('/me'));
