@@ -3,9 +3,11 @@ import { Pressable, Switch, View } from 'react-native';
 
 import { useTheme } from '@/theme';
 
+import { Badge } from './Badge';
 import { Card, Divider } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import type { Tone } from './tones';
 
 interface GroupedListProps extends PropsWithChildren {
   title?: string;
@@ -45,6 +47,7 @@ interface RowProps {
 
 interface GroupedRowProps extends RowProps {
   value?: string;
+  badge?: { label: string; tone: Tone };
   /** Replaces the chevron; null removes it. */
   trailing?: ReactNode;
   destructive?: boolean;
@@ -58,6 +61,7 @@ export function GroupedRow({
   subtitle,
   icon,
   value,
+  badge,
   destructive = false,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="muted" />,
@@ -78,6 +82,7 @@ export function GroupedRow({
           {value}
         </Text>
       ) : null}
+      {badge && <Badge {...badge} />}
       {trailing}
     </>
   );

@@ -38,6 +38,7 @@ export function Toast({ toast }: { toast: ToastOptions }) {
       entering={FadeInDown.duration(fadeDurationsMs.standard)}
       style={{
         position: 'absolute',
+        zIndex: 1,
         left: SCREEN_MARGIN,
         right: SCREEN_MARGIN,
         bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { api, getErrorMessage, unwrapResponse, useApiMutation } from '@/api';
 import { formatPhone } from '@/lib';
 import { setCurrentUser, useCurrentUser } from '@/session';
-import { Badge, GroupedList, GroupedRow, Screen, ScrollBody, showToast } from '@/ui';
+import { GroupedList, GroupedRow, Screen, ScrollBody, showToast } from '@/ui';
 
 import { SignOutGroup } from './SignOutGroup';
 
@@ -52,7 +52,7 @@ export function AccountScreen() {
             icon="mail-outline"
             title={user.email ? t`Email` : t`Add an email`}
             subtitle={user.email ?? undefined}
-            trailing={needsConfirmation ? <Badge label={t`Confirm`} tone="warning" /> : undefined}
+            badge={needsConfirmation ? { label: t`Confirm`, tone: 'warning' } : undefined}
             onPress={() => router.push('/account/email')}
           />
           {/* A password signs in only together with an email. */}

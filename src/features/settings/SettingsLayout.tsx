@@ -5,9 +5,10 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { SignOutGroup } from '@/features/account/SignOutGroup';
+import { PushPermissionCard } from '@/features/notifications';
 import { useCurrentUser } from '@/session';
 import { storedAppearance, useAppearance } from '@/theme/appearance';
-import { Badge, GroupedList, GroupedRow, Screen, ScrollBody, SegmentedControl, Text } from '@/ui';
+import { GroupedList, GroupedRow, Screen, ScrollBody, SegmentedControl, Text } from '@/ui';
 
 import { NotificationToggles } from './NotificationToggles';
 import { ProfileCard } from './ProfileCard';
@@ -41,7 +42,7 @@ function AccountLinks() {
           icon="mail-outline"
           title={t`Confirm your email`}
           subtitle={email}
-          trailing={<Badge label={t`To do`} tone="warning" />}
+          badge={{ label: t`To do`, tone: 'warning' }}
           onPress={() => router.push('/account/email')}
         />
       )}
@@ -77,6 +78,7 @@ export function SettingsLayout({ title, children }: PropsWithChildren<{ title: s
       <ScrollBody>
         <ProfileCard />
         {children}
+        <PushPermissionCard />
         <NotificationToggles />
         <AppearanceControl />
         <AccountLinks />

@@ -30,8 +30,9 @@ export function AppProviders({ children }: PropsWithChildren) {
           <ThemeProvider value={navigatorThemes[scheme]}>
             <ThemeScope scheme={scheme}>
               <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-              {children}
+              {/* First, so that it registers as the outermost host. */}
               <OverlayHost />
+              {children}
             </ThemeScope>
           </ThemeProvider>
         </I18nProvider>

@@ -8,6 +8,7 @@ import { SCREEN_MARGIN, shadows, springs } from '@/theme';
 import { Icon, Text, Touchable, UnreadDot, type IconName } from '@/ui';
 
 import type { TabDefinition } from './tabs';
+import { useTabDots } from './useTabDots';
 
 const DOCK_HEIGHT = 58;
 const DOCK_PADDING = 6;
@@ -76,6 +77,7 @@ export function TabDock({
   navigation,
   tabs,
 }: BottomTabBarProps & { tabs: TabDefinition[] }) {
+  const dots = useTabDots();
   const bottom = useDockOffset();
   const { width: windowWidth } = useWindowDimensions();
   const sharedWidth = windowWidth - 2 * (SCREEN_MARGIN + DOCK_PADDING) - ACTIVE_ITEM_WIDTH;
@@ -94,6 +96,7 @@ export function TabDock({
     <View className="absolute inset-x-0 items-center" pointerEvents="box-none" style={{ bottom }}>
       <View
         role="tablist"
+        testID="tab-dock"
         className="flex-row items-center rounded-full border border-border bg-surface"
         style={[shadows.floating, { height: DOCK_HEIGHT, paddingHorizontal: DOCK_PADDING }]}
       >
@@ -105,7 +108,7 @@ export function TabDock({
               key={route.key}
               tab={tab}
               isActive={index === state.index}
-              hasDot={false}
+              hasDot={dots[tab.name] === true}
               inactiveWidth={inactiveWidth}
               onPress={() => openTab(route)}
             />

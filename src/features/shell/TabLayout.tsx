@@ -1,8 +1,11 @@
+import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 
+import { useAgentProfileQuery } from '@/features/agent-onboarding/queries';
 import { useCurrentUser } from '@/session';
 import { DockHeightContext } from '@/ui';
 
+import { findLicenseRoute } from './EntryScreen';
 import { RoleGuard } from './GroupLayouts';
 import { TabDock, useDockHeight } from './TabDock';
 import { tabs } from './tabs';
@@ -11,7 +14,9 @@ export function TabLayout() {
   const { role } = useCurrentUser();
   const dockHeight = useDockHeight();
   const roleTabs = tabs.filter((tab) => tab.roles.includes(role));
+  const licenseRoute = findLicenseRoute(useAgentProfileQuery({ enabled: role === 'agent' }).data);
 
+  if (licenseRoute) return <Redirect href={licenseRoute} />;
   return (
     <DockHeightContext value={dockHeight}>
       <Tabs

@@ -1,0 +1,16 @@
+import { useHasAdminWork } from '@/features/admin/queries';
+import { useUnreadMessageCount } from '@/features/messages/queries';
+import { useUnreadNotificationCount } from '@/features/notifications/queries';
+import { useHasClientBadges } from '@/features/pipeline/queries';
+import { useCurrentUser } from '@/session';
+
+/** Whether each tab, by route name, has something that the user has not dealt with. */
+export function useTabDots(): Partial<Record<string, boolean>> {
+  const { role } = useCurrentUser();
+  return {
+    admin: useHasAdminWork(role === 'operator'),
+    inbox: useUnreadNotificationCount() > 0,
+    messages: useUnreadMessageCount() > 0,
+    pipeline: useHasClientBadges(role === 'agent'),
+  };
+}
