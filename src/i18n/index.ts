@@ -1,6 +1,13 @@
+// First, because it keeps the native DateTimeFormat that the polyfill replaces.
+import './systemTimeZone';
+// Hermes lacks plural rules and the zone offsets that @date-fns/tz reads. The polyfills are forced
+// so that tests run the same code as a phone.
 import '@formatjs/intl-locale/polyfill-force.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-datetimeformat/polyfill-force.js';
+import '@formatjs/intl-datetimeformat/locale-data/en.js';
+import '@formatjs/intl-datetimeformat/add-all-tz.js';
 
 import { i18n } from '@lingui/core';
 
