@@ -44,7 +44,8 @@ module.exports = defineConfig([
           message: 'NativeWind discards a function-valued style. Pass an object.',
         },
         {
-          selector: "JSXElement[openingElement.name.name='Text'] > JSXText[value=/[A-Za-z]{2}/]",
+          selector:
+            "JSXElement[openingElement.name.name='Text'] > JSXText[value=/[A-Za-z]{2}/]:not(JSXElement[openingElement.name.name='Trans'] *)",
           message: 'Wrap user-facing text in <Trans> or t``.',
         },
         {

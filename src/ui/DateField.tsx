@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { max, min, parseISO } from 'date-fns';
 import { maxTime } from 'date-fns/constants';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { DatePicker } from '@/device';
 import { formatDate, formatIsoDate } from '@/lib';
@@ -50,7 +50,7 @@ export function DateField({
         onPress={() => {
           Keyboard.dismiss();
           // iOS highlights the initial day and reports no change when that day is tapped.
-          if (!isOpen && !value) onChange(formatIsoDate(pickerDate));
+          if (Platform.OS === 'ios' && !isOpen && !value) onChange(formatIsoDate(pickerDate));
           setIsOpen(!isOpen);
         }}
       >

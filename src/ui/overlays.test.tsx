@@ -7,7 +7,7 @@ import { AppProviders } from '@/features/shell/AppProviders';
 
 import '../../test';
 import { pressButton } from '../../test/forms';
-import { confirmAction, LoadingState, Sheet, showToast } from '.';
+import { Button, confirmAction, LoadingState, Sheet, showToast, TextField } from '.';
 
 function renderInApp(element?: ReactElement) {
   render(
@@ -47,6 +47,27 @@ test('Android back closes a sheet', async () => {
 
   await waitFor(() => expect(onClosed).toHaveBeenCalledTimes(1));
   expect(screen.queryByText('Report')).toBeNull();
+});
+
+test('a sheet pads its field and its footer above the keyboard, and keeps the first tap', () => {
+  renderInApp(
+    <Sheet
+      title="Report"
+      visible
+      onClose={jest.fn()}
+      footer={<Button label="Send" onPress={jest.fn()} />}
+    >
+      <TextField label="Note" />
+    </Sheet>,
+  );
+
+  const avoidingView = within(screen.UNSAFE_getByProps({ behavior: 'padding' }));
+  const scrollView = within(
+    avoidingView.UNSAFE_getByProps({ keyboardShouldPersistTaps: 'handled' }),
+  );
+
+  expect(scrollView.getByLabelText('Note')).toBeOnTheScreen();
+  expect(avoidingView.getByRole('button', { name: 'Send' })).toBeOnTheScreen();
 });
 
 test('Android back answers a question with no', async () => {

@@ -3,12 +3,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { api, unwrapResponse } from '@/api';
+import { api } from '@/api';
 import { formatPhone } from '@/lib';
-import { signIn } from '@/session';
 import { FormScreen, showToast } from '@/ui';
 
 import { CodeField, EmailField, NewPasswordField, PhoneField } from './accountFields';
+import { completeSignIn } from './completeSignIn';
 import {
   createCodeSchema,
   createEmailSchema,
@@ -38,8 +38,7 @@ function NewPasswordStep({ email, phone, sentAt, onBack }: NewPasswordStepProps)
     defaultValues: { emailCode: '', phoneCode: '', newPassword: '' },
     send: async (values) => {
       const body = { ...values, email, phone };
-      await signIn(await unwrapResponse(api.POST('/auth/password-resets/confirm', { body })));
-      storedPendingCode.remove();
+      await completeSignIn(api.POST('/auth/password-resets/confirm', { body }));
       showToast({ message: t`Password changed` });
     },
   });

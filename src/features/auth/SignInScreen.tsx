@@ -3,11 +3,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { api, unwrapResponse } from '@/api';
-import { signIn } from '@/session';
+import { api } from '@/api';
 import { Button, FormScreen, SegmentedControl } from '@/ui';
 
 import { EmailField, PasswordField, PhoneField } from './accountFields';
+import { completeSignIn } from './completeSignIn';
 import { createEmailSchema, createPasswordSchema, createPhoneSchema } from './fieldSchemas';
 import { PhotoIntro } from './FormIntro';
 import { requestSignInCode } from './pendingCode';
@@ -19,7 +19,7 @@ export function SignInScreen() {
   const emailForm = useAccountForm({
     schema: z.object({ email: createEmailSchema(), password: createPasswordSchema() }),
     defaultValues: { email: '', password: '' },
-    send: async (body) => signIn(await unwrapResponse(api.POST('/auth/login', { body }))),
+    send: (body) => completeSignIn(api.POST('/auth/login', { body })),
   });
   const phoneForm = useAccountForm({
     schema: z.object({ phone: createPhoneSchema() }),

@@ -4,12 +4,12 @@ import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { api, hasErrorCode, unwrapResponse } from '@/api';
+import { api, hasErrorCode } from '@/api';
 import { formatPhone } from '@/lib';
-import { signIn } from '@/session';
 import { Button, Checkbox, FormScreen, SegmentedControl } from '@/ui';
 
 import { EmailField, NameField, NewPasswordField, PhoneField } from './accountFields';
+import { completeSignIn } from './completeSignIn';
 import {
   allowEmpty,
   createEmailSchema,
@@ -71,7 +71,7 @@ export function SignUpScreen() {
     guardsInput: true,
     send: async ({ role, displayName, phone, email, password }) => {
       const body = { role, displayName, phone, email, password };
-      await signIn(await unwrapResponse(api.POST('/auth/register', { body })));
+      await completeSignIn(api.POST('/auth/register', { body }));
     },
   });
   const { control } = form;

@@ -3,12 +3,13 @@ import { Redirect, router } from 'expo-router';
 import { useState } from 'react';
 import { z } from 'zod';
 
-import { api, hasErrorCode, unwrapResponse } from '@/api';
+import { api, hasErrorCode } from '@/api';
 import { formatPhone } from '@/lib';
-import { setCurrentUser, signIn, signOut, useSession, type User } from '@/session';
+import { setCurrentUser, signOut, useSession, type User } from '@/session';
 import { Button, confirmAction, navigateBack, Notice, Sheet } from '@/ui';
 
 import { PhoneField } from './accountFields';
+import { completeSignIn } from './completeSignIn';
 import { CodeScreen } from './CodeScreen';
 import { createPhoneSchema } from './fieldSchemas';
 import { findPendingCode, requestSignInCode, storedPendingCode } from './pendingCode';
@@ -16,8 +17,7 @@ import { useAccountForm } from './useAccountForm';
 
 async function verifyPhone(phone: string, code: string) {
   const body = { phone, code };
-  await signIn(await unwrapResponse(api.POST('/auth/verification-codes/verify', { body })));
-  storedPendingCode.remove();
+  await completeSignIn(api.POST('/auth/verification-codes/verify', { body }));
 }
 
 async function confirmStartOver() {

@@ -61,6 +61,17 @@ test('a restart after the code has expired opens Welcome', async () => {
   expect(screen).toHavePathname('/welcome');
 });
 
+test('signing in by email forgets a code that was requested before', async () => {
+  storedPendingCode.set({ purpose: 'signIn', phone: '+13125550142', sentAt: Date.now() });
+  stubApi('post', '/auth/login', session);
+  await renderRoute('/sign-in', null);
+
+  await fillFields({ Email: 'ana@example.com', Password: 'front-porch-swing' });
+  await pressButton('Sign in');
+
+  await waitFor(() => expect(storedPendingCode.get()).toBeUndefined());
+});
+
 test('a number without an account is carried over to sign-up', async () => {
   stubApi(
     'post',
