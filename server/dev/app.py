@@ -10,6 +10,7 @@ from flask_cors import CORS
 from dev.address_policy import LoopbackAllowedPolicy
 from dev.outbox import FakeMailer, FakePushSender, FakeSmsSender, Outbox, create_outbox_blueprint
 from dev.sample_listings.photos import create_photo_blueprint
+from dev.sample_listings.release import sample_commands
 from dev.settings import DevSettings
 from dormer.app import create_app
 from dormer.core.services import Services, SystemClock
@@ -39,5 +40,6 @@ def create_dev_app() -> Flask:
     app = create_app(DevSettings(redis_url=None), services)
     app.register_blueprint(create_outbox_blueprint(outbox))
     app.register_blueprint(create_photo_blueprint())
+    app.cli.add_command(sample_commands)
     CORS(app, origins=[PREVIEW_ORIGINS], max_age=600)
     return app

@@ -1,5 +1,6 @@
 """Invents the facts of a home that agree with its picture and its location."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from random import Random
 
@@ -66,11 +67,16 @@ class Home:
     price: int
 
 
-def create_home(random: Random, location: Location, style: Style, cover: str) -> Home:
+def create_home(
+    random: Random, location: Location, style: Style, cover: str, features: Iterable[str] = ()
+) -> Home:
     year_built = random.randint(*style.years)
     floor = random.randint(1, style.story_count) if style.type is PropertyType.CONDO else 1
     traits = choose_traits(random, location, style, floor, year_built)
-    traits.update(catalog.CONDO_COVER_TRAITS.get(cover, "").split())
+    traits.update(catalog.CONDO_COVER_TRAITS.get(cover, "").split(), features)
+    traits.update([absent for trait, absent in ABSENT_TRAITS.items() if trait not in traits])
+    if floor > 1 and "elevator" not in traits:
+        traits.add("walkUp")
 
     price_per_sqft = location.market.price_per_sqft * random.uniform(0.86, 1.14)
     price_per_sqft *= 0.7 if "fixerUpper" in traits else 1.45 if "waterfront" in traits else 1
@@ -131,15 +137,13 @@ def choose_traits(
         traits.add("singleStory")
         if floor < 3:
             traits.discard("view")
-        if floor > 1 and "elevator" not in traits:
-            traits.add("walkUp")
     if style.type is PropertyType.MULTI_FAMILY:
         traits.add("twoUnits")
     if traits & {"balcony", "deck", "privateRoofDeck", "pool"}:
         traits.add("outdoorSpace")
     if location.shore_distance_mi <= NEAR_SHORE_MI and "waterfront" not in traits:
         traits.add("nearShore")
-    return traits | {absent for trait, absent in ABSENT_TRAITS.items() if trait not in traits}
+    return traits
 
 
 def choose_house_traits(

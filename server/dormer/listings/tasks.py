@@ -7,19 +7,24 @@ from sqlalchemy import func, select
 
 from dormer.core.database import db
 from dormer.core.services import get_services
-from dormer.core.tasks import periodic_task
+from dormer.core.tasks import enqueue_after_commit, periodic_task
 from dormer.listings.encoding import encode_new_listings, encode_outdated_listings
 from dormer.listings.polling import import_new_batches
 from dormer.listings.review import review_stale_zips
+from dormer.matching.tasks import match_changed_listings
 
 MAX_BATCHES_PER_RUN = 10
 
 
 def process_imported_listings() -> None:
-    """Review and encode until nothing is left. Matching picks up each committed batch."""
-    for process_batch in (review_stale_zips, encode_new_listings):
-        while process_batch():
-            db.session.commit()
+    """Commit an import, then encode and review until nothing is left."""
+    enqueue_after_commit(match_changed_listings)
+    db.session.commit()
+    while encode_new_listings():
+        enqueue_after_commit(match_changed_listings)
+        db.session.commit()
+    while review_stale_zips():
+        db.session.commit()
 
 
 def run_batches(process_batch: Callable[[], int]) -> None:
