@@ -1,10 +1,9 @@
 """Fills an empty development database."""
 
-from importlib import import_module
-from importlib.util import find_spec
-
 from sqlalchemy import exists, select
 
+from dev.sample_accounts import seed_sample_accounts
+from dev.sample_listings import seed_sample_listings
 from dormer.accounts.models import User
 from dormer.core.database import db
 
@@ -12,7 +11,6 @@ from dormer.core.database import db
 def seed_database() -> None:
     if db.session.scalar(select(exists().select_from(User))):
         return
-    for name in ("sample_listings", "sample_accounts"):
-        if find_spec(f"dev.{name}"):
-            getattr(import_module(f"dev.{name}"), f"seed_{name}")()
-            db.session.commit()
+    seed_sample_listings()
+    seed_sample_accounts()
+    db.session.commit()

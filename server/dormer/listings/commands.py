@@ -59,10 +59,10 @@ def check_file(file: Path) -> None:
 
 
 def format_record(record: ListingRecord) -> str:
-    values = asdict(record) | {"geo_verified": is_geo_verified(record.zip, record.lat, record.lng)}
-    values["price_history"] = [convert_keys(event) for event in values["price_history"]]
-    return json.dumps(convert_keys(values), default=to_jsonable_python)
+    values = asdict(record, dict_factory=build_camel_case_dict)
+    values["geoVerified"] = is_geo_verified(record.zip, record.lat, record.lng)
+    return json.dumps(values, default=to_jsonable_python)
 
 
-def convert_keys(values: dict[str, object]) -> dict[str, object]:
-    return {to_camel(name): value for name, value in values.items()}
+def build_camel_case_dict(items: list[tuple[str, object]]) -> dict[str, object]:
+    return {to_camel(name): value for name, value in items}

@@ -1,10 +1,11 @@
 """Applies the staged rows to the stored listings, in a few set-based statements."""
 
 from datetime import datetime
-from typing import Any
+from typing import Any, cast
 
 from sqlalchemy import (
     ColumnElement,
+    Table,
     and_,
     case,
     delete,
@@ -28,7 +29,8 @@ from dormer.listings.staging import FEED_COLUMN_NAMES, staged, staged_listings
 ENCODED_COLUMN_NAMES = (
     *("description", "feature_mask", "type", "beds", "year_built", "lot_sqft", "hoa_monthly"),
 )
-properties = Property.__table__.c
+properties_table = cast(Table, Property.__table__)
+properties = properties_table.c
 
 
 def is_same_listing(stored: Any, rows: Any, feed_name: str) -> ColumnElement[bool]:
@@ -52,7 +54,7 @@ def adopt_relisted_homes(feed_name: str) -> None:
     A listing that this batch or another feed still has on the market keeps its row. The two are
     then duplicates, which the review sends to the operator.
     """
-    own_row, other_rows = Property.__table__.alias(), staged_listings.alias()
+    own_row, other_rows = properties_table.alias(), staged_listings.alias()
     candidates = (
         select(
             properties.id,
@@ -79,7 +81,7 @@ def adopt_relisted_homes(feed_name: str) -> None:
         .subquery()
     )
     db.session.execute(
-        update(Property.__table__)
+        update(properties_table)
         .where(properties.id == candidates.c.id)
         .where(candidates.c.property_rank == 1, candidates.c.row_rank == 1)
         .values(
@@ -144,7 +146,7 @@ def build_derived_values(old: Any, now: datetime) -> dict[str, ColumnElement[Any
 
 
 def build_upsert(feed_name: str, now: datetime) -> Insert:
-    old = Property.__table__.alias("stored")
+    old = properties_table.alias("stored")
     updated_values = {name: staged[name] for name in FEED_COLUMN_NAMES} | build_derived_values(
         old.c, now
     )
@@ -162,7 +164,7 @@ def build_upsert(feed_name: str, now: datetime) -> Insert:
         # Neighbours on disk make an area's listings fewer pages to read.
         .order_by(staged.zip)
     )
-    statement = insert(Property.__table__).from_select(list(values), changed_rows)
+    statement = insert(properties_table).from_select(list(values), changed_rows)
     excluded = statement.excluded
     needs_encoding = has_differences(properties, excluded, ENCODED_COLUMN_NAMES)
     return statement.on_conflict_do_update(
@@ -188,7 +190,7 @@ def upsert_staged_rows(feed_name: str, now: datetime) -> tuple[int, int]:
             properties.price,
             properties.status,
         )
-        .outerjoin_from(upserted, Property.__table__, properties.id == upserted.c.id)
+        .outerjoin_from(upserted, properties_table, properties.id == upserted.c.id)
         .cte("changes")
     )
     zips = (

@@ -90,6 +90,7 @@ VARIANTS = {
     "padded cells": format_csv({name: f" {value} " for name, value in ROW.items()}),
     "full address": format_csv(ROW | {"Address": "12 Brighton Ave, #3, Allston, MA 02134"}),
     "separate unit": format_csv(ROW | {"Address": "12 Brighton Ave", "Unit": "3"}),
+    "price per area": format_csv({"$/Square Feet": "310"} | ROW),
     "placeholder": format_csv(ROW | {"Sqft": "N/A"}),
     "private column": format_csv(ROW | {"OwnerPhone": "312-555-0142"}),
 }
@@ -171,6 +172,11 @@ def test_half_baths_add_to_full_baths(read_row):
     assert read_row({"Baths": "", "full_baths": "2.0", "half_baths": "1.0"}).baths == 2.5
 
 
+@pytest.mark.parametrize("text", ["1070769", "1070769.0", "1,070,769"])
+def test_numeric_id_survives_spreadsheet_formatting(read_row, text):
+    assert read_row({"MLS#": text}).source_id == "1070769"
+
+
 def test_row_without_an_id_is_identified_by_its_address(read_row):
     first = read_row({"MLS#": ""})
     second = read_row({"MLS#": "", "Address": "12 Brighton Avenue, Unit 3"})
@@ -178,7 +184,9 @@ def test_row_without_an_id_is_identified_by_its_address(read_row):
     assert first.source_id == second.source_id
 
 
-@pytest.mark.parametrize("text", ["2027-02-03", "2/3/2027", "February-03-2027", "3 Feb 2027"])
+@pytest.mark.parametrize(
+    "text", ["2027-02-03", "2/3/2027", "February-03-2027", "3 Feb 2027", "46421"]
+)
 def test_date_is_the_same_day_in_every_state(read_row, text):
     assert read_row({"List Date": text}).listed_at == datetime(2027, 2, 3, 12, tzinfo=UTC)
 

@@ -52,6 +52,16 @@ def test_one_buyer_counts_once(buyer_client, listing, get_detail):
     assert (get_detail()["reportCount"], get_detail()["reportedByMe"]) == (1, True)
 
 
+def test_operator_hears_of_the_first_and_the_flagging_report(sign_in, listing):
+    operator_client = sign_in(UserFactory(role=Role.OPERATOR))
+
+    for _ in range(4):
+        sign_in(UserFactory()).post(f"/properties/{listing.id}/reports", REPORT)
+
+    notifications = operator_client.get("/notifications").json["items"]
+    assert [notification["refId"] for notification in notifications] == [str(listing.id)] * 2
+
+
 def test_agent_cannot_report(sign_in, listing):
     client = sign_in(UserFactory(role=Role.AGENT))
 

@@ -69,7 +69,7 @@ COLUMN_ALIASES: dict[str, tuple[str, ...]] = {
     "DaysOnMarket": ("days on MLS",),
     "ModificationTimestamp": ("updated at",),
     "Media": ("photos", "photo URLs", "primary photo"),
-    "AssociationFee": ("HOA", "HOA/month", "HOA fee", "HOA monthly"),
+    "AssociationFee": ("HOA", "HOA per month", "HOA fee", "HOA monthly"),
     "AssociationFeeFrequency": (),
     "AssociationFee2": (),
     "AssociationFee2Frequency": (),

@@ -14,7 +14,8 @@ def resolve_headers(headers: Iterable[str]) -> dict[str, str]:
     """Map RESO names to the headers that hold them. A RESO name wins over an alias of it."""
     resolved: dict[str, str] = {}
     for header in headers:
-        term = normalize_term(header)
+        # Without this, `$/SQUARE FEET` would normalize to `SQUARE FEET`.
+        term = normalize_term(header.replace("/", " per "))
         name = RESO_NAMES.get(term)
         if name is not None and (name not in resolved or term == name.lower()):
             resolved[name] = header

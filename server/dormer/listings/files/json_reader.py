@@ -19,6 +19,7 @@ resolve_keys = lru_cache(maxsize=256)(resolve_headers)
 
 
 def read_json_rows(path: Path) -> Iterator[FeedRow]:
+    number = 0
     with path.open("rb") as file:
         try:
             _, first_event, _ = next(ijson.parse(rewind_file(file)))
@@ -31,7 +32,7 @@ def read_json_rows(path: Path) -> Iterator[FeedRow]:
         except ijson.JSONError as error:
             cause = error.args[0]
             text = cause.decode(errors="replace") if isinstance(cause, bytes) else str(cause)
-            raise FeedError(f"invalid JSON: {text.splitlines()[0]}") from None
+            raise FeedError(f"invalid JSON after record {number}: {text.splitlines()[0]}") from None
 
 
 def rewind_file(file: BinaryIO) -> BinaryIO:

@@ -23,6 +23,8 @@ LISTED_AT_COLUMNS = (
     "OriginalEntryTimestamp",
 )
 SCHOOL_COLUMNS = ("ElementarySchool", "MiddleOrJuniorSchool", "HighSchool")
+# A numeric id after a spreadsheet formatted it: `1,070,769` or `1070769.0`.
+FORMATTED_NUMBER_PATTERN = re.compile(r"(\d{1,3}(?:[, ]\d{3})+|\d+(?=\.0))(?:\.0+)?")
 # How a spreadsheet writes a long numeric id after rounding it.
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d[.,]\d+E\+\d+", re.IGNORECASE)
 
@@ -42,7 +44,8 @@ def parse_source_id(row: SourceRow) -> str:
         source_id = row.get_text(name)
         if SCIENTIFIC_NOTATION_PATTERN.fullmatch(source_id):
             raise row.build_error(name, "was rounded by a spreadsheet; format the column as text")
-        return source_id
+        number = FORMATTED_NUMBER_PATTERN.fullmatch(source_id)
+        return "".join(filter(str.isdecimal, number[1])) if number else source_id
     address_key = build_address_key(locations.parse_address(row), locations.parse_zip(row))
     if address_key is None:
         raise row.build_error("ListingId", "is blank, and no street address identifies the home")

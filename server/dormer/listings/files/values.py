@@ -2,7 +2,7 @@
 
 import json
 import re
-from datetime import UTC, datetime, time
+from datetime import UTC, datetime, time, timedelta
 from functools import lru_cache
 
 from dateutil import parser as date_parser
@@ -17,6 +17,9 @@ DOT_GROUPED_PATTERN = re.compile(r"[1-9]\d{0,2}((\.\d{3})+,\d+|(\.\d{3}){2,})")
 AMBIGUOUS_NUMBER_PATTERN = re.compile(r"[1-9]\d{0,2}\.\d{3}")
 US_DATE_PATTERN = re.compile(r"(0?[1-9]|1[0-2])[/-]\d{1,2}[/-](\d{2}|\d{4})\b")
 YEAR_FIRST_OR_NAMED_MONTH_PATTERN = re.compile(r"\d{4}[/.-]\d+[/.-]\d|.*[A-Za-z]{3}.*\d{2}")
+# A spreadsheet's date in a cell formatted as a number: days since the epoch.
+SERIAL_DATE_PATTERN = re.compile(r"\d{5}(\.\d+)?")
+SERIAL_DATE_EPOCH = datetime.fromisoformat("1899-12-30")
 LIST_SEPARATOR_PATTERN = re.compile(r"[,;|]")
 MIN_TIMESTAMP_YEAR = 1900
 MAX_TIMESTAMP_YEAR = 2200
@@ -64,7 +67,7 @@ def parse_boolean(text: str) -> bool:
 
 @lru_cache(maxsize=4096)
 def parse_timestamp(text: str) -> datetime:
-    """Parse an ISO, month-first or named-month date.
+    """Parse an ISO, month-first, named-month or serial date.
 
     A time without an offset is UTC. Midnight without an offset stands for a date, and becomes
     noon UTC, which is the same day in all 50 states.
@@ -83,6 +86,8 @@ def parse_timestamp(text: str) -> datetime:
 
 
 def parse_written_date(text: str) -> datetime:
+    if SERIAL_DATE_PATTERN.fullmatch(text):
+        return SERIAL_DATE_EPOCH + timedelta(seconds=round(float(text) * 24 * 60 * 60))
     error = ValueError("is not a date; write it as YYYY-MM-DD or MM/DD/YYYY")
     # dateutil alone would read 13/02/2027 day first, beside 12/02/2027 month first.
     if not (US_DATE_PATTERN.match(text) or YEAR_FIRST_OR_NAMED_MONTH_PATTERN.match(text)):
