@@ -1,8 +1,6 @@
 """The product's app with development stand-ins handed in."""
 
 from concurrent.futures import ThreadPoolExecutor
-from importlib import import_module
-from importlib.util import find_spec
 
 from flask import Flask
 from flask_cors import CORS
@@ -15,6 +13,7 @@ from dev.settings import DevSettings
 from dormer.app import create_app
 from dormer.core.services import Services, SystemClock
 from dormer.fit.fallback import FallbackFitScorer
+from dormer.fit.onnx_scorer import OnnxFitScorer
 
 # The preview is served from another port of this computer.
 PREVIEW_ORIGINS = r"^https?://(localhost|127\.0\.0\.1)(:\d+)?$"
@@ -22,17 +21,13 @@ PREVIEW_ORIGINS = r"^https?://(localhost|127\.0\.0\.1)(:\d+)?$"
 
 def create_dev_app() -> Flask:
     outbox = Outbox()
-    if find_spec("dormer.fit.onnx_scorer"):
-        scorer = import_module("dormer.fit.onnx_scorer").OnnxFitScorer()
-    else:
-        scorer = import_module("tests.fit.fake_scorer").FakeFitScorer()
     services = Services(
         sms_sender=FakeSmsSender(outbox),
         push_sender=FakePushSender(outbox),
         mailer=FakeMailer(outbox),
         # Seeding imports the sample feed, so that `--no-seed` leaves the database empty.
         listing_feed=None,
-        fit_scorer=FallbackFitScorer(scorer, ThreadPoolExecutor(4)),
+        fit_scorer=FallbackFitScorer(OnnxFitScorer(), ThreadPoolExecutor(4)),
         clock=SystemClock(),
         address_policy=LoopbackAllowedPolicy(),
         cpu_executor=ThreadPoolExecutor(2),

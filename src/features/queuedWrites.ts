@@ -5,3 +5,4 @@ import './settings/queuedWrites';
 import './onboarding/queuedWrites';
 import './preferences/queuedWrites';
 import './triage/queuedWrites';
+import './property/queuedWrites';

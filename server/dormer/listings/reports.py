@@ -42,7 +42,7 @@ def report_property(property_id: UUID, buyer_id: UUID, request: ReportRequest) -
     report_count = count_open_reports(property_id)
     if report_count != previous_count and report_count in ALERT_TITLES:
         address = format_address(listing.address, listing.city)
-        notify_operators(property_id, ALERT_TITLES[report_count], address)
+        notify_operators("listings", ALERT_TITLES[report_count], address)
     return ReportDetail.model_validate(report)
 
 

@@ -21,11 +21,10 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import aliased
 
 from dormer.core.database import db
 from dormer.core.services import get_now
-from dormer.listings.enums import PropertyStatus, PropertyType, SuspicionReason
+from dormer.listings.enums import PropertyType, SuspicionReason
 from dormer.listings.models import IS_ACTIVE, Property, Suspicion, ZipStatistics
 
 ZIP_BATCH_SIZE = 50
@@ -96,12 +95,15 @@ def select_suspicions(zips: Sequence[str]) -> CompoundSelect[UUID, str, str]:
         is_outlier(PRICE_PER_SQFT / ZipStatistics.median_price_per_sqft, MAX_PRICE_PER_SQFT_RATIO),
         is_outlier(cast(Property.price, Double) / ZipStatistics.median_price, MAX_PRICE_RATIO),
     )
-    other = aliased(Property)
-    has_duplicate = exists().where(
-        other.address_key == Property.address_key,
-        other.id != Property.id,
-        other.status == PropertyStatus.ACTIVE,
+    # The key includes the ZIP, so a listing's duplicates are in the same batch.
+    shared_keys = (
+        select(Property.address_key)
+        .where(Property.zip.in_(zips), IS_ACTIVE)
+        .group_by(Property.address_key)
+        .having(func.count() > 1)
+        .correlate(None)
     )
+    has_duplicate = Property.address_key.in_(shared_keys)
     rules = {
         SuspicionReason.PRICE_OUTLIER: (
             and_(IS_HOME, Property.zip != "", has_outlying_price),
