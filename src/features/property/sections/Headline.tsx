@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
-import { formatLocality, formatStreet, PropertyBadges } from '@/features/property-card';
+import { formatLocality, formatStreet } from '@/features/property-card';
+import { PropertyBadges } from '@/features/property-card/PropertyBadges';
 import { formatPrice } from '@/lib';
 import { Badge, Text } from '@/ui';
 
