@@ -26,7 +26,7 @@ export function createTestDevice() {
       getPermission: jest.fn(async (): Promise<PushPermission> => 'undetermined'),
       requestPermission: jest.fn(async (): Promise<PushPermission> => 'granted'),
       getToken: jest.fn(async () => 'push-token'),
-      dismissAll: jest.fn(async () => {}),
+      unregister: jest.fn(async () => {}),
       subscribeToTaps(listener) {
         if (launchTap) listener(launchTap);
         launchTap = undefined;

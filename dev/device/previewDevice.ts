@@ -30,7 +30,7 @@ const previewPush: PushService = {
     return token;
   },
   subscribeToTaps: () => () => {},
-  dismissAll: async () => {},
+  unregister: async () => {},
 };
 
 /** Browser stand-ins for the phone's capabilities. */

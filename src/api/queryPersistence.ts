@@ -1,4 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -13,8 +14,18 @@ import { queryClient } from './queryClient';
 const CACHE_VERSION = '1';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60_000;
 const MAX_STORED_QUERY_COUNT = 200;
+const MAX_STORED_PAGE_COUNT = 10;
 
-const storedCache = defineAccountValue<string>('queryCache');
+const storedCache = defineAccountValue<PersistedClient>('queryCache');
+
+function limitPages(data: unknown): unknown {
+  const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams) return data;
+  return {
+    pages: pages.slice(0, MAX_STORED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, MAX_STORED_PAGE_COUNT),
+  };
+}
 
 /** Keeps the most recent queries. One whose refetch failed is stored as its last good result. */
 function serializeCache(client: PersistedClient): string {
@@ -23,7 +34,13 @@ function serializeCache(client: PersistedClient): string {
     .slice(0, MAX_STORED_QUERY_COUNT)
     .map((query) => ({
       ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+      state: {
+        ...query.state,
+        data: limitPages(query.state.data),
+        status: 'success',
+        error: null,
+        fetchFailureReason: null,
+      },
     }));
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
@@ -33,9 +50,9 @@ export async function openQueryCache(): Promise<() => void> {
   let isOpen = true;
   const persister = createAsyncStoragePersister({
     storage: {
-      getItem: () => storedCache.get(),
+      getItem: () => storedCache.getJson(),
       // A throttled save can run after sign-out.
-      setItem: (_key, json) => (isOpen ? storedCache.set(json) : undefined),
+      setItem: (_key, json) => (isOpen ? storedCache.setJson(json) : undefined),
       removeItem: () => storedCache.remove(),
     },
     serialize: serializeCache,

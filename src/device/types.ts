@@ -16,8 +16,8 @@ export interface PushService {
   getToken(): Promise<string>;
   /** Reports the `data` of each tapped push once, including the tap that launched the app. */
   subscribeToTaps(listener: (data: Record<string, unknown>) => void): Unsubscribe;
-  /** Removes delivered pushes from the system's notification list. */
-  dismissAll(): Promise<void>;
+  /** Removes delivered pushes from the system's list, and stops new ones until `getToken`. */
+  unregister(): Promise<void>;
 }
 
 export interface DatePickerProps {

@@ -121,6 +121,14 @@ test('signing out leaves nothing of the account in storage or memory', async () 
   expect(queryClient.getQueryData(['homes'])).toBeUndefined();
 });
 
+test('signing out stops the phone’s pushes', async () => {
+  await startApp(createUser());
+
+  await signOut();
+
+  expect(device.push.unregister).toHaveBeenCalled();
+});
+
 test('a session that was signed out offline is revoked on reconnecting', async () => {
   const user = createUser();
   const requests = stubApi('delete', '/auth/session');

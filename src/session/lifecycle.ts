@@ -48,7 +48,7 @@ export async function signOut(): Promise<void> {
   closeAccount({ hasExpired: false });
   clearAccountStorage(user.id);
   await storedToken.remove();
-  await getDevice().push.dismissAll();
+  void getDevice().push.unregister();
   void revokeScheduledTokens();
 }
 

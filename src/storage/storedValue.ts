@@ -7,8 +7,8 @@ export interface StoredValue<Value> {
   get(): Value | undefined;
   set(value: Value): void;
   remove(): void;
-  /** The MMKV key, or undefined for an account value while nobody is signed in. */
-  getKey(): string | undefined;
+  getJson(): string | undefined;
+  setJson(json: string): void;
 }
 
 let currentAccountId: string | undefined;
@@ -21,18 +21,22 @@ function parseValue<Value>(json: string | undefined): Value | undefined {
   return json === undefined ? undefined : (JSON.parse(json) as Value);
 }
 
-function readJson(key: string | undefined): string | undefined {
-  return key === undefined ? undefined : mmkv.getString(key);
-}
-
 function createStoredValue<Value>(getKey: () => string | undefined): StoredValue<Value> {
+  function getJson(): string | undefined {
+    const key = getKey();
+    return key && mmkv.getString(key);
+  }
+
+  function setJson(json: string): void {
+    const key = getKey();
+    if (key) mmkv.set(key, json);
+  }
+
   return {
-    getKey,
-    get: () => parseValue<Value>(readJson(getKey())),
-    set(value) {
-      const key = getKey();
-      if (key) mmkv.set(key, JSON.stringify(value));
-    },
+    getJson,
+    setJson,
+    get: () => parseValue<Value>(getJson()),
+    set: (value) => setJson(JSON.stringify(value)),
     remove() {
       const key = getKey();
       if (key) mmkv.remove(key);
@@ -70,6 +74,6 @@ function subscribeToChanges(listener: () => void): () => void {
 
 /** Returns the current value, and renders again when it changes. */
 export function useStoredValue<Value>(storedValue: StoredValue<Value>): Value | undefined {
-  const json = useSyncExternalStore(subscribeToChanges, () => readJson(storedValue.getKey()));
+  const json = useSyncExternalStore(subscribeToChanges, storedValue.getJson);
   return useMemo(() => parseValue<Value>(json), [json]);
 }

@@ -49,5 +49,11 @@ export const nativePush: PushService = {
     return () => subscription.remove();
   },
 
-  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  async unregister() {
+    // Android cannot unregister offline. Revoking the session then stops the pushes later.
+    await Promise.allSettled([
+      Notifications.dismissAllNotificationsAsync(),
+      Notifications.unregisterForNotificationsAsync(),
+    ]);
+  },
 };
