@@ -6,3 +6,4 @@ import './onboarding/queuedWrites';
 import './preferences/queuedWrites';
 import './triage/queuedWrites';
 import './property/queuedWrites';
+import './offers/queuedWrites';

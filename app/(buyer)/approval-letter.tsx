@@ -1,0 +1,1 @@
+export { LetterScreen as default } from '@/features/letters/LetterScreen';

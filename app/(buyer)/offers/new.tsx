@@ -1,0 +1,1 @@
+export { NewOfferScreen as default } from '@/features/offers/NewOfferScreen';

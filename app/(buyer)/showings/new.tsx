@@ -1,0 +1,1 @@
+export { ShowingRequestScreen as default } from '@/features/showings/ShowingRequestScreen';

@@ -1,0 +1,1 @@
+export { ShowingScreen as default } from '@/features/showings/ShowingScreen';

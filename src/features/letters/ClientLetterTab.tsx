@@ -1,0 +1,65 @@
+import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, EmptyState, QueryView, ScrollBody } from '@/ui';
+
+import { LetterFacts, LetterSkeleton, StoredLetterImage } from './LetterDetails';
+import { LetterReview } from './LetterReview';
+import { LetterViewer } from './LetterViewer';
+import {
+  useApprovalLetterQuery,
+  useLetterImageQuery,
+  type Letter,
+  type LetterSummary,
+} from './queries';
+
+export function ClientLetterTab({ buyerId }: { buyerId: string }) {
+  const { t } = useLingui();
+  const query = useApprovalLetterQuery(buyerId);
+
+  return (
+    <ScrollBody>
+      <QueryView query={query} skeleton={<LetterSkeleton />}>
+        {(letter) =>
+          letter ? (
+            <ClientLetter letter={letter} />
+          ) : (
+            <EmptyState
+              icon="document-text-outline"
+              title={t`No approval letter yet`}
+              message={t`This client needs one before submitting a financed offer.`}
+            />
+          )
+        }
+      </QueryView>
+    </ScrollBody>
+  );
+}
+
+function ClientLetter({ letter }: { letter: LetterSummary }) {
+  const { t } = useLingui();
+  const imageQuery = useLetterImageQuery(letter.id, letter.buyerId);
+  const [openedLetter, setOpenedLetter] = useState<Letter>();
+  const awaitsReview = letter.state === 'uploaded';
+  const closeLetter = () => setOpenedLetter(undefined);
+
+  return (
+    <View className="gap-3">
+      <LetterFacts letter={letter} isAgent />
+      {awaitsReview && (
+        <Button
+          label={t`Review letter`}
+          disabled={!imageQuery.data}
+          onPress={() => setOpenedLetter(imageQuery.data)}
+        />
+      )}
+      <StoredLetterImage query={imageQuery} onOpen={setOpenedLetter} />
+      {openedLetter && (
+        <LetterViewer imageData={openedLetter.imageData} onClose={closeLetter}>
+          {awaitsReview && <LetterReview letter={openedLetter} onDone={closeLetter} />}
+        </LetterViewer>
+      )}
+    </View>
+  );
+}

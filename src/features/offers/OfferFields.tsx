@@ -1,0 +1,106 @@
+import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api';
+import { LETTER_HREF } from '@/features/deals/prerequisites';
+import { formatIsoDate, formatNumber } from '@/lib';
+import {
+  Card,
+  Checkbox,
+  FormChoiceField,
+  FormDateField,
+  FormMoneyField,
+  Section,
+  toggleItem,
+} from '@/ui';
+
+import { contingencyLabels, financingLabels } from './labels';
+import { isApplicable, type OfferTerms, type OfferValues } from './offerForm';
+import { PriceComparison } from './PriceComparison';
+
+interface OfferFieldsProps {
+  control: Control<OfferValues, unknown, OfferTerms>;
+}
+
+export function PriceFields({ control, listPrice }: OfferFieldsProps & { listPrice: number }) {
+  const { t } = useLingui();
+  const [price, financing] = useWatch({ control, name: ['price', 'financing'] });
+
+  return (
+    <View>
+      <FormMoneyField
+        control={control}
+        name="price"
+        label={t`Offer price`}
+        style={{ fontSize: 24 }}
+      />
+      <PriceComparison
+        price={price || listPrice}
+        listPrice={listPrice}
+        isFinanced={financing !== 'cash'}
+        onPressLetter={() => router.push(LETTER_HREF)}
+      />
+    </View>
+  );
+}
+
+export function TermFields({ control }: OfferFieldsProps) {
+  const { t } = useLingui();
+  const [price, earnest] = useWatch({ control, name: ['price', 'earnest'] });
+  const percent = price && earnest ? formatNumber(Math.round((earnest / price) * 1000) / 10) : '0';
+
+  return (
+    <Section title={t`Terms`}>
+      <View className="gap-2">
+        <FormChoiceField
+          control={control}
+          name="financing"
+          label={t`Financing`}
+          options={Object.entries(financingLabels).map(([value, label]) => ({
+            value,
+            label: t(label),
+          }))}
+        />
+        <FormMoneyField
+          control={control}
+          name="earnest"
+          label={t`Earnest money`}
+          hint={t`A deposit of ${percent}%. Most are 1% to 3%.`}
+        />
+        <FormDateField
+          control={control}
+          name="closingDate"
+          label={t`Desired closing date`}
+          minimumDate={formatIsoDate(new Date())}
+        />
+      </View>
+    </Section>
+  );
+}
+
+export function ContingencyFields({ control }: OfferFieldsProps) {
+  const { t } = useLingui();
+  const { field } = useController({ control, name: 'contingencies' });
+  const financing = useWatch({ control, name: 'financing' });
+  const contingencies = Object.keys(contingencyLabels) as Schemas['Contingency'][];
+
+  return (
+    <Section title={t`Contingencies`} subtitle={t`Ask for the right to back out if:`}>
+      <Card padded={false} className="px-4 py-2">
+        {contingencies
+          .filter((contingency) => isApplicable(contingency, financing))
+          .map((contingency) => (
+            <Checkbox
+              key={contingency}
+              label={t(contingencyLabels[contingency].name)}
+              subtitle={t(contingencyLabels[contingency].description)}
+              value={field.value.includes(contingency)}
+              onChange={() => field.onChange(toggleItem(field.value, contingency))}
+            />
+          ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,78 @@
+import { useLingui } from '@lingui/react/macro';
+import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+
+import { DealDetail, DealPlaceholder } from '@/features/deals/DealDetail';
+import type { Offer } from '@/features/deals/types';
+import { formatDate, formatPrice } from '@/lib';
+import { useCurrentUser } from '@/session';
+import { GroupedList, GroupedRow, Section, Text } from '@/ui';
+
+import { compareWithListPrice } from './comparisons';
+import { contingencyLabels, financingLabels } from './labels';
+import { OfferActions } from './OfferActions';
+import { OfferEditor } from './OfferEditor';
+import { PriceComparison } from './PriceComparison';
+import { useOfferQuery } from './queries';
+import { buildOfferSteps, getOfferNextStep, isOfferOpen, offerStatuses } from './status';
+
+export function OfferScreen() {
+  const { t } = useLingui();
+  const isAgent = useCurrentUser().role === 'agent';
+  const query = useOfferQuery(useLocalSearchParams<{ offerId: string }>().offerId);
+  const offer = query.data;
+
+  if (!offer) return <DealPlaceholder title={t`Offer`} query={query} />;
+  if (offer.state === 'draft' && !isAgent) {
+    return <OfferEditor property={offer.property} draft={offer} />;
+  }
+  return <OfferDetail offer={offer} isAgent={isAgent} />;
+}
+
+function OfferDetail({ offer, isAgent }: { offer: Offer; isAgent: boolean }) {
+  const { t } = useLingui();
+  const { buyerId, price, property } = offer;
+  const contingencyNames = offer.contingencies.map((item) => t(contingencyLabels[item].name));
+
+  function openLetter() {
+    if (!isAgent) router.push('/approval-letter');
+    else router.push({ pathname: '/clients/[buyerId]', params: { buyerId, tab: 'letter' } });
+  }
+
+  return (
+    <DealDetail
+      deal={offer}
+      title={t`Offer`}
+      status={offerStatuses[offer.state]}
+      summary={
+        <View accessible className="gap-0.5">
+          <Text variant="display">{formatPrice(price)}</Text>
+          <Text variant="callout" color="secondary">
+            {compareWithListPrice(price, property.price)}
+          </Text>
+        </View>
+      }
+      nextStep={getOfferNextStep(offer, isAgent)}
+      steps={buildOfferSteps(offer)}
+      footer={<OfferActions offer={offer} />}
+    >
+      <Section title={t`Terms`} subtitle={t`A starting point for the paperwork, not a contract.`}>
+        <GroupedList>
+          <GroupedRow title={t`Financing`} value={t(financingLabels[offer.financing])} />
+          <GroupedRow title={t`Earnest money`} value={formatPrice(offer.earnest)} />
+          <GroupedRow title={t`Closing date`} value={formatDate(offer.closingDate)} />
+          <GroupedRow title={t`Contingencies`} value={contingencyNames.join(', ') || t`None`} />
+        </GroupedList>
+        {isOfferOpen(offer) && (
+          <PriceComparison
+            price={price}
+            listPrice={property.price}
+            isFinanced={offer.financing !== 'cash'}
+            buyerId={isAgent ? buyerId : undefined}
+            onPressLetter={openLetter}
+          />
+        )}
+      </Section>
+    </DealDetail>
+  );
+}

@@ -1,0 +1,33 @@
+import { plural } from '@lingui/core/macro';
+import { router } from 'expo-router';
+
+import { DealCard } from '@/features/deals/DealCard';
+import type { Showing } from '@/features/deals/types';
+import { useCurrentUser } from '@/session';
+
+import { OverlapWarnings } from './OverlapWarnings';
+import { formatSlot } from './slots';
+import { getShowingNextStep, getStartTime, showingStatuses } from './status';
+
+export function ShowingCard({ showing, showsBuyer }: { showing: Showing; showsBuyer?: boolean }) {
+  const isAgent = useCurrentUser().role === 'agent';
+  const { id: showingId, property, buyerName } = showing;
+  const otherSlotCount = showing.confirmedSlot ? 0 : showing.slots.length - 1;
+  const details = [
+    showsBuyer && buyerName,
+    otherSlotCount > 0 && plural(otherSlotCount, { one: '+# other time', other: '+# other times' }),
+  ];
+
+  return (
+    <DealCard
+      property={property}
+      status={showingStatuses[showing.state]}
+      title={formatSlot(new Date(getStartTime(showing)).toISOString(), property.timeZone)}
+      detail={details.filter(Boolean).join(' · ')}
+      nextStep={getShowingNextStep(showing, isAgent)}
+      onPress={() => router.push({ pathname: '/showings/[showingId]', params: { showingId } })}
+    >
+      <OverlapWarnings overlaps={showing.overlaps} timeZone={property.timeZone} />
+    </DealCard>
+  );
+}

@@ -1,0 +1,33 @@
+import { formatSlot, listBookableDays, listSlots } from './slots';
+
+function setPhoneOffset(offsetHours: number) {
+  jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(-offsetHours * 60);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('days run from tomorrow in the home’s zone, also when UTC is a day ahead', () => {
+  const days = listBookableDays('America/Los_Angeles', new Date('2027-03-11T03:30:00Z'));
+
+  expect([days[0], days.at(-1)]).toEqual(['2027-03-11', '2027-04-09']);
+});
+
+test('10:00 in New York is another UTC time after the clocks change', () => {
+  const slots = ['2027-03-13', '2027-03-15'].map(
+    (day) => listSlots(day, 'morning', 'America/New_York')[4],
+  );
+
+  expect(slots).toEqual(['2027-03-13T15:00:00.000Z', '2027-03-15T14:00:00.000Z']);
+});
+
+test('a phone in another zone sees the zone after the time', () => {
+  setPhoneOffset(-7);
+
+  expect(formatSlot('2027-03-15T14:00:00Z', 'America/New_York')).toMatch(/ EDT$/);
+});
+
+test('a phone in the home’s zone sees no zone', () => {
+  setPhoneOffset(-4);
+
+  expect(formatSlot('2027-03-15T14:00:00Z', 'America/New_York')).toMatch(/[AP]M$/);
+});

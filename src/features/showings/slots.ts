@@ -1,0 +1,59 @@
+import { TZDate, tzName, tzOffset } from '@date-fns/tz';
+import { addDays, parseISO } from 'date-fns';
+
+import { formatDateTime, formatIsoDate, formatTime } from '@/lib';
+
+export const MAX_SLOT_COUNT = 3;
+const MAX_DAYS_AHEAD = 30;
+const SLOTS_PER_PERIOD = 8;
+const SLOT_STEP_MINUTES = 30;
+const PERIOD_START_HOURS = { morning: 8, afternoon: 12, evening: 16 };
+
+export type DayPeriod = keyof typeof PERIOD_START_HOURS;
+
+/** The calendar dates from tomorrow to 30 days ahead, as seen in `timeZone`. */
+export function listBookableDays(timeZone: string, now = new Date()): string[] {
+  const today = parseISO(formatIsoDate(now, timeZone));
+  return Array.from({ length: MAX_DAYS_AHEAD }, (_, index) =>
+    formatIsoDate(addDays(today, index + 1)),
+  );
+}
+
+/** The half-hour slots of a period of the calendar date `day` in `timeZone`, as UTC timestamps. */
+export function listSlots(day: string, period: DayPeriod, timeZone: string): string[] {
+  const date = parseISO(day);
+  const hour = PERIOD_START_HOURS[period];
+  return Array.from({ length: SLOTS_PER_PERIOD }, (_, index) => {
+    const minutes = index * SLOT_STEP_MINUTES;
+    const slot = new TZDate(
+      date.getFullYear(),
+      date.getMonth(),
+      date.getDate(),
+      hour,
+      minutes,
+      timeZone,
+    );
+    return new Date(slot.getTime()).toISOString();
+  });
+}
+
+/** The zone's abbreviation, such as "EDT", or '' if the phone's clock agrees with it at `slot`. */
+export function getZoneLabel(slot: string, timeZone: string): string {
+  const date = new Date(slot);
+  const isPhoneZone = tzOffset(timeZone, date) === -date.getTimezoneOffset();
+  return isPhoneZone ? '' : tzName(timeZone, date, 'short');
+}
+
+/** "10:00 AM", or "10:00 AM EDT" on a phone in another zone. */
+export function formatSlotTime(slot: string, timeZone: string): string {
+  return `${formatTime(slot, timeZone)} ${getZoneLabel(slot, timeZone)}`.trim();
+}
+
+/** "Mon, Mar 15 · 10:00 AM", followed by the zone on a phone in another one. */
+export function formatSlot(slot: string, timeZone: string): string {
+  return `${formatDateTime(slot, timeZone)} ${getZoneLabel(slot, timeZone)}`.trim();
+}
+
+export function hasSlotPassed(slot: string): boolean {
+  return Date.parse(slot) < Date.now();
+}
