@@ -58,7 +58,7 @@ class Deployment:
         ]
         for instance, url in zip(self.instances, self.instance_urls, strict=True):
             instance.is_ready = partial(is_instance_ready, url)
-        celery = ["celery", "--app", worker_module]
+        celery = ["celery", "--app", f"{worker_module}:celery"]
         self.worker = self._create_process("worker", *celery, "worker", "--concurrency=2")
         self.beat = self._create_process("beat", *celery, "beat")
 
