@@ -13,7 +13,7 @@ from dormer.matching.area_lists import PASSES_NARROWING, bind_narrowed_area
 from dormer.matching.filters import select_area_listings
 from dormer.matching.map_grid import compute_bounds, group_points
 from dormer.matching.match_store import ID_ARRAY
-from dormer.matching.schemas import MapBounds, MapPin, MapQuery, MapView
+from dormer.matching.schemas import MapBounds, MapCluster, MapPin, MapQuery, MapView
 from dormer.preferences.lookup import get_preference_set
 from dormer.triage.models import Triage, is_triage_of
 
@@ -62,7 +62,7 @@ def get_map_view(buyer_id: UUID, set_id: UUID, query: MapQuery) -> MapView:
     is_verified = np.frombuffer(packed_flags, np.bool_)
     bounds = compute_bounds(lats[is_verified], lngs[is_verified]) if is_verified.any() else None
 
-    clusters = []
+    clusters: list[MapCluster] = []
     pin_ids = ids
     if len(ids) > MAX_UNCLUSTERED_COUNT:
         is_unbounded = viewport == MapBounds.model_validate(MapQuery())
