@@ -1,4 +1,5 @@
 import { useHasAdminWork } from '@/features/admin/queries';
+import { useHasFailedDeliveries } from '@/features/crm/queries';
 import { useUnreadMessageCount } from '@/features/messages/queries';
 import { useUnreadNotificationCount } from '@/features/notifications/queries';
 import { useHasClientBadges } from '@/features/pipeline/queries';
@@ -12,5 +13,6 @@ export function useTabDots(): Partial<Record<string, boolean>> {
     inbox: useUnreadNotificationCount() > 0,
     messages: useUnreadMessageCount() > 0,
     pipeline: useHasClientBadges(role === 'agent'),
+    settings: useHasFailedDeliveries({ enabled: role === 'agent' }),
   };
 }
