@@ -7,7 +7,8 @@ from dev.sample_accounts.people import SampleBuyer, SampleEvent
 from dormer.accounts.models import User
 from dormer.agents.access import require_client
 from dormer.agents.links import link_agent
-from dormer.agents.models import AgentLink, LinkSource
+from dormer.agents.models import AgentLink, ClientBadge, LinkSource
+from dormer.agents.pipeline import clear_badge
 from dormer.agents.profiles import get_profile
 from dormer.agents.schemas import AgentLinkRequest
 from dormer.core.pagination import PageQuery
@@ -65,6 +66,8 @@ class BuyerHistory:
             self.get_link().badges = []
             selection = ReadNotificationsRequest(ref_id=str(self.buyer.id))
             mark_notifications_read(self.agent.id, selection)
+        elif event.action == "agentOpensLetter":
+            clear_badge(self.get_link(), ClientBadge.LETTER)
         elif event.home is not None:
             self._act_on_home(self.home_ids[event.home], event)
 

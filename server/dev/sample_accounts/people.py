@@ -37,6 +37,7 @@ class SampleEvent(BaseModel):
         "writes",
         "agentWrites",
         "agentReads",
+        "agentOpensLetter",
     ]
     home: int | None = None
     text: str = ""

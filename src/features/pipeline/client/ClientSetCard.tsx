@@ -10,6 +10,8 @@ import { Card, IconCircle, Tag, Text } from '@/ui';
 export function ClientSetCard({ set }: { set: Schemas['PreferenceSetResponse'] }) {
   const { t } = useLingui();
   const { matchCount, mustHaves, lifestyle } = set;
+  // Unlike the buyer's own summary, this names every ZIP code.
+  const area = [describeArea({ ...set, zips: [] }), ...set.zips].filter(Boolean).join(', ');
   const criteria = describeCriteria(set);
 
   return (
@@ -21,7 +23,7 @@ export function ClientSetCard({ set }: { set: Schemas['PreferenceSetResponse'] }
             {set.name}
           </Text>
           <Text variant="footnote" color="secondary">
-            {describeArea(set)} · {plural(matchCount, { one: '# match', other: '# matches' })}
+            {area} · {plural(matchCount, { one: '# match', other: '# matches' })}
           </Text>
         </View>
       </View>

@@ -57,7 +57,7 @@ export function PreferencesTab({ buyerId }: { buyerId: string }) {
       {...(changesQuery.data && {
         ListEmptyComponent: (
           <Text variant="footnote" color="muted" className="py-3 text-center">
-            {t`When these preferences change, you’ll see it here right away.`}
+            {t`Changes appear here as they happen.`}
           </Text>
         ),
       })}
