@@ -13,8 +13,8 @@ from dormer.core.database import db
 from dormer.core.services import get_now
 from dormer.listings.addresses import format_address
 from dormer.listings.models import Property
-from dormer.matching.bulk_rows import bind_rows
-from dormer.matching.match_store import ID_ARRAY, MATCH_KEYS, MatchKey
+from dormer.matching.bulk_rows import ID_ARRAY, bind_rows
+from dormer.matching.match_store import MATCH_KEYS, MatchKey
 from dormer.matching.models import Match, MatchAlert, MatchState
 from dormer.matching.visibility import select_visible_matches
 from dormer.notifications.models import NotificationKind
@@ -22,14 +22,17 @@ from dormer.notifications.service import NewNotification, create_notifications
 from dormer.preferences.models import PreferenceSet
 
 ALERT_INTERVAL = timedelta(hours=1)
+# How long an alert waits for the rest of its import, so that it can announce all of it.
+MAX_BUNDLING_DELAY = timedelta(seconds=10)
 MAX_SET_COUNT_PER_BATCH = 10_000
 
 _now = bindparam("now", type_=DateTime(timezone=True))
+_due_at = bindparam("due_time", type_=DateTime(timezone=True))
 _insert_alerts = (
     insert(MatchAlert)
     .from_select(
         ["set_id", "property_id", "due_at"],
-        select(MATCH_KEYS, func.greatest(_now, MatchState.last_alert_at + ALERT_INTERVAL)).join(
+        select(MATCH_KEYS, func.greatest(_due_at, MatchState.last_alert_at + ALERT_INTERVAL)).join(
             MatchState, MatchState.set_id == MATCH_KEYS.c.set_id
         ),
     )
@@ -38,8 +41,8 @@ _insert_alerts = (
 _lock_due_sets = (
     select(MatchState.set_id)
     .where(
-        MatchState.set_id.in_(select(MatchAlert.set_id).where(MatchAlert.due_at <= _now)),
-        # Checked again on the locked row, in case another worker has just alerted this set.
+        MatchState.set_id.in_(select(MatchAlert.set_id).where(MatchAlert.due_at <= _due_at)),
+        # Checked on the locked row, so it holds also if another worker has just alerted this set.
         func.coalesce(MatchState.last_alert_at + ALERT_INTERVAL, _now) <= _now,
     )
     .limit(MAX_SET_COUNT_PER_BATCH)
@@ -76,14 +79,16 @@ _set_last_alert_time = (
 def queue_alerts(keys: Sequence[MatchKey]) -> None:
     """Queue the matches that have never alerted. The caller holds the locks of their sets."""
     if keys:
-        db.session.connection().execute(_insert_alerts, bind_rows(keys) | {"now": get_now()})
+        parameters = bind_rows(keys) | {"due_time": get_now() + MAX_BUNDLING_DELAY}
+        db.session.connection().execute(_insert_alerts, parameters)
 
 
-def send_due_alerts() -> None:
+def send_due_alerts(*, is_import_matched: bool) -> None:
     """Notify each set that is due of its held homes, except those that stopped matching."""
     connection = db.session.connection()
     now = get_now()
-    set_ids = connection.scalars(_lock_due_sets, {"now": now}).all()
+    due_time = now + MAX_BUNDLING_DELAY if is_import_matched else now
+    set_ids = connection.scalars(_lock_due_sets, {"now": now, "due_time": due_time}).all()
     if not set_ids:
         return
     homes_by_set: dict[UUID, list[Row[*tuple[Any, ...]]]] = defaultdict(list)

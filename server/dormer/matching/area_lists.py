@@ -9,8 +9,8 @@ from dormer.core.database import db
 from dormer.core.pagination import fetch_page
 from dormer.listings.models import Property
 from dormer.listings.summaries import SUMMARY_COLUMNS, build_summary
+from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.matching.filters import PASSES_FACT_FILTERS, Criteria, bind_area, select_area_listings
-from dormer.matching.match_store import ID_ARRAY
 from dormer.matching.schemas import AreaItem, AreaPage, AreaQuery
 from dormer.preferences.lookup import get_preference_set
 from dormer.triage.models import Triage, is_triage_of

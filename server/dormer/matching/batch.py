@@ -11,11 +11,10 @@ from dormer.core.services import get_now
 from dormer.listings.models import ListingChange, Property
 from dormer.matching.alerts import queue_alerts
 from dormer.matching.batch_scoring import list_qualifying_pairs
-from dormer.matching.bulk_rows import bind_rows, declare_row_source
+from dormer.matching.bulk_rows import ID_ARRAY, bind_rows, declare_row_source
 from dormer.matching.listing_updates import ClaimedChange, notify_listing_updates
 from dormer.matching.match_store import (
     BATCH_LOCK_KEY,
-    ID_ARRAY,
     MATCH_ORDER,
     REMATCH_LOCK_KEY,
     MatchKey,

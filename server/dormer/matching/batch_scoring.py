@@ -11,10 +11,11 @@ from sqlalchemy.dialects.postgresql import array
 from dormer.core.database import db
 from dormer.core.services import get_services
 from dormer.listings.models import Property
+from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.matching.candidates import LISTING_VECTOR, ScoreParts, get_current_vector
 from dormer.matching.filters import IS_MATCHABLE, SET_PASSES_FILTERS
 from dormer.matching.learning import TRAIT_COUNT, build_trait_matrix, compute_learned_weights
-from dormer.matching.match_store import ID_ARRAY, MatchRow
+from dormer.matching.match_store import MatchRow
 from dormer.matching.models import MatchState
 from dormer.matching.packed_columns import BINARY_RESULTS
 from dormer.matching.score import MIN_MATCH_SCORE, compute_must_have_shares

@@ -1,23 +1,47 @@
-"""Passes many rows to one statement as one array per column."""
+"""Passes many values, or many rows, to one statement as arrays."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from typing import Any
 
-from sqlalchemy import TableValuedAlias, bindparam, cast, column, func
+from pydantic_core import to_json
+from sqlalchemy import BindParameter, Dialect, TableValuedAlias, Uuid, bindparam, column, func
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.types import TypeDecorator, TypeEngine
+
+
+class PlainValueArray(TypeDecorator[Sequence[Any]]):
+    """An array parameter of ids, numbers, times or ZIPs; not of text that needs escaping.
+
+    Their JSON is valid inside a PostgreSQL array literal, and pydantic writes it about twenty
+    times faster than psycopg writes a list.
+    """
+
+    impl = ARRAY
+    cache_ok = True
+
+    def __init__(self, item_type: TypeEngine[Any]) -> None:
+        super().__init__(item_type)
+        self.item_type = item_type
+
+    def bind_processor(self, dialect: Dialect) -> Callable[[Sequence[Any] | None], str]:
+        return lambda values: "{" + to_json(values).decode()[1:-1] + "}"
+
+
+def declare_array(name: str, item_type: TypeEngine[Any]) -> BindParameter[Sequence[Any]]:
+    return bindparam(name, type_=PlainValueArray(item_type))
+
+
+ID_ARRAY = declare_array("ids", Uuid())
 
 
 def declare_row_source(*columns: InstrumentedAttribute[Any]) -> TableValuedAlias:
     """Return a table with the names and types of `columns`, whose rows bind_rows supplies."""
-    arrays = [
-        cast(bindparam(f"array_{index}"), ARRAY(source.type))
-        for index, source in enumerate(columns)
-    ]
+    arrays = [declare_array(f"array_{index}", source.type) for index, source in enumerate(columns)]
     typed_columns = [column(source.key, source.type) for source in columns]
     return func.unnest(*arrays).table_valued(*typed_columns).render_derived()
 
 
-def bind_rows(rows: Sequence[Sequence[object]]) -> dict[str, list[object]]:
+def bind_rows(rows: Sequence[Sequence[object]]) -> dict[str, object]:
     """Return the parameters of a row source. `rows` must not be empty."""
-    return {f"array_{index}": list(values) for index, values in enumerate(zip(*rows, strict=True))}
+    return {f"array_{index}": values for index, values in enumerate(zip(*rows, strict=True))}

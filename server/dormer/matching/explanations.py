@@ -17,7 +17,7 @@ from dormer.listings.summaries import SUMMARY_COLUMNS, build_summary
 from dormer.matching.candidates import ScoredHome, get_current_vector
 from dormer.matching.models import Match, MatchState
 from dormer.matching.reasons import list_reasons
-from dormer.matching.schemas import LifestyleEvidence, MatchExplanation, MatchItem, Tendency
+from dormer.matching.schemas import MatchExplanation, MatchItem, Tendency
 from dormer.matching.tendencies import list_tendencies
 from dormer.preferences.models import PreferenceSet
 from dormer.triage.models import Triage, is_triage_of
@@ -76,8 +76,9 @@ class MatchExplainer:
             learned_weight=home.learned_weight,
             must_haves_met=[item for item in self._must_haves if item in summary.features],
             must_haves_missed=[item for item in self._must_haves if item not in summary.features],
+            # Validating dicts takes half the time of constructing each model.
             lifestyle=[
-                LifestyleEvidence(**vars(item.preference), status=item.status, quote=item.quote)
+                {**vars(item.preference), "status": item.status, "quote": item.quote}
                 for item in fit.evidence
             ],
             lifted_by=self._find_tendency(summary) if home.is_lifted else None,

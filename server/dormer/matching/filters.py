@@ -5,6 +5,7 @@ parameters to search listings, and with the columns of preference_sets to search
 """
 
 from collections.abc import Mapping
+from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import (
@@ -23,7 +24,6 @@ from sqlalchemy import (
     select,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 
 from dormer.geo import (
     MILES_PER_DEGREE,
@@ -32,6 +32,7 @@ from dormer.geo import (
     list_zips_touching_circle,
 )
 from dormer.listings.models import IS_ACTIVE, Property
+from dormer.matching.bulk_rows import declare_array
 from dormer.matching.schemas import HardFilter
 from dormer.preferences.models import PreferenceSet
 from dormer.preferences.schemas import SearchCriteria
@@ -54,6 +55,10 @@ SET_COLUMNS: CriteriaColumns = {name: PreferenceSet.__table__.c[name] for name i
 BOUND_CRITERIA: CriteriaColumns = {
     name: cast(bindparam(name), column.type) for name, column in SET_COLUMNS.items()
 }
+
+# Paging and panning ask about one circle again and again, and a large one takes milliseconds.
+_list_touching_zips = lru_cache(maxsize=1024)(list_zips_touching_circle)
+_list_centered_zips = lru_cache(maxsize=1024)(list_zips_centered_in_circle)
 
 
 def _build_circle_condition(criteria: CriteriaColumns) -> ColumnElement[bool]:
@@ -93,7 +98,7 @@ def _build_minimum_condition(
 
 
 _bound_conditions = build_filter_conditions(BOUND_CRITERIA)
-_is_in_searched_zip = Property.zip == any_(bindparam("searched_zips", type_=ARRAY(Text)))
+_is_in_searched_zip = Property.zip == any_(declare_array("searched_zips", Text()))
 
 SET_PASSES_FILTERS = and_(*build_filter_conditions(SET_COLUMNS).values())
 PASSES_FACT_FILTERS = and_(
@@ -114,7 +119,7 @@ def select_area_listings(
     """
     listings = select(*columns).where(IS_ACTIVE, condition)
     is_unverified = ~Property.geo_verified
-    is_zip_in_circle = Property.zip == any_(bindparam("centered_zips", type_=ARRAY(Text)))
+    is_zip_in_circle = Property.zip == any_(declare_array("centered_zips", Text()))
     return union_all(
         listings.where(
             _is_in_searched_zip,
@@ -139,7 +144,7 @@ def get_circle(criteria: Criteria) -> tuple[float, float, float] | None:
 def list_searched_zips(criteria: Criteria) -> list[str]:
     """Return every ZIP in which a verified home of the area can be."""
     circle = get_circle(criteria)
-    return [*criteria.zips, *(list_zips_touching_circle(*circle) if circle else [])]
+    return [*criteria.zips, *(_list_touching_zips(*circle) if circle else [])]
 
 
 def bind_criteria(criteria: Criteria) -> dict[str, object]:
@@ -153,7 +158,7 @@ def bind_area(criteria: Criteria) -> dict[str, object]:
     circle = get_circle(criteria)
     south, west, north, east = compute_bounding_box(*circle) if circle else (None,) * 4
     return bind_criteria(criteria) | {
-        "centered_zips": list_zips_centered_in_circle(*circle) if circle else [],
+        "centered_zips": _list_centered_zips(*circle) if circle else [],
         "circle_south": south,
         "circle_west": west,
         "circle_north": north,

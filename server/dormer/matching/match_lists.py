@@ -11,6 +11,7 @@ from dormer.core.pagination import PageQuery, fetch_page
 from dormer.listings.enums import PropertyStatus
 from dormer.listings.models import Property
 from dormer.listings.service import build_not_found_error
+from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.matching.candidates import (
     ScoredHome,
     list_scored_homes,
@@ -26,7 +27,7 @@ from dormer.matching.explanations import (
     select_explained_homes,
 )
 from dormer.matching.filters import SET_COLUMNS, build_filter_conditions
-from dormer.matching.match_store import ID_ARRAY, MATCH_ORDER
+from dormer.matching.match_store import MATCH_ORDER
 from dormer.matching.models import Match, MatchState
 from dormer.matching.schemas import MatchPage, PropertyMatch
 from dormer.matching.visibility import select_visible_matches
@@ -34,7 +35,9 @@ from dormer.preferences.lookup import get_set_with_state
 from dormer.preferences.models import PreferenceSet
 from dormer.triage.models import TriageState
 
-_select_matches = select_visible_matches(*EXPLAINED_COLUMNS, *STORED_SCORE_COLUMNS)
+_select_matches = select_visible_matches(
+    *EXPLAINED_COLUMNS, *STORED_SCORE_COLUMNS, func.count().over().label("remaining_count")
+)
 _count_matches = (
     select_visible_matches(Match.set_id, func.count())
     .where(Match.set_id == any_(ID_ARRAY))
@@ -55,10 +58,11 @@ def count_matches(set_ids: Collection[UUID]) -> dict[UUID, int]:
 def list_matches(buyer_id: UUID, set_id: UUID, query: PageQuery) -> MatchPage:
     explainer = MatchExplainer(*get_set_with_state(buyer_id, set_id))
     rows, cursor = fetch_page(_select_matches.where(Match.set_id == set_id), query, MATCH_ORDER)
+    remaining_count = rows[0].remaining_count if rows else 0
     return MatchPage(
         items=[explainer.build_item(row, read_stored_score(row)) for row in rows],
         next_cursor=cursor,
-        total_count=None if query.cursor else count_matches([set_id])[set_id],
+        total_count=None if query.cursor else remaining_count,
     )
 
 

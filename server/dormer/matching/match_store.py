@@ -5,11 +5,11 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, delete, func, select, tuple_
-from sqlalchemy.dialects.postgresql import ARRAY, insert
+from sqlalchemy import any_, delete, func, select, tuple_
+from sqlalchemy.dialects.postgresql import insert
 
 from dormer.core.database import db
-from dormer.matching.bulk_rows import bind_rows, declare_row_source
+from dormer.matching.bulk_rows import ID_ARRAY, bind_rows, declare_row_source
 from dormer.matching.models import Match, MatchState, RematchRequest
 
 # Keys of PostgreSQL advisory locks.
@@ -35,7 +35,6 @@ class MatchRow(NamedTuple):
 
 MATCH_ORDER = (Match.score, Match.listed_at, Match.property_id)
 MATCH_KEYS = declare_row_source(Match.set_id, Match.property_id)
-ID_ARRAY = bindparam("ids", type_=ARRAY(Uuid))
 
 _match_rows = declare_row_source(*(getattr(Match, name) for name in MatchRow._fields))
 _insert = insert(Match).from_select(MatchRow._fields, select(_match_rows))

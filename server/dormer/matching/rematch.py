@@ -11,6 +11,7 @@ from dormer.core.database import db
 from dormer.core.services import get_now, get_services
 from dormer.listings.models import ListingChange, Property
 from dormer.matching.alerts import queue_alerts
+from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.matching.candidates import (
     IS_NOT_DISMISSED,
     Candidates,
@@ -25,7 +26,6 @@ from dormer.matching.enums import REWARDS
 from dormer.matching.filters import IS_CANDIDATE, bind_criteria
 from dormer.matching.learning import build_trait_matrix, fit_learned_model
 from dormer.matching.match_store import (
-    ID_ARRAY,
     REMATCH_LOCK_KEY,
     MatchKey,
     MatchRow,

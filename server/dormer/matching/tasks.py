@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from dormer.core.database import db
 from dormer.core.tasks import periodic_task
+from dormer.listings.models import ListingChange
 from dormer.matching.alerts import send_due_alerts
 from dormer.matching.batch import match_listing_batch
 from dormer.matching.models import RematchRequest
@@ -23,13 +24,14 @@ LOWEST_PRIORITY = 9
 def match_changed_listings() -> None:
     while match_listing_batch():
         db.session.commit()
-        send_due_alerts()
-        db.session.commit()
+        if not db.session.scalar(select(select(ListingChange).exists())):
+            send_due_alerts(is_import_matched=True)
+            db.session.commit()
 
 
 @periodic_task(timedelta(seconds=5))
 def send_held_alerts() -> None:
-    send_due_alerts()
+    send_due_alerts(is_import_matched=False)
 
 
 @shared_task

@@ -1,6 +1,7 @@
 import pytest
 
 from dormer.core.database import db
+from dormer.fit.scorer import NEUTRAL_VECTOR
 from dormer.listings.enums import PropertyStatus
 from dormer.listings.models import ListingChange
 from dormer.matching.tasks import match_changed_listings, send_held_alerts
@@ -51,6 +52,28 @@ def test_each_set_gets_one_push_and_later_matches_wait_for_the_hour_to_end(
     run_task(send_held_alerts)
 
     assert list_push_titles()[2:] == ["2 new matches for A"]
+
+
+def test_import_that_is_matched_in_two_batches_sends_one_alert(create_set):
+    create_set()
+    unencoded_home = release_home(fit_vector=None)
+    release_home()
+
+    unencoded_home.fit_vector = NEUTRAL_VECTOR
+    run_task(match_changed_listings)
+
+    assert [alert.title for alert in list_notifications()] == ["2 new matches for Main"]
+
+
+def test_alert_does_not_wait_for_the_end_of_a_long_import(create_set, clock):
+    create_set()
+    release_home(fit_vector=None)
+    release_home()
+    clock.advance(seconds=10)
+
+    run_task(send_held_alerts)
+
+    assert len(list_notifications()) == 1
 
 
 def test_set_with_alerts_off_sends_none(create_set):

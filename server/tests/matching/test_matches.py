@@ -125,10 +125,10 @@ def test_hidden_home_leaves_the_list_before_the_batch_runs(create_set, get_match
     assert get_matches(preference_set) == []
 
 
-def test_match_page_takes_four_queries(buyer_client, create_set):
+def test_match_page_takes_three_queries(buyer_client, create_set):
     create_homes(5)
 
-    assert buyer_client.get(f"/preference-sets/{create_set().id}/matches").query_count == 4
+    assert buyer_client.get(f"/preference-sets/{create_set().id}/matches").query_count == 3
 
 
 @pytest.mark.parametrize("route", ["matches", "properties", "map", "discoveries", "learning"])
