@@ -23,7 +23,7 @@ export function CircleEditorWindow({ initialCircle, onDone, onCancel }: CircleEd
   const [circle, setCircle] = useState(initialCircle);
   // Moving the circle leaves the map still; only a new radius refits it.
   const [focusedCircle, setFocusedCircle] = useState(initialCircle);
-  const nearestCity = findNearestZip(circle.centerLat, circle.centerLng)?.detail;
+  const centerLabel = findNearestZip(circle.centerLat, circle.centerLng)?.detail;
 
   function changeCircle(changedCircle: SearchCircle): void {
     setCircle(changedCircle);
@@ -48,8 +48,8 @@ export function CircleEditorWindow({ initialCircle, onDone, onCancel }: CircleEd
           <MapAttribution />
         </View>
         <ActionBar
-          caption={nearestCity && t`Around ${nearestCity}`}
-          error={nearestCity ? null : t`Move the circle to a place in the United States.`}
+          caption={centerLabel && t`Around ${centerLabel}`}
+          error={centerLabel ? null : t`Move the circle to a place in the United States.`}
         >
           <View className="flex-1 gap-1">
             <RadiusControl
@@ -58,7 +58,7 @@ export function CircleEditorWindow({ initialCircle, onDone, onCancel }: CircleEd
             />
             <Button
               label={t`Use this area`}
-              disabled={!nearestCity}
+              disabled={!centerLabel}
               onPress={() => onDone(circle)}
             />
           </View>

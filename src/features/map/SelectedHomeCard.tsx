@@ -1,8 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { useQuery } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { api, unwrapResponse } from '@/api';
+import { usePropertyQuery } from '@/features/property/queries';
 import { PropertyRow } from '@/features/property-card';
 import { shadows } from '@/theme';
 import { Chip, IconButton, Skeleton, SkeletonPulse } from '@/ui';
@@ -45,13 +44,8 @@ export function SelectedHomeCard({
   onSelect,
 }: SelectedHomeCardProps) {
   const { t } = useLingui();
-  const { data, error, refetch } = useQuery({
-    queryKey: ['properties', propertyId],
-    queryFn: () =>
-      unwrapResponse(api.GET('/properties/{propertyId}', { params: { path: { propertyId } } })),
-    enabled: !listedHome,
-  });
-  const property = listedHome?.property ?? data;
+  const { data, error, refetch } = usePropertyQuery(propertyId);
+  const property = data ?? listedHome?.property;
   const homeCount = buildingPropertyIds.length;
   const position = buildingPropertyIds.indexOf(propertyId) + 1;
 

@@ -11,7 +11,7 @@ export interface ListedHome {
   score?: number;
 }
 
-type PinSource = Omit<Schemas['MapPin'], 'score'> & { score?: number | null };
+type PinSource = Schemas['MapPin'] & { score?: number };
 
 /** About 35 feet: the units of one building. */
 const SAME_BUILDING_DEGREES = 0.0001;

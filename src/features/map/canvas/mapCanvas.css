@@ -36,7 +36,7 @@
   box-sizing: border-box;
   border-radius: 22px;
   box-shadow:
-    0 0 0 0.5px rgb(0 0 0 / 14%),
+    0 0 0 1px color-mix(in srgb, var(--map-text) 16%, transparent),
     0 2px 5px rgb(15 31 61 / 24%);
   white-space: nowrap;
   transition: scale 160ms;
@@ -69,6 +69,10 @@
   color: var(--map-inverse-text);
   background: var(--map-text);
   scale: 1.12;
+}
+
+.map-pin.is-saved[aria-pressed='true'] span::before {
+  color: inherit;
 }
 
 .map-pin.is-dot span {

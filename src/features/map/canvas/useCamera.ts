@@ -25,6 +25,7 @@ export function useCamera(
   onViewportChange: (viewport: Bounds) => void,
 ): boolean {
   const [fittedFocus, setFittedFocus] = useState<Bounds | null>(null);
+  const [isZooming, setIsZooming] = useState(false);
   const reportViewport = useEffectEvent(onViewportChange);
   const fitNewFocus = useEffectEvent((sizedMap: L.Map) => {
     if (fittedFocus === focus) return;
@@ -34,13 +35,18 @@ export function useCamera(
 
   useEffect(() => {
     if (!map) return;
-    const listeners = { moveend: () => reportViewport(readViewport(map)) };
+    const listeners = {
+      moveend: () => reportViewport(readViewport(map)),
+      zoomanim: () => setIsZooming(true),
+      zoomend: () => setIsZooming(false),
+    };
     map.on(listeners);
     return () => void map.off(listeners);
   }, [map]);
 
   useEffect(() => {
-    if (!map) return;
+    // Leaflet ignores a new view while a zoom is animating.
+    if (!map || isZooming) return;
     // Observing also reports the current size. A WebView can start, or be hidden, at size zero.
     const observer = new ResizeObserver(() => {
       if (map.getContainer().clientHeight === 0) return;
@@ -49,7 +55,7 @@ export function useCamera(
     });
     observer.observe(map.getContainer());
     return () => observer.disconnect();
-  }, [map, focus]);
+  }, [map, focus, isZooming]);
 
   return fittedFocus !== null;
 }
