@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { api, queryClient, unwrapResponse, type Schemas } from '@/api';
+import { api, queryClient, unwrapResponse, updatePagedItems, type Schemas } from '@/api';
 
 export type PropertySummary = Schemas['PropertySummary'];
 export type PropertyDetail = Schemas['PropertyDetail'];
+
+const VOLATILE_FIELDS = ['price', 'previousPrice', 'status', 'flaggedInaccurate'] as const;
 
 export function getPropertyKey(propertyId: string) {
   return ['properties', propertyId] as const;
@@ -13,8 +15,13 @@ export function getPropertyKey(propertyId: string) {
 export function usePropertyQuery(propertyId: string) {
   return useQuery({
     queryKey: getPropertyKey(propertyId),
-    queryFn: () =>
-      unwrapResponse(api.GET('/properties/{propertyId}', { params: { path: { propertyId } } })),
+    async queryFn() {
+      const detail = await unwrapResponse(
+        api.GET('/properties/{propertyId}', { params: { path: { propertyId } } }),
+      );
+      updateCachedCards(detail);
+      return detail;
+    },
     // A buyer acts on the price and status that this screen shows.
     staleTime: 0,
   });
@@ -43,6 +50,23 @@ function findCachedSummary(propertyId: string): PropertySummary | undefined {
     if (summary) return summary;
   }
   return undefined;
+}
+
+/** Carries a new price, status or badge to the buyer's lists, without reordering them. */
+function updateCachedCards(detail: PropertyDetail): void {
+  const card = findCachedSummary(detail.id);
+  if (!card || VOLATILE_FIELDS.every((field) => card[field] === detail[field])) return;
+  const changes = Object.fromEntries(VOLATILE_FIELDS.map((field) => [field, detail[field]]));
+
+  for (const listKey of [['preference-sets'], ['triage']]) {
+    updatePagedItems<{ property?: PropertySummary }>(listKey, (items) =>
+      items.map((item) =>
+        item.property?.id === detail.id
+          ? { ...item, property: { ...item.property, ...changes } }
+          : item,
+      ),
+    );
+  }
 }
 
 /** The home's card from the most recently loaded list, which lets the screen open at once. */

@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { format, parseISO } from 'date-fns';
+import { differenceInMonths, format, parseISO } from 'date-fns';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop, Text } from 'react-native-svg';
@@ -16,6 +16,8 @@ const PLOT_BOTTOM = 104;
 const AXIS_Y = 126;
 const SIDE_MARGIN = 28;
 const MAX_POINT_COUNT = 5;
+const STEEP_RISE = 28;
+const LABEL_SHIFT = 9;
 /** The least price range that fills the plot, so that a small cut does not look like a crash. */
 const MIN_RANGE_SHARE = 0.15;
 
@@ -29,6 +31,18 @@ function layOutPoints(entries: PriceEntry[], width: number) {
     x: SIDE_MARGIN + (index * (width - 2 * SIDE_MARGIN)) / (entries.length - 1),
     y: PLOT_TOP + ((maxPrice - entry.price) / range) * (PLOT_BOTTOM - PLOT_TOP),
   }));
+}
+
+/** Moves a price label away from a line that rises steeply on one side of its point. */
+function getLabelShift(points: { y: number }[], index: number): number {
+  const isSteep = (neighbor: { y: number } | undefined) =>
+    neighbor !== undefined && points[index]!.y - neighbor.y > STEEP_RISE;
+  return LABEL_SHIFT * (Number(isSteep(points[index - 1])) - Number(isSteep(points[index + 1])));
+}
+
+function formatAxisDate({ occurredOn }: PriceEntry): string {
+  const date = parseISO(occurredOn);
+  return format(date, differenceInMonths(new Date(), date) < 11 ? 'MMM d' : 'MMM yyyy');
 }
 
 /** Draws the latest entries of a history that has at least two. */
@@ -73,7 +87,7 @@ export function PriceChart({ history }: { history: PriceEntry[] }) {
                 strokeWidth={2.5}
               />
               <Text
-                x={x}
+                x={x + getLabelShift(points, index)}
                 y={y - 13}
                 textAnchor="middle"
                 fill={colors.primary}
@@ -90,7 +104,7 @@ export function PriceChart({ history }: { history: PriceEntry[] }) {
                 fontFamily={fontFamilies.regular}
                 fontSize={11}
               >
-                {format(parseISO(entry.occurredOn), 'MMM yyyy')}
+                {formatAxisDate(entry)}
               </Text>
             </Fragment>
           ))}
