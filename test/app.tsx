@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, cleanup, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
@@ -18,6 +18,9 @@ import { createTestDevice } from './testDevice';
 export const device = createTestDevice();
 
 let stopServices: (() => void) | undefined;
+
+// TanStack notifies its observers from a timer, which React would report as an unwrapped update.
+notifyManager.setNotifyFunction((callback) => act(callback));
 
 beforeEach(() => {
   Object.assign(device, createTestDevice());

@@ -96,6 +96,7 @@ async function processWrite(run: Run, write: QueuedWrite): Promise<boolean> {
       return false;
     }
     refuseWrite(write, attempt.reason);
+    writeDefinitions.get(write.kind)?.onRefused?.(write.payload);
   }
 
   run.failure = undefined;

@@ -13,6 +13,8 @@ export interface WriteDefinition<Payload, Result> {
    */
   applyToCache?(payload: Payload): void;
   onSent?(result: Result, payload: Payload): void;
+  /** Runs once the write no longer counts as pending. */
+  onRefused?(payload: Payload): void;
   /** Query key prefixes to invalidate once the server has accepted or refused the write. */
   getStaleKeys?(payload: Payload): QueryKey[];
   /** Names the change in the notice of a refusal, such as "Saving 12 Elm St". */

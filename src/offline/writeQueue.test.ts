@@ -19,10 +19,13 @@ import { MAX_WRITE_AGE_MS } from './retryPolicy';
 
 const user = createUser();
 
+const onRefused = jest.fn();
+
 const renameWrite = defineWrite({
   kind: 'test.rename',
   send: (displayName: string, headers) => api.PATCH('/me', { body: { displayName }, headers }),
   applyToCache: (displayName) => void queryClient.setQueryData(['name'], displayName),
+  onRefused,
   getStaleKeys: () => [['name']],
 });
 
@@ -91,6 +94,7 @@ test('a refused write keeps its reason and does not block the rest', async () =>
 
   await waitFor(() => expect(listWrites()).toMatchObject([{ refusal: { code: 'name_taken' } }]));
   expect(listNames(requests)).toEqual(['Refused', 'Accepted']);
+  expect(onRefused).toHaveBeenLastCalledWith('Refused');
 });
 
 test('a write that is older than the server’s memory of keys is not sent', async () => {

@@ -10,6 +10,7 @@ import {
   Notice,
   Sheet,
   showToast,
+  Text,
 } from '@/ui';
 
 import { conductReasonLabels } from './labels';
@@ -72,14 +73,14 @@ export function ConductReportSheet({
       visible={visible}
       onClose={requestClose}
       onClosed={() => form.reset()}
-      title={messageId ? t`Report this message` : t`Report ${name}`}
-      subtitle={
-        messageId
-          ? t`Dormer’s staff will see this one message. ${name} won’t be told.`
-          : t`Dormer’s staff will see your report, but not your messages. ${name} won’t be told.`
-      }
+      title={messageId ? t`Report this message` : t`Report this person`}
       footer={<Button label={t`Send report`} loading={isSubmitting} onPress={submitReport} />}
     >
+      <Text variant="subhead" color="secondary">
+        {messageId
+          ? t`Dormer’s staff will see this one message. ${name} won’t be told.`
+          : t`Dormer’s staff will see your report, but not your messages. ${name} won’t be told.`}
+      </Text>
       <FormChoiceField
         control={form.control}
         name="reason"
