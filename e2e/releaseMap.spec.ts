@@ -104,7 +104,11 @@ test('street tiles are drawn', async ({ page }) => {
 test('labels use the bundled font', async ({ page }) => {
   await openMap(page, {});
 
-  const statuses = await page.evaluate(() => [...document.fonts].map(({ status }) => status));
+  const statuses = await page.evaluate(() => {
+    const faces: string[] = [];
+    document.fonts.forEach(({ status }) => faces.push(status));
+    return faces;
+  });
   expect(statuses).toEqual(['loaded', 'loaded']);
 });
 

@@ -22,7 +22,6 @@ BORDER_GAP_DEGREES = 0.003
 SQUARE_KM_PER_SQUARE_DEGREE = 9500
 
 
-
 def read_natural_earth(sources: Sources, name: str) -> Iterator[tuple[shapely.Geometry, Any]]:
     directory = sources.conda_prefix / "share/cartopy/shapefiles/natural_earth"
     [path] = directory.glob(f"*/ne_10m_{name}.shp")
@@ -117,7 +116,10 @@ def list_local_coverage(states: dict[str, shapely.Geometry]) -> list[shapely.Geo
 
 
 def write_base_archives(
-    sources: Sources, shoreline: Shoreline, states: dict[str, shapely.Geometry], roads: list[Feature]
+    sources: Sources,
+    shoreline: Shoreline,
+    states: dict[str, shapely.Geometry],
+    roads: list[Feature],
 ) -> None:
     state_index = shapely.STRtree(list(states.values()))
     urban_areas = wrap_geometries(read_urban_areas(sources, shoreline, state_index))
