@@ -32,7 +32,7 @@ export function Field({
       )}
       {children}
       {!hideLabel || message || counter ? (
-        <View className="min-h-[22px] flex-row gap-3 pt-1">
+        <View className="min-h-[26px] flex-row gap-3 py-1">
           <Text
             variant="footnote"
             color={error ? 'danger' : 'muted'}

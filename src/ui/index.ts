@@ -11,7 +11,7 @@ export { DateField } from './DateField';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export * from './formFields';
-export { FormScreen } from './FormScreen';
+export { FormScreen, useFieldClearance } from './FormScreen';
 export { GroupedList, GroupedRow, SwitchRow } from './GroupedList';
 export { Icon, IconCircle, type IconName } from './Icon';
 export { IconButton } from './IconButton';

@@ -24,7 +24,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): { allowLeave: () =>
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    if (isLeaveAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isLeaveAllowed.current && !(await confirmDiscard())) return;
+    // By default `dispatch` names this screen as the source, which an outer stack cannot find.
+    navigation.dispatch({ ...data.action, source: data.action.source });
   });
 
   const allowLeave = useCallback(() => {

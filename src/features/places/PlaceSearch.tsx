@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { GroupedList, GroupedRow, IconButton, Text, TextField } from '@/ui';
+import { GroupedList, GroupedRow, IconButton, Text, TextField, useFieldClearance } from '@/ui';
 
 import { MyLocationRow } from './MyLocationRow';
 import { searchPlaces } from './searchPlaces';
@@ -18,9 +18,13 @@ interface PlaceSearchProps {
 
 const MAX_QUERY_LENGTH = 100;
 
+/** Keeps the first two suggestions above the keyboard. */
+const SUGGESTIONS_CLEARANCE = 150;
+
 function PlaceSuggestions({ query, onSelect }: { query: string; onSelect(place: Place): void }) {
   const { t } = useLingui();
   const places = useMemo(() => searchPlaces(query), [query]);
+  useFieldClearance(SUGGESTIONS_CLEARANCE);
 
   if (places.length === 0) {
     return (

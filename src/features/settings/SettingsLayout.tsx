@@ -32,20 +32,26 @@ function AppearanceControl() {
   );
 }
 
-function AccountLinks() {
+function EmailReminder() {
   const { t } = useLingui();
   const { email, emailConfirmed } = useCurrentUser();
+  if (email === null || emailConfirmed) return null;
+  return (
+    <GroupedList>
+      <GroupedRow
+        icon="mail-unread-outline"
+        title={t`Confirm your email`}
+        subtitle={email}
+        onPress={() => router.push('/account/email')}
+      />
+    </GroupedList>
+  );
+}
+
+function AccountLinks() {
+  const { t } = useLingui();
   return (
     <GroupedList title={t`Account`}>
-      {email !== null && !emailConfirmed && (
-        <GroupedRow
-          icon="mail-outline"
-          title={t`Confirm your email`}
-          subtitle={email}
-          badge={{ label: t`To do`, tone: 'warning' }}
-          onPress={() => router.push('/account/email')}
-        />
-      )}
       <GroupedRow
         icon="person-circle-outline"
         title={t`Details, sign-in and data`}
@@ -77,6 +83,7 @@ export function SettingsLayout({ title, children }: PropsWithChildren<{ title: s
     <Screen title={title}>
       <ScrollBody>
         <ProfileCard />
+        <EmailReminder />
         {children}
         <PushPermissionCard />
         <NotificationToggles />

@@ -1,10 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, shadows, springs } from '@/theme';
+import { addAlpha, SCREEN_MARGIN, shadows, springs, useTheme } from '@/theme';
 import { Icon, Text, Touchable, UnreadDot, type IconName } from '@/ui';
 
 import type { TabDefinition } from './tabs';
@@ -77,6 +78,7 @@ export function TabDock({
   navigation,
   tabs,
 }: BottomTabBarProps & { tabs: TabDefinition[] }) {
+  const { colors } = useTheme();
   const dots = useTabDots();
   const bottom = useDockOffset();
   const { width: windowWidth } = useWindowDimensions();
@@ -93,7 +95,17 @@ export function TabDock({
   }
 
   return (
-    <View className="absolute inset-x-0 items-center" pointerEvents="box-none" style={{ bottom }}>
+    <View
+      className="absolute inset-x-0 bottom-0 items-center pt-2"
+      pointerEvents="box-none"
+      style={{ paddingBottom: bottom }}
+    >
+      <LinearGradient
+        colors={[addAlpha(colors.page, 0), colors.page]}
+        locations={[0, 0.75]}
+        pointerEvents="none"
+        style={StyleSheet.absoluteFill}
+      />
       <View
         role="tablist"
         testID="tab-dock"
