@@ -91,6 +91,7 @@ VARIANTS = {
     "full address": format_csv(ROW | {"Address": "12 Brighton Ave, #3, Allston, MA 02134"}),
     "separate unit": format_csv(ROW | {"Address": "12 Brighton Ave", "Unit": "3"}),
     "price per area": format_csv({"$/Square Feet": "310"} | ROW),
+    "NUL byte": CLEAN_FILE.replace("Allston", "Alls\0ton"),
     "placeholder": format_csv(ROW | {"Sqft": "N/A"}),
     "private column": format_csv(ROW | {"OwnerPhone": "312-555-0142"}),
 }

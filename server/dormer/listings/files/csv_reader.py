@@ -11,7 +11,7 @@ from dormer.listings.feed import FeedError, FeedRow, RejectedRow
 from dormer.listings.files.columns import find_missing_columns, resolve_headers
 from dormer.listings.files.records import parse_row
 from dormer.listings.files.row import SourceRow
-from dormer.listings.files.values import clean_text
+from dormer.listings.files.values import BLANK_VALUES
 
 DELIMITERS = ",;\t|"
 MAX_PREAMBLE_LINE_COUNT = 50
@@ -52,7 +52,9 @@ def find_header(file: TextIO) -> Header:
 def read_data_rows(file: TextIO, header: Header) -> Iterator[FeedRow]:
     indexes = [(name, header.cells.index(cell)) for name, cell in header.resolved.items()]
     min_cell_count = max(index for index, cell in enumerate(header.cells) if cell) + 1
-    reader = csv.reader(file, delimiter=header.delimiter, skipinitialspace=True, strict=True)
+    # PostgreSQL cannot store NUL.
+    lines = (line.replace("\0", "") for line in file)
+    reader = csv.reader(lines, delimiter=header.delimiter, skipinitialspace=True, strict=True)
     while True:
         # A quoted cell can span lines, so a row starts after the previous row's last line.
         location = f"line {header.line_number + reader.line_num + 1}"
@@ -68,7 +70,11 @@ def read_data_rows(file: TextIO, header: Header) -> Iterator[FeedRow]:
             reason = f"the row has {len(cells)} cells and the header has {len(header.cells)}"
             yield RejectedRow(location, reason)
             continue
-        values = {name: text for name, index in indexes if (text := clean_text(cells[index]))}
+        values = {
+            name: text
+            for name, index in indexes
+            if (text := cells[index].strip()) not in BLANK_VALUES
+        }
         yield parse_row(SourceRow(location, values, header.resolved))
 
 

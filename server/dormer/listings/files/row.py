@@ -18,7 +18,7 @@ class RowError(Exception):
 
 
 class SourceRow:
-    """Cells keyed by RESO name. A getter with several names reads the first that has a value."""
+    """Cells keyed by RESO name. Each is text, or a JSON array or object."""
 
     __slots__ = ("cells", "headers", "location")
 
@@ -46,28 +46,27 @@ class SourceRow:
         except ValueError as error:
             raise self.build_error(name, str(error)) from None
 
-    def get_text(self, *names: str) -> str:
+    def get_text(self, name: str) -> str:
         """Return one line of text, with runs of white space collapsed."""
-        name = self.find_name(*names)
-        if name is None:
+        value = self.cells.get(name)
+        if value is None:
             return ""
-        value = self.cells[name]
-        if isinstance(value, list | dict):
+        if not isinstance(value, str):
             raise self.build_error(name, "is not text")
-        text = " ".join(str(value).split())
+        text = " ".join(value.split())
         if len(text) > MAX_TEXT_LENGTH:
             raise self.build_error(name, f"is longer than {MAX_TEXT_LENGTH} characters")
         return text
 
     def get_number(
         self,
-        *names: str,
+        name: str,
+        *,
         maximum: float,
         minimum: float = 0,
         parse: Callable[[str], float] = values.parse_amount,
     ) -> float | None:
-        name = self.find_name(*names)
-        if name is None:
+        if name not in self.cells:
             return None
         number = self.parse_cell(name, parse)
         if not minimum <= number <= maximum:

@@ -7,7 +7,9 @@ from functools import lru_cache
 
 from dateutil import parser as date_parser
 
-BLANK_VALUES = {"", "-", "\N{EM DASH}", "n/a", "#n/a", "na", "nan", "null"}
+BLANK_VALUES = {"", "-", "\N{EM DASH}", "NaN"} | {
+    spell(word) for word in ("n/a", "#n/a", "na", "nan", "null") for spell in (str.lower, str.upper)
+}
 TRUE_VALUES = {"true", "t", "yes", "y", "1"}
 FALSE_VALUES = {"false", "f", "no", "n", "0"}
 NUMBER_DECORATION_PATTERN = re.compile(r"[$\s]|^usd|usd$", re.IGNORECASE)
@@ -26,16 +28,16 @@ MAX_TIMESTAMP_YEAR = 2200
 
 
 def clean_text(value: object) -> str:
-    """Return a cell as trimmed text, and a placeholder such as `N/A` as an empty string."""
+    """Return a JSON value as trimmed text, and a placeholder such as `N/A` as an empty string."""
     if value is None:
         return ""
     # PostgreSQL stores neither NUL nor the unpaired surrogates that JSON can encode.
-    text = str(value).replace("\0", "").strip()
-    if not text.isascii():
-        text = text.encode(errors="ignore").decode()
-    return "" if len(text) <= 4 and text.lower() in BLANK_VALUES else text
+    text = str(value).replace("\0", "").encode(errors="ignore").decode().strip()
+    return "" if text in BLANK_VALUES else text
 
 
+# Baths and beds repeat a few values.
+@lru_cache(maxsize=256)
 def parse_decimal(text: str) -> float:
     """Parse a number that has no thousands, such as a coordinate, with a point or a comma."""
     text = text.replace(",", ".").replace("\N{MINUS SIGN}", "-")
