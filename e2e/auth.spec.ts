@@ -43,7 +43,7 @@ test('a buyer signs in by email, and is still signed in after a restart', async 
   const page = await openApp(null, '/sign-in');
 
   await page.getByLabel('Email', { exact: true }).fill(` ${user.email?.toUpperCase()} `);
-  await page.getByLabel('Password').fill(PASSWORD);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await pressButton(page, 'Sign in');
   await expect(page).toHaveURL('/home');
   await page.goto('/');
@@ -72,7 +72,7 @@ test('a deleted account cannot sign in again', async ({ openApp }) => {
   await pressButton(page, 'Delete for good');
   await pressButton(page, 'Sign in');
   await page.getByLabel('Email', { exact: true }).fill(buyer.user.email ?? '');
-  await page.getByLabel('Password').fill(PASSWORD);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await pressButton(page, 'Sign in');
 
   await expect(page.getByText('That email and password don’t match')).toBeVisible();
