@@ -10,6 +10,8 @@ document.head.insertAdjacentHTML(
     textarea { field-sizing: content }
     /* On a phone, a covered screen keeps its layout, and so its lists keep their position. */
     [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden }
+    /* react-native-web ignores a Switch's thumbColor while it is on. */
+    div:has(+ input[role='switch']) { background: #fff !important }
   </style>`,
 );
 

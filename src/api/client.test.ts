@@ -1,4 +1,4 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { createProblem, createUser, device, QueryProvider, startApp, stubApi } from '../../test';
 import { api, isOffline, useApiMutation } from '.';
@@ -73,6 +73,13 @@ test('an unreachable server counts as offline until it answers again', async () 
   await api.GET('/me');
 
   expect(isOffline()).toBe(false);
+});
+
+test('the probe ends the offline state without a request from the user', async () => {
+  stubApi('patch', '/me', dropConnection);
+  await expect(api.PATCH('/me', { body: {} })).rejects.toMatchObject({ code: 'offline' });
+
+  await waitFor(() => expect(isOffline()).toBe(false));
 });
 
 describe('useApiMutation', () => {

@@ -8,6 +8,7 @@ import { setServerReachable, useConnectivity } from './connectivity';
 import type { ApiPaths } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const PROBE_INTERVAL_MS = 5000;
 
 // `Request` needs an absolute URL when it is built, and the device is unknown at import time.
 const PLACEHOLDER_ORIGIN = 'http://api.invalid';
@@ -38,6 +39,19 @@ async function fetchWithTimeout(request: Request): Promise<{ response: Response;
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** While the server counts as unreachable, asks it whether that is still so. */
+export function startReachabilityProbe(): () => void {
+  let isProbing = false;
+  const timer = setInterval(async () => {
+    if (isProbing || useConnectivity.getState().isServerReachable) return;
+    isProbing = true;
+    // `fetchWithTimeout` records the outcome.
+    await Promise.allSettled([fetchWithTimeout(new Request(`${PLACEHOLDER_ORIGIN}/health/live`))]);
+    isProbing = false;
+  }, PROBE_INTERVAL_MS);
+  return () => clearInterval(timer);
 }
 
 async function sendRequest(request: Request): Promise<Response> {

@@ -53,8 +53,8 @@ function sendWrite(write: QueuedWrite): Promise<unknown> {
 }
 
 function completeWrite({ id, kind, payload }: QueuedWrite, result: unknown): void {
-  writeDefinitions.get(kind)?.onSent?.(result, payload);
   discardWrite(id);
+  writeDefinitions.get(kind)?.onSent?.(result, payload);
   // `onSent` may have stored a response that predates later writes.
   applyPendingWrites();
   submitters.get(id)?.resolve({ status: 'sent', result });

@@ -88,6 +88,8 @@ async function restoreSession(): Promise<void> {
     await scheduleRevocation(token);
     await storedToken.remove();
   }
+  // A backup restored on another phone brings MMKV without the token; its cache is deleted.
+  selectStorageAccount(user?.id);
   closeAccount({ hasExpired: false });
 }
 

@@ -25,6 +25,11 @@ async function createDefaultChannel(): Promise<void> {
   });
 }
 
+function readPushData({ content, trigger }: Notifications.NotificationRequest) {
+  // On iOS, `content.data` holds only the payload's `body` key, which is Expo's own convention.
+  return content.data ?? (trigger as Notifications.PushNotificationTrigger | null)?.payload ?? {};
+}
+
 export const nativePush: PushService = {
   getPermission: async () => toPushPermission(await Notifications.getPermissionsAsync()),
 
@@ -41,7 +46,7 @@ export const nativePush: PushService = {
   subscribeToTaps(listener) {
     function reportTap(response: Notifications.NotificationResponse): void {
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data ?? {});
+      listener(readPushData(response.notification.request));
     }
     const launchResponse = Notifications.getLastNotificationResponse();
     if (launchResponse) reportTap(launchResponse);

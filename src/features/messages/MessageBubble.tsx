@@ -1,5 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { isThisYear, isToday, isYesterday } from 'date-fns';
+import { isThisYear } from 'date-fns/isThisYear';
+import { isToday } from 'date-fns/isToday';
+import { isYesterday } from 'date-fns/isYesterday';
 import { Pressable, View } from 'react-native';
 
 import { formatDate, formatDay } from '@/lib';
