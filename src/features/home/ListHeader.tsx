@@ -11,7 +11,7 @@ interface ListHeaderProps extends PropsWithChildren {
 /** The count and the sort order, with an optional control at the end. */
 export function ListHeader({ title, order, children }: ListHeaderProps) {
   return (
-    <View className="-mt-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="-mt-1.5 mb-0.5 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
       <Text variant="subhead" weight="semibold" aria-live="polite">
         {title}
       </Text>

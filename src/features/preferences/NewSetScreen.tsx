@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { EmptyState, Screen } from '@/ui';
+import { EmptyState, QueryView, Screen, ScrollBody } from '@/ui';
 
 import { SetEditor } from './editor/SetEditor';
 import { EMPTY_SET_VALUES } from './editor/setForm';
@@ -10,12 +10,11 @@ import { decodeArea, type AreaParams } from './openNewSet';
 import { MAX_SET_COUNT, usePreferenceSetsQuery } from './queries';
 import { setLimitMessage } from './queuedWrites';
 
-export function NewSetScreen() {
+function NewSetForm({ setCount }: { setCount: number }) {
   const { t } = useLingui();
   const params = useLocalSearchParams<AreaParams>();
-  const sets = usePreferenceSetsQuery().data;
   // Saving adds to the list, which must not replace the form while it is still on screen.
-  const [initialSetCount] = useState(sets?.length ?? 0);
+  const [initialSetCount] = useState(setCount);
 
   if (initialSetCount >= MAX_SET_COUNT) {
     return (
@@ -39,5 +38,19 @@ export function NewSetScreen() {
         name: isFirstSet ? t`Main home` : '',
       }}
     />
+  );
+}
+
+export function NewSetScreen() {
+  const { t } = useLingui();
+  const query = usePreferenceSetsQuery();
+
+  if (query.data) return <NewSetForm setCount={query.data.length} />;
+  return (
+    <Screen title={t`New set`}>
+      <ScrollBody>
+        <QueryView query={query}>{() => null}</QueryView>
+      </ScrollBody>
+    </Screen>
   );
 }

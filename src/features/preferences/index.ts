@@ -2,8 +2,8 @@ export {
   describeArea,
   describeCriteria,
   describePriceRange,
-  describeTendency,
   purposeIcons,
   purposeLabels,
 } from './labels';
 export { usePreferenceSetsQuery } from './queries';
+export { describeTendency } from './tendencies';

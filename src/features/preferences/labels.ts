@@ -2,7 +2,7 @@ import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 
 import type { Schemas } from '@/api';
-import { featureLabels, propertyTypeLabels } from '@/features/property/labels';
+import { propertyTypeLabels } from '@/features/property/labels';
 import { formatCompactPrice, formatNumber } from '@/lib';
 import type { IconName } from '@/ui';
 
@@ -58,13 +58,4 @@ export function describeCriteria({ priceMin, priceMax, bedsMin, bathsMin, types 
     criteria.push(types.map((type) => i18n._(propertyTypeLabels[type])).join(', '));
   }
   return criteria;
-}
-
-export function describeTendency(tendency: Schemas['Tendency']): string {
-  const trait = tendency.feature
-    ? i18n._(featureLabels[tendency.feature])
-    : describePriceRange(tendency.priceMin, tendency.priceMax);
-  return tendency.direction === 'saves'
-    ? t`You tend to save homes like this: ${trait}`
-    : t`You tend to dismiss homes like this: ${trait}`;
 }

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import { api, unwrapResponse } from '@/api';
+import { api, invalidateQueryKeys, unwrapResponse } from '@/api';
 import { formatStreet } from '@/features/property-card/propertyText';
 import { defineWrite } from '@/offline';
 
@@ -18,6 +18,8 @@ export const triageWrite = defineWrite<TriageChange>({
   },
   applyToCache: applyTriageChange,
   getStaleKeys: () => [['triage'], ['preference-sets', 'list']],
+  // Home's lists are not refetched after an accepted change, because that could reorder them.
+  onRefused: () => void invalidateQueryKeys(['preference-sets']),
   describe({ property }) {
     const street = formatStreet(property);
     return t`Sorting ${street}`;

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { api, getErrorMessage, invalidateQueryKeys, unwrapResponse, useApiMutation } from '@/api';
 import { Button, confirmAction, Icon, showToast, Text } from '@/ui';
 
-import { describeTendency } from '../labels';
 import { setKeys, useLearningQuery } from '../queries';
+import { describeTendency } from '../tendencies';
 import { EditorSection } from './EditorSection';
 
 export function LearningSection({ setId }: { setId: string }) {

@@ -1,0 +1,182 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import * as propertyText from '@/features/property-card/propertyText';
+
+import {
+  createProblem,
+  createProperty,
+  device,
+  emitSocketEvent,
+  renderRoute,
+  stubApi,
+} from '../../../test';
+import { pressButton } from '../../../test/forms';
+import {
+  createCountedPage,
+  createExplanation,
+  createMatch,
+  createPreferenceSet,
+  stubHome,
+} from '../../../test/matchFactories';
+import { listTexts } from '../../../test/texts';
+
+const set = createPreferenceSet();
+const matches = [
+  createMatch('1 Oak St', { score: 94, reasons: ['Private pool: “a heated pool”'] }),
+  createMatch('2 Elm St'),
+  createMatch('3 Ash St'),
+];
+
+async function renderHome(sets = [set], items = matches) {
+  const requests = stubHome(sets, items);
+  await renderRoute('/home');
+  await waitFor(() => expect(requests.areaRequests).toHaveLength(sets.length));
+  return requests;
+}
+
+async function pressCardButton(name: string, cardIndex: number) {
+  await userEvent.press((await screen.findAllByRole('button', { name }))[cardIndex]!);
+}
+
+test('a match shows its score and reason', async () => {
+  await renderHome();
+
+  expect(await screen.findByText('94% match')).toBeOnTheScreen();
+  expect(screen.getByText('Private pool: “a heated pool”')).toBeOnTheScreen();
+});
+
+test('All shows the homes without scores, and without a new request', async () => {
+  const { areaRequests } = await renderHome();
+
+  await userEvent.press(screen.getByRole('tab', { name: 'All' }));
+
+  expect(screen.getByText('3 homes')).toBeOnTheScreen();
+  expect(screen.queryByText(/% match/)).toBeNull();
+  expect(areaRequests).toHaveLength(1);
+});
+
+test('switching set sends no new request', async () => {
+  const { matchRequests } = await renderHome([set, createPreferenceSet({ name: 'Cabin' })]);
+
+  await pressButton(/Switch set/);
+  await userEvent.press(screen.getByRole('radio', { name: /Cabin/ }));
+
+  expect(screen.getByRole('button', { name: 'Cabin. Switch set' })).toBeOnTheScreen();
+  expect(matchRequests).toHaveLength(2);
+});
+
+test('a triage tap renders only its own card again', async () => {
+  stubApi('put', '/triage/{propertyId}', () => new Response(null, { status: 204 }));
+  await renderHome();
+  await screen.findByText('94% match');
+  const describeProperty = jest.spyOn(propertyText, 'describeProperty');
+
+  await pressCardButton('Save for later', 1);
+  await screen.findByRole('button', { name: 'Saved', selected: true });
+
+  expect(describeProperty.mock.calls.map(([property]) => property.address)).toEqual(['2 Elm St']);
+});
+
+test('a dismissed home leaves Matched at once, also offline', async () => {
+  await renderHome();
+  await device.setNetwork('offline');
+
+  await pressCardButton('Dismiss', 0);
+
+  await waitFor(() => expect(screen.queryByText(/1 Oak St/)).toBeNull());
+});
+
+test('undo returns a dismissed home to its position', async () => {
+  await renderHome();
+  await device.setNetwork('offline');
+  await pressCardButton('Dismiss', 1);
+  await screen.findByText('2 matches');
+
+  await pressButton('Undo');
+
+  await screen.findByText('3 matches');
+  expect(listTexts(/St, Chicago/)).toEqual([
+    '1 Oak St, Chicago',
+    '2 Elm St, Chicago',
+    '3 Ash St, Chicago',
+  ]);
+});
+
+test('a refused triage does not stay on the card', async () => {
+  stubApi('put', '/triage/{propertyId}', createProblem(404, 'property_not_found'));
+  await renderHome();
+
+  await pressCardButton('Dismiss', 0);
+
+  expect(await screen.findByText('Sorting 1 Oak St', { exact: false })).toBeOnTheScreen();
+  expect(await screen.findByText('3 matches')).toBeOnTheScreen();
+});
+
+test('unknown facts are left out and half baths are kept', async () => {
+  const property = createProperty({ beds: null, baths: 2.5, sqft: null });
+  await renderHome([set], [createMatch('', { property })]);
+
+  expect(await screen.findByText('2.5 baths')).toBeOnTheScreen();
+  expect(screen.queryByText(/beds|sq ft/)).toBeNull();
+});
+
+test('a reported home carries the badge', async () => {
+  await renderHome(
+    [set],
+    [createMatch('', { property: createProperty({ flaggedInaccurate: true }) })],
+  );
+
+  expect(await screen.findByText('Inaccurate?')).toBeOnTheScreen();
+});
+
+test('a match that learning lifted says why', async () => {
+  const liftedBy = {
+    direction: 'saves',
+    feature: 'porch',
+    priceMin: null,
+    priceMax: null,
+  } as const;
+  await renderHome(
+    [set],
+    [createMatch('1 Oak St', { explanation: createExplanation({ liftedBy }) })],
+  );
+
+  expect(await screen.findByText('You tend to save homes with a porch')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Matched', 'No matches yet — we’ll notify you'],
+  ['All', 'No listings in this area'],
+])('an empty %s list says so', async (mode, title) => {
+  await renderHome([set], []);
+
+  await userEvent.press(screen.getByRole('tab', { name: mode }));
+
+  expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+test('a suggestion edits the set in one tap', async () => {
+  stubHome([set], matches);
+  const suggestion = { priceMax: 465_000, bedsMin: null, bathsMin: null, removedMustHave: null };
+  stubApi('get', '/preference-sets/{id}/discoveries', {
+    worthALook: [],
+    suggestions: [{ field: 'priceMax', additionalCount: 6, ...suggestion }],
+  });
+  const requests = stubApi('put', '/preference-sets/{id}', ({ body }) => body);
+  await renderRoute('/home');
+
+  await pressButton(/if your maximum were \$15K higher/);
+
+  await waitFor(() => expect(requests[0]?.body.priceMax).toBe(465_000));
+});
+
+test('new matches wait for a tap before the list changes', async () => {
+  await renderHome();
+  stubApi('get', '/preference-sets/{id}/matches', createCountedPage([createMatch('9 New St')]));
+
+  await emitSocketEvent('notification.new', { id: '1', kind: 'newMatch', refId: set.id });
+  expect(screen.queryByText(/9 New St/)).toBeNull();
+  await pressButton('New matches');
+
+  expect(await screen.findByText(/9 New St/)).toBeOnTheScreen();
+});
