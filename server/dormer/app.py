@@ -1,9 +1,6 @@
 """The application factory that every entry point calls."""
 
-from importlib import import_module
-from importlib.util import find_spec
 from pathlib import Path
-from types import ModuleType
 from typing import Any, Literal
 
 import pydantic_core
@@ -13,6 +10,7 @@ from flask_openapi3.models.info import Info
 from flask_openapi3.openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from dormer.accounts.sockets import register_socket_handlers
 from dormer.core import health
 from dormer.core.database import db
 from dormer.core.errors import Problem, handle_validation_error, register_error_handlers
@@ -23,6 +21,7 @@ from dormer.core.routing import register_routers
 from dormer.core.services import Services
 from dormer.core.settings import Settings
 from dormer.core.tasks import create_celery
+from dormer.registry import COMMAND_GROUPS, ROUTERS, TASK_MODULES
 
 MAX_BODY_BYTES = 1024 * 1024
 MAX_SOCKET_MESSAGE_BYTES = 4096
@@ -33,11 +32,6 @@ class StrictJsonProvider(DefaultJSONProvider):
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
         """Unlike the json module, raise ValueError on deep nesting, NaN and lone surrogates."""
         return pydantic_core.from_json(s, allow_inf_nan=False)
-
-
-def _import_modules(name: str) -> list[ModuleType]:
-    packages = sorted(path.parent.name for path in Path(__file__).parent.glob(f"*/{name}.py"))
-    return [import_module(f"dormer.{p}.{name}") for p in packages if find_spec(f"dormer.{p}")]
 
 
 def create_app(
@@ -75,12 +69,10 @@ def create_app(
     register_request_logs(app)
     register_error_handlers(app)
     app.register_blueprint(health.blueprint)
-    for name in ("models", "tasks", "sockets"):
-        _import_modules(name)
-    register_routers(app, [module.router for module in _import_modules("routes")])
-    for module in _import_modules("commands"):
-        app.cli.add_command(module.commands)
-    app.extensions["celery"] = create_celery(app, settings)
+    register_routers(app, ROUTERS)
+    for commands in COMMAND_GROUPS:
+        app.cli.add_command(commands)
+    app.extensions["celery"] = create_celery(app, settings, TASK_MODULES)
     socketio.init_app(
         app,
         async_mode=async_mode,
@@ -90,6 +82,7 @@ def create_app(
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
     )
+    register_socket_handlers()
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )

@@ -61,5 +61,6 @@ def watch_revoked_sessions(app: Flask) -> None:
             logger.warning("Could not check the sessions of open sockets")
 
 
-socketio.on_event("connect", authenticate_socket)
-socketio.on_event("disconnect", unregister_socket)
+def register_socket_handlers() -> None:
+    socketio.on_event("connect", authenticate_socket)
+    socketio.on_event("disconnect", unregister_socket)
