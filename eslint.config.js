@@ -12,6 +12,10 @@ const featureImports = {
   group: ['@/features/**', '**/features/**'],
   message: 'Imports point from features to shared code, never the reverse.',
 };
+const dateFnsIndex = {
+  name: 'date-fns',
+  message: 'Import date-fns/NAME: Metro bundles every module of the index.',
+};
 const replacedComponents = {
   name: 'react-native',
   importNames: ['Alert', 'Text', 'SafeAreaView', 'TouchableOpacity'],
@@ -31,7 +35,7 @@ module.exports = defineConfig([
       'no-restricted-globals': ['error', '__DEV__'],
       'no-restricted-imports': [
         'error',
-        { paths: [replacedComponents], patterns: [toolingImports] },
+        { paths: [replacedComponents, dateFnsIndex], patterns: [toolingImports] },
       ],
       'no-restricted-syntax': [
         'error',
@@ -59,6 +63,11 @@ module.exports = defineConfig([
   {
     files: ['src/{api,device,i18n,lib,storage,theme,ui}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [toolingImports, featureImports] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [dateFnsIndex], patterns: [toolingImports, featureImports] },
+      ],
+    },
   },
 ]);

@@ -1,6 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { t } from '@lingui/core/macro';
-import { differenceInMinutes, format, isSameYear, parseISO } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 /** A Date, an ISO timestamp, or a calendar date ("2027-06-30"), which never shifts by a day. */
 export type DateInput = Date | string;

@@ -1,5 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
-import { max, min, parseISO } from 'date-fns';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { parseISO } from 'date-fns/parseISO';
 import { maxTime } from 'date-fns/constants';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';

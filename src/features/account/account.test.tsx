@@ -89,7 +89,7 @@ test('the export is handed to the share sheet as a JSON file', async () => {
   await pressButton('Export my data');
 
   await waitFor(() => expect(device.shareFile).toHaveBeenCalled());
-  expect(JSON.parse(device.shareFile.mock.calls[0]?.[0].content)).toEqual(dataExport);
+  expect(JSON.parse(device.shareFile.mock.calls[0]![0].content)).toEqual(dataExport);
 });
 
 test('a deleted account is signed out', async () => {
