@@ -13,7 +13,7 @@ from dormer.core.database import db
 from dormer.core.services import get_now
 from dormer.listings.addresses import format_address
 from dormer.listings.models import Property
-from dormer.matching.bulk_rows import ID_ARRAY, bind_rows
+from dormer.matching.bulk_rows import ID_ARRAY, bind_rows, force_custom_plans
 from dormer.matching.match_store import MATCH_KEYS, MatchKey
 from dormer.matching.models import Match, MatchAlert, MatchState
 from dormer.matching.visibility import select_visible_matches
@@ -48,14 +48,13 @@ _lock_due_sets = (
     .limit(MAX_SET_COUNT_PER_BATCH)
     .with_for_update(key_share=True, skip_locked=True)
 )
-_claimed_alerts = (
+_claim_alerts = (
     update(MatchAlert)
     .where(MatchAlert.set_id == any_(ID_ARRAY), MatchAlert.due_at.is_not(None))
     .values(due_at=None)
     .returning(MatchAlert.set_id, MatchAlert.property_id)
-    .cte()
 )
-_claim_alerted_homes = (
+_select_alerted_homes = (
     select_visible_matches(
         Match.set_id,
         PreferenceSet.buyer_id,
@@ -65,8 +64,8 @@ _claim_alerted_homes = (
         Property.price,
     )
     .where(
-        Match.set_id == _claimed_alerts.c.set_id,
-        Match.property_id == _claimed_alerts.c.property_id,
+        Match.set_id == MATCH_KEYS.c.set_id,
+        Match.property_id == MATCH_KEYS.c.property_id,
         PreferenceSet.alerts_on,
     )
     .order_by(Match.score.desc())
@@ -91,8 +90,12 @@ def send_due_alerts(*, is_import_matched: bool) -> None:
     set_ids = connection.scalars(_lock_due_sets, {"now": now, "due_time": due_time}).all()
     if not set_ids:
         return
+    force_custom_plans()
+    keys = connection.execute(_claim_alerts, {"ids": set_ids}).all()
+    if not keys:
+        return
     homes_by_set: dict[UUID, list[Row[*tuple[Any, ...]]]] = defaultdict(list)
-    for home in connection.execute(_claim_alerted_homes, {"ids": set_ids}):
+    for home in connection.execute(_select_alerted_homes, bind_rows(keys)):
         homes_by_set[home.set_id].append(home)
     connection.execute(_set_last_alert_time, {"ids": list(homes_by_set), "now": now})
     create_notifications([_build_notification(homes) for homes in homes_by_set.values()])

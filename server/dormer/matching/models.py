@@ -9,9 +9,9 @@ from dormer.core.database import Base, CreationTime, UserId
 from dormer.matching.enums import InteractionKind
 
 
-def _declare_key_column(target: str, *, index: bool = False) -> Mapped[UUID]:
+def _declare_key_column(target: str) -> Mapped[UUID]:
     foreign_key = ForeignKey(target, ondelete="CASCADE")
-    return mapped_column(Uuid, foreign_key, primary_key=True, index=index)
+    return mapped_column(Uuid, foreign_key, primary_key=True)
 
 
 class MatchState(Base):
@@ -40,7 +40,9 @@ class Match(Base):
     __tablename__ = "matches"
 
     set_id: Mapped[UUID] = _declare_key_column("match_states.set_id")
-    property_id: Mapped[UUID] = _declare_key_column("properties.id", index=True)
+    # Not a foreign key: properties are never deleted, and checking one locks and dirties its page,
+    # a hundred times in each save.
+    property_id: Mapped[UUID] = mapped_column(primary_key=True, index=True)
     score: Mapped[int] = mapped_column(SmallInteger)
     # A copy of the property's, so that ordering matches needs no join.
     listed_at: Mapped[datetime]

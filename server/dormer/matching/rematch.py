@@ -42,6 +42,13 @@ LIFTED_TOP_COUNT = 10
 
 SELECT_CANDIDATES = select_candidates(IS_CANDIDATE, IS_NOT_DISMISSED)
 
+_acquire_rematch_lock = select(func.pg_advisory_xact_lock_shared(REMATCH_LOCK_KEY))
+_select_locked_state = (
+    select(MatchState)
+    .where(MatchState.set_id == bindparam("set_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 _select_interactions = (
     select(Interaction.property_id, Interaction.kind, Property.feature_mask, Property.price)
     .join(Property)
@@ -100,10 +107,8 @@ def refresh_matches(set_id: UUID) -> None:
 
 def _lock_state(set_id: UUID) -> MatchState:
     # A batch waits for this lock before it reads sets, so a listing is seen by one of the two.
-    db.session.execute(select(func.pg_advisory_xact_lock_shared(REMATCH_LOCK_KEY)))
-    state = db.session.get(
-        MatchState, set_id, populate_existing=True, with_for_update={"key_share": True}
-    )
+    db.session.connection().execute(_acquire_rematch_lock)
+    state = db.session.scalar(_select_locked_state, {"set_id": set_id})
     return state or MatchState(set_id=set_id, revision=0)
 
 

@@ -1197,12 +1197,6 @@ def upgrade() -> None:
         sa.Column("learned_weight", sa.Double(), nullable=False),
         sa.Column("is_lifted", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
-            ["property_id"],
-            ["properties.id"],
-            name=op.f("fk_matches_property_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
             ["set_id"], ["match_states.set_id"], name=op.f("fk_matches_set_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("set_id", "property_id", name=op.f("pk_matches")),
