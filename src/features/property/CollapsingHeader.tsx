@@ -59,7 +59,7 @@ export function CollapsingHeader({
   return (
     <View
       className="absolute inset-x-0 top-0 z-10"
-      style={{ pointerEvents: isCollapsed ? 'auto' : 'box-none' }}
+      style={{ paddingTop: insets.top, pointerEvents: isCollapsed ? 'auto' : 'box-none' }}
     >
       {isFocused && !isCollapsed && <StatusBar style="light" />}
       <Animated.View
@@ -67,13 +67,14 @@ export function CollapsingHeader({
         style={[
           StyleSheet.absoluteFill,
           shadows.card,
-          { backgroundColor: colors.surface },
+          { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
           fadeStyle,
         ]}
       />
+      <OfflineBanner />
       <View
         className="flex-row items-center gap-1 px-2"
-        style={{ marginTop: insets.top, height: BAR_HEIGHT, pointerEvents: 'box-none' }}
+        style={{ height: BAR_HEIGHT, pointerEvents: 'box-none' }}
       >
         <IconButton
           icon="chevron-back"
@@ -96,7 +97,6 @@ export function CollapsingHeader({
         </Animated.View>
         {share && <IconButton icon="paper-plane-outline" variant={buttonVariant} {...share} />}
       </View>
-      <OfflineBanner />
     </View>
   );
 }

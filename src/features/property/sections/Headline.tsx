@@ -37,8 +37,8 @@ export function Headline({ property, detail }: HeadlineProps) {
         {property.status === 'active' && (
           <Badge label={t(propertyStatusLabels.active)} tone="accent" />
         )}
-        <Badge label={t(propertyTypeLabels[property.type])} />
         <PropertyBadges property={property} />
+        <Badge label={t(propertyTypeLabels[property.type])} />
       </View>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="display" color={isOnMarket(property) ? 'primary' : 'secondary'}>
