@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, SQLColumnExpression, func, select
+from sqlalchemy import Row, ScalarSelect, SQLColumnExpression, func, select
 
 from dormer.core.database import db
 from dormer.listings.features import decode_features
@@ -14,7 +14,7 @@ from dormer.listings.schemas import PropertySummary
 CARD_PHOTO_COUNT = 5
 INACCURATE_REPORT_COUNT = 3
 
-OPEN_REPORT_COUNT = (
+OPEN_REPORT_COUNT: ScalarSelect[int] = (
     select(func.count())
     .where(Report.property_id == Property.id, Report.closed_at.is_(None))
     .correlate(Property)
