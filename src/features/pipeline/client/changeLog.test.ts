@@ -25,7 +25,7 @@ test.each<[Overrides, string, string, string]>([
 
 test('a changed list names what was added and what was removed', () => {
   expect(compareSets({ mustHaves: ['garage'] }, { mustHaves: ['pool'] })).toEqual([
-    { label: 'Must-haves', note: 'Added Pool' },
+    { label: 'Must-haves', note: 'Added Private pool' },
     { label: 'Must-haves', note: 'Removed Garage' },
   ]);
 });
