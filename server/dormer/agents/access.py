@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, exists, select
+from sqlalchemy import and_, bindparam, exists, select
 
 from dormer.accounts.guards import require_agent
 from dormer.agents.models import AgentLink, AgentProfile, AgentStatus, LinkState
@@ -17,6 +17,11 @@ GRANTS_ACCESS = and_(
     .correlate(AgentLink),
 )
 
+_select_link = select(AgentLink).where(AgentLink.buyer_id == bindparam("buyer_id"), GRANTS_ACCESS)
+_select_locked_link = _select_link.with_for_update(key_share=True).execution_options(
+    populate_existing=True
+)
+
 
 def find_active_link(buyer_id: UUID, *, lock: bool = False) -> AgentLink | None:
     """Return the link through which an agent may see `buyer_id`, if there is one.
@@ -24,19 +29,18 @@ def find_active_link(buyer_id: UUID, *, lock: bool = False) -> AgentLink | None:
     Pass `lock=True` before writing anything for that agent. Unlinking then waits for this
     transaction, and removes what it wrote.
     """
-    statement = select(AgentLink).where(AgentLink.buyer_id == buyer_id, GRANTS_ACCESS)
-    if lock:
-        statement = statement.with_for_update(key_share=True).execution_options(
-            populate_existing=True
-        )
-    return db.session.scalar(statement)
+    return db.session.scalar(_select_locked_link if lock else _select_link, {"buyer_id": buyer_id})
+
+
+def build_not_found_error(buyer_id: UUID) -> NotFoundError:
+    return NotFoundError("client_not_found", f"buyerId {buyer_id} is not the caller's client")
 
 
 def require_client(agent_id: UUID, buyer_id: UUID, *, lock: bool = False) -> AgentLink:
     """Return the link between the two, or raise the same 404 as for an unknown `buyer_id`."""
     link = find_active_link(buyer_id, lock=lock)
     if link is None or link.agent_id != agent_id:
-        raise NotFoundError("client_not_found", f"buyerId {buyer_id} is not the caller's client")
+        raise build_not_found_error(buyer_id)
     return link
 
 

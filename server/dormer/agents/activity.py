@@ -21,6 +21,12 @@ BADGES_BY_KIND = {
     ActivityKind.LETTER_UPLOADED: ClientBadge.LETTER,
 }
 
+_insert_entry = insert(ClientActivity)
+_upsert_entry = _insert_entry.on_conflict_do_update(
+    index_elements=["link_id", "kind", "property_id"],
+    set_={"at": _insert_entry.excluded.at, "sequence": _insert_entry.excluded.sequence},
+)
+
 
 class ClientEvent(ResponseModel):
     buyer_id: UUID
@@ -39,12 +45,7 @@ def record_client_activity(
     badge = BADGES_BY_KIND.get(kind)
     if badge and badge not in link.badges:
         link.badges = [*link.badges, badge]
-    entry = insert(ClientActivity).values(link_id=link.id, kind=kind, property_id=property_id)
-    db.session.execute(
-        entry.on_conflict_do_update(
-            index_elements=["link_id", "kind", "property_id"],
-            set_={"at": entry.excluded.at, "sequence": entry.excluded.sequence},
-        )
-    )
+    entry = {"link_id": link.id, "kind": kind, "property_id": property_id}
+    db.session.connection().execute(_upsert_entry, entry)
     emit_after_commit(link.agent_id, "client.updated", ClientEvent(buyer_id=buyer_id))
     return link

@@ -4,10 +4,10 @@ import re
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, func, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, bindparam, func, or_, select
 
 from dormer.accounts.models import User
-from dormer.agents.access import GRANTS_ACCESS
+from dormer.agents.access import GRANTS_ACCESS, build_not_found_error
 from dormer.agents.models import AgentLink, ClientActivity, ClientBadge
 from dormer.agents.schemas import (
     BadgeCounts,
@@ -36,34 +36,40 @@ def _select_first_set(
     return own_sets.order_by(PreferenceSet.sequence).limit(1)
 
 
-def _select_clients(agent_id: UUID) -> Select[*tuple[Any, ...]]:
-    last_address = select(func.coalesce(Property.address, Property.city)).where(
-        Property.id == AgentLink.last_activity_property_id
+_last_address = select(func.coalesce(Property.address, Property.city)).where(
+    Property.id == AgentLink.last_activity_property_id
+)
+_set_summary = func.jsonb_build_object(
+    *("name", PreferenceSet.name),
+    *("area_label", PreferenceSet.area_label),
+    *("price_min", PreferenceSet.price_min),
+    *("price_max", PreferenceSet.price_max),
+)
+_select_clients = (
+    select(
+        AgentLink.buyer_id,
+        AgentLink.source,
+        AgentLink.since,
+        AgentLink.badges,
+        AgentLink.last_activity_at,
+        AgentLink.last_activity_kind,
+        User.display_name,
+        User.phone,
+        User.email,
+        _last_address.label("last_activity_address"),
+        _select_first_set(AgentLink.buyer_id, _set_summary).label("first_set"),
     )
-    set_summary = func.jsonb_build_object(
-        *("name", PreferenceSet.name),
-        *("area_label", PreferenceSet.area_label),
-        *("price_min", PreferenceSet.price_min),
-        *("price_max", PreferenceSet.price_max),
-    )
-    first_set = _select_first_set(AgentLink.buyer_id, set_summary)
-    return (
-        select(
-            AgentLink.buyer_id,
-            AgentLink.source,
-            AgentLink.since,
-            AgentLink.badges,
-            AgentLink.last_activity_at,
-            AgentLink.last_activity_kind,
-            User.display_name,
-            User.phone,
-            User.email,
-            last_address.scalar_subquery().label("last_activity_address"),
-            first_set.scalar_subquery().label("first_set"),
-        )
-        .join(User, User.id == AgentLink.buyer_id)
-        .where(AgentLink.agent_id == agent_id, GRANTS_ACCESS)
-    )
+    .join(User, User.id == AgentLink.buyer_id)
+    .where(GRANTS_ACCESS)
+)
+_select_counts = select(
+    func.count(AgentLink.id).label("client_count"),
+    func.count().filter(func.cardinality(AgentLink.badges) > 0).label("badged_count"),
+    *(
+        func.count().filter(AgentLink.badges.contains([badge])).label(badge.value)
+        for badge in ClientBadge
+    ),
+).where(AgentLink.agent_id == bindparam("agent_id"), GRANTS_ACCESS)
 
 
 def _build_search_conditions(search: str) -> list[ColumnElement[bool]]:
@@ -80,25 +86,14 @@ def _build_search_conditions(search: str) -> list[ColumnElement[bool]]:
     ]
 
 
-def _count_clients(agent_id: UUID) -> Row[*tuple[Any, ...]]:
-    return db.session.execute(
-        select(
-            func.count(AgentLink.id).label("client_count"),
-            func.count().filter(func.cardinality(AgentLink.badges) > 0).label("badged_count"),
-            *(
-                func.count().filter(AgentLink.badges.contains([badge])).label(badge.value)
-                for badge in ClientBadge
-            ),
-        ).where(AgentLink.agent_id == agent_id, GRANTS_ACCESS)
-    ).one()
-
-
 def list_clients(agent_id: UUID, query: ClientQuery) -> ClientPage:
-    statement = _select_clients(agent_id).where(*_build_search_conditions(query.search))
+    statement = _select_clients.where(
+        AgentLink.agent_id == agent_id, *_build_search_conditions(query.search)
+    )
     if query.badge:
         statement = statement.where(AgentLink.badges.contains([query.badge]))
     rows, cursor = fetch_page(statement, query, [AgentLink.last_activity_at, AgentLink.id])
-    counts = _count_clients(agent_id)
+    counts = db.session.execute(_select_counts, {"agent_id": agent_id}).one()
     return ClientPage(
         items=[Client.model_validate(row) for row in rows],
         next_cursor=cursor,
@@ -121,8 +116,11 @@ def list_client_matches(link: AgentLink, query: ClientMatchQuery) -> MatchPage:
 
 
 def describe_client(link: AgentLink) -> Client:
-    statement = _select_clients(link.agent_id).where(AgentLink.id == link.id)
-    return Client.model_validate(db.session.execute(statement).one())
+    statement = _select_clients.where(AgentLink.id == link.id)
+    row = db.session.execute(statement).first()
+    if row is None:
+        raise build_not_found_error(link.buyer_id)
+    return Client.model_validate(row)
 
 
 def clear_badge(link: AgentLink, badge: ClientBadge) -> None:

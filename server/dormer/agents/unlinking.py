@@ -9,6 +9,7 @@ from dormer.agents.links import emit_link_event, lock_agent_links, select_open_l
 from dormer.agents.models import AgentLink, ClientActivity, LinkState
 from dormer.core.database import db
 from dormer.core.errors import NotFoundError
+from dormer.core.idempotency import IdempotencyRecord
 from dormer.core.services import get_now
 from dormer.deals.schemas import UnlinkEffects
 from dormer.deals.unlinking import close_link_deals, preview_unlink
@@ -57,6 +58,13 @@ def _end_link(link: AgentLink) -> None:
     db.session.execute(
         delete(Notification).where(
             Notification.user_id == link.agent_id, Notification.client_id == link.buyer_id
+        )
+    )
+    # A stored response would be returned to a repeated request without an access check.
+    db.session.execute(
+        delete(IdempotencyRecord).where(
+            IdempotencyRecord.user_id == link.agent_id,
+            IdempotencyRecord.response_body.contains(str(link.buyer_id)),
         )
     )
     emit_link_event(link, has_access=False)

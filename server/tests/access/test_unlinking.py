@@ -73,6 +73,16 @@ def test_former_agent_gets_no_further_events(scenario, connect_socket):
     assert socket.get_received() == []
 
 
+def test_former_agent_cannot_replay_a_stored_response(scenario):
+    path = "/showings/{showingId}/transitions".format(**scenario.path_values)
+    request = {"json": {"state": "declined"}, "headers": {"Idempotency-Key": "key-1"}}
+    assert scenario.agent_client.post(path, **request).status_code == 200
+
+    scenario.buyer_client.delete("/agent-link")
+
+    assert scenario.agent_client.post(path, **request).status_code == 404
+
+
 def test_later_agent_sees_nothing_of_the_earlier_link(scenario, submitted_offer, sign_in):
     later_client = sign_in(AgentFactory(profile__agent_code="LATER234"))
     scenario.buyer_client.delete("/agent-link")

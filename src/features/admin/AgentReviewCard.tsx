@@ -111,12 +111,9 @@ export function AgentReviewCard(props: AgentReviewCardProps) {
               {name}
             </Text>
             <Text variant="subhead" color="secondary">
-              {agent.brokerage}
+              {`${agent.brokerage} · ${formatRelativeTime(agent.submittedAt)}`}
             </Text>
           </View>
-          <Text variant="footnote" color="muted" className="self-start pt-1">
-            {formatRelativeTime(agent.submittedAt)}
-          </Text>
         </View>
         <AgentFacts agent={agent} />
         {agent.isLicenseShared && (

@@ -8,8 +8,6 @@ import { useUnlinkAgentMutation, useUnlinkEffectsMutation } from './queries';
 function describeEffects(effects: Schemas['UnlinkEffects']): string[] {
   const { openShowingCount, openOfferCount, draftOfferCount } = effects;
   return [
-    t`They lose access to your searches, homes and letter.`,
-    t`Your conversation ends for both of you.`,
     openShowingCount > 0 &&
       plural(openShowingCount, {
         one: '# open showing is cancelled.',
@@ -21,6 +19,7 @@ function describeEffects(effects: Schemas['UnlinkEffects']): string[] {
         other: '# submitted offers are withdrawn.',
       }),
     effects.resetsLetterVerification && t`Your approval letter will need verifying again.`,
+    t`Your conversation ends, and they lose access to your search.`,
     draftOfferCount > 0 &&
       plural(draftOfferCount, {
         one: 'You keep your draft offer.',

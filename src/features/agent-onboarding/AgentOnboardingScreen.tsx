@@ -85,7 +85,7 @@ function ProfileForm({ profile }: { profile: AgentProfile | null }) {
 
   return (
     <FormScreen
-      title={profile ? t`License and areas` : t`Verify your license`}
+      title={profile ? t`License and areas` : t`Get verified`}
       showBack={profile !== null}
       actions={profile ? undefined : <AccountButton />}
       footer={
@@ -144,6 +144,7 @@ function ProfileForm({ profile }: { profile: AgentProfile | null }) {
         hint={t`Buyers see this beside your name.`}
         autoCapitalize="words"
         textContentType="organizationName"
+        className="mb-2"
         maxLength={MAX_BROKERAGE_LENGTH}
       />
       <Controller

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { Redirect, router } from 'expo-router';
 import { View } from 'react-native';
 
+import { PushPermissionCard } from '@/features/notifications';
 import { formatDate } from '@/lib';
 import {
   ActionBar,
@@ -121,6 +122,7 @@ export function AgentStatusScreen() {
             <>
               <StatusCard profile={loadedProfile} />
               <SubmittedDetails profile={loadedProfile} />
+              {loadedProfile.status === 'pending' && <PushPermissionCard />}
             </>
           )}
         </QueryView>
