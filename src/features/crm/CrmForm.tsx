@@ -122,7 +122,7 @@ export function CrmForm({ storedUrl }: { storedUrl: string | null }) {
         hint={
           storedUrl
             ? t`Leave it empty to keep the current one.`
-            : t`Proves that events come from Dormer. We never show it again.`
+            : t`Proves that events come from Dormer.`
         }
         secureTextEntry
         autoComplete="off"

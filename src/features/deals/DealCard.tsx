@@ -23,7 +23,7 @@ export function NextStepLine({ step }: { step: NextStep }) {
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon
-        name={step.isViewersTurn ? 'arrow-forward-circle' : 'time-outline'}
+        name={step.isViewersTurn ? 'radio-button-on' : 'time-outline'}
         size={17}
         color={color}
       />

@@ -64,8 +64,15 @@ export function StoredLetterImage({
   onOpen,
 }: StoredLetterImageProps) {
   const { t } = useLingui();
-  if (data) return <LetterPreview imageData={data.imageData} onPress={() => onOpen(data)} />;
-  if (!error) return <LoadingState skeleton={<Skeleton className="aspect-[3/2] rounded-lg" />} />;
+  if (data)
+    return (
+      <LetterPreview
+        aspectClassName="aspect-[4/5]"
+        imageData={data.imageData}
+        onPress={() => onOpen(data)}
+      />
+    );
+  if (!error) return <LoadingState skeleton={<Skeleton className="aspect-[4/5] rounded-lg" />} />;
   return (
     <Notice
       tone="neutral"
@@ -91,7 +98,7 @@ export function LetterSkeleton() {
   return (
     <View className="gap-3">
       <Skeleton className="h-44 rounded-lg" />
-      <Skeleton className="aspect-[3/2] rounded-lg" />
+      <Skeleton className="aspect-[4/5] rounded-lg" />
     </View>
   );
 }

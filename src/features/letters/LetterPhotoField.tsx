@@ -55,7 +55,11 @@ export function LetterPhotoField({ imageData, onChange }: LetterPhotoFieldProps)
   return (
     <View className="gap-3 pb-3">
       {imageData && status !== 'compressing' ? (
-        <LetterPreview imageData={imageData} onPress={() => setStatus('viewing')} />
+        <LetterPreview
+          aspectClassName="aspect-[3/2]"
+          imageData={imageData}
+          onPress={() => setStatus('viewing')}
+        />
       ) : (
         <View className="min-h-48 items-center justify-center gap-2 rounded-lg border border-dashed border-border-strong bg-surface p-5">
           {status === 'compressing' ? (

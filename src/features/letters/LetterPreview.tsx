@@ -8,18 +8,19 @@ import { toImageUri } from './compressImage';
 
 interface LetterPreviewProps {
   imageData: string;
+  /** A class that sets the aspect ratio. The page is cropped to it from the top. */
+  aspectClassName: string;
   onPress: () => void;
 }
 
-/** The top of the page. A press opens all of it. */
-export function LetterPreview({ imageData, onPress }: LetterPreviewProps) {
+export function LetterPreview({ imageData, aspectClassName, onPress }: LetterPreviewProps) {
   const { t } = useLingui();
   return (
     <Touchable
       accessibilityLabel={t`Open the letter`}
       feedback="card"
       onPress={onPress}
-      className="aspect-[3/2] overflow-hidden rounded-lg border border-border bg-track"
+      className={`overflow-hidden rounded-lg border border-border bg-track ${aspectClassName}`}
     >
       <Image
         source={{ uri: toImageUri(imageData) }}

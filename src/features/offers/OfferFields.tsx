@@ -5,28 +5,37 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { LETTER_HREF } from '@/features/deals/prerequisites';
-import { formatIsoDate, formatNumber } from '@/lib';
+import { formatIsoDate, formatNumber, formatPrice } from '@/lib';
+import { fontFamilies } from '@/theme';
 import {
   Card,
   Checkbox,
+  Chip,
   FormChoiceField,
   FormDateField,
   FormMoneyField,
+  GroupedList,
+  GroupedRow,
   Section,
   toggleItem,
 } from '@/ui';
 
+import { compareWithListPrice } from './comparisons';
 import { contingencyLabels, financingLabels } from './labels';
-import { isApplicable, type OfferTerms, type OfferValues } from './offerForm';
-import { PriceComparison } from './PriceComparison';
+import { LetterCoverageRow } from './LetterCoverageRow';
+import { isApplicable, roundToHundreds, type OfferTerms, type OfferValues } from './offerForm';
 
 interface OfferFieldsProps {
   control: Control<OfferValues, unknown, OfferTerms>;
 }
 
+const PRICE_STEP_PERCENTS = [-5, -2, 0, 2];
+
 export function PriceFields({ control, listPrice }: OfferFieldsProps & { listPrice: number }) {
   const { t } = useLingui();
-  const [price, financing] = useWatch({ control, name: ['price', 'financing'] });
+  const { field } = useController({ control, name: 'price' });
+  const financing = useWatch({ control, name: 'financing' });
+  const price = field.value || listPrice;
 
   return (
     <View>
@@ -34,14 +43,31 @@ export function PriceFields({ control, listPrice }: OfferFieldsProps & { listPri
         control={control}
         name="price"
         label={t`Offer price`}
-        style={{ fontSize: 24 }}
+        hint={compareWithListPrice(price, listPrice)}
+        style={{ fontSize: 28, fontFamily: fontFamilies.bold }}
       />
-      <PriceComparison
-        price={price || listPrice}
-        listPrice={listPrice}
-        isFinanced={financing !== 'cash'}
-        onPressLetter={() => router.push(LETTER_HREF)}
-      />
+      <View className="mb-3 mt-1 flex-row flex-wrap gap-x-2">
+        {PRICE_STEP_PERCENTS.map((percent) => {
+          const amount = percent ? roundToHundreds(listPrice * (1 + percent / 100)) : listPrice;
+          return (
+            <Chip
+              key={percent}
+              accessibilityRole="radio"
+              label={percent ? `${percent > 0 ? '+' : '−'}${Math.abs(percent)}%` : t`List`}
+              accessibilityLabel={compareWithListPrice(amount, listPrice)}
+              selected={amount === field.value}
+              className="grow"
+              onPress={() => field.onChange(amount)}
+            />
+          );
+        })}
+      </View>
+      <GroupedList>
+        <GroupedRow title={t`List price`} value={formatPrice(listPrice)} />
+        {financing !== 'cash' && (
+          <LetterCoverageRow price={price} onPress={() => router.push(LETTER_HREF)} />
+        )}
+      </GroupedList>
     </View>
   );
 }

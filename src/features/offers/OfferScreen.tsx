@@ -10,9 +10,9 @@ import { GroupedList, GroupedRow, Section, Text } from '@/ui';
 
 import { compareWithListPrice } from './comparisons';
 import { contingencyLabels, financingLabels } from './labels';
+import { LetterCoverageRow } from './LetterCoverageRow';
 import { OfferActions } from './OfferActions';
 import { OfferEditor } from './OfferEditor';
-import { PriceComparison } from './PriceComparison';
 import { useOfferQuery } from './queries';
 import { buildOfferSteps, getOfferNextStep, isOfferOpen, offerStatuses } from './status';
 
@@ -62,16 +62,14 @@ function OfferDetail({ offer, isAgent }: { offer: Offer; isAgent: boolean }) {
           <GroupedRow title={t`Earnest money`} value={formatPrice(offer.earnest)} />
           <GroupedRow title={t`Closing date`} value={formatDate(offer.closingDate)} />
           <GroupedRow title={t`Contingencies`} value={contingencyNames.join(', ') || t`None`} />
+          {isOfferOpen(offer) && offer.financing !== 'cash' && (
+            <LetterCoverageRow
+              price={price}
+              buyerId={isAgent ? buyerId : undefined}
+              onPress={openLetter}
+            />
+          )}
         </GroupedList>
-        {isOfferOpen(offer) && (
-          <PriceComparison
-            price={price}
-            listPrice={property.price}
-            isFinanced={offer.financing !== 'cash'}
-            buyerId={isAgent ? buyerId : undefined}
-            onPressLetter={openLetter}
-          />
-        )}
       </Section>
     </DealDetail>
   );

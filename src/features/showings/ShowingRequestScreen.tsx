@@ -83,6 +83,11 @@ function ShowingRequestForm({ property, setId }: { property: Property; setId?: s
           }}
         />
       </View>
+      <Notice
+        className="mb-3"
+        icon="document-text"
+        message={t`Before you tour, you’ll need a written buyer agreement with your agent.`}
+      />
       <TextField
         label={t`Note to your agent (optional)`}
         placeholder={t`Anything you want to see or ask about?`}
@@ -90,10 +95,6 @@ function ShowingRequestForm({ property, setId }: { property: Property; setId?: s
         maxLength={MAX_NOTE_LENGTH}
         value={note}
         onChangeText={setNote}
-      />
-      <Notice
-        icon="document-text"
-        message={t`Before you tour, you’ll need a written buyer agreement with your agent.`}
       />
     </FormScreen>
   );

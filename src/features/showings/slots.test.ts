@@ -14,7 +14,7 @@ test('days run from tomorrow in the home’s zone, also when UTC is a day ahead'
 
 test('10:00 in New York is another UTC time after the clocks change', () => {
   const slots = ['2027-03-13', '2027-03-15'].map(
-    (day) => listSlots(day, 'morning', 'America/New_York')[4],
+    (day) => listSlots(day, 'morning', 'America/New_York')[5],
   );
 
   expect(slots).toEqual(['2027-03-13T15:00:00.000Z', '2027-03-15T14:00:00.000Z']);

@@ -5,9 +5,9 @@ import { formatDateTime, formatIsoDate, formatTime } from '@/lib';
 
 export const MAX_SLOT_COUNT = 3;
 const MAX_DAYS_AHEAD = 30;
-const SLOTS_PER_PERIOD = 8;
+const SLOTS_PER_PERIOD = 9;
 const SLOT_STEP_MINUTES = 30;
-const PERIOD_START_HOURS = { morning: 8, afternoon: 12, evening: 16 };
+const PERIOD_START_HOURS = { morning: 7.5, afternoon: 12, evening: 16.5 };
 
 export type DayPeriod = keyof typeof PERIOD_START_HOURS;
 
@@ -22,14 +22,13 @@ export function listBookableDays(timeZone: string, now = new Date()): string[] {
 /** The half-hour slots of a period of the calendar date `day` in `timeZone`, as UTC timestamps. */
 export function listSlots(day: string, period: DayPeriod, timeZone: string): string[] {
   const date = parseISO(day);
-  const hour = PERIOD_START_HOURS[period];
   return Array.from({ length: SLOTS_PER_PERIOD }, (_, index) => {
-    const minutes = index * SLOT_STEP_MINUTES;
+    const minutes = PERIOD_START_HOURS[period] * 60 + index * SLOT_STEP_MINUTES;
     const slot = new TZDate(
       date.getFullYear(),
       date.getMonth(),
       date.getDate(),
-      hour,
+      0,
       minutes,
       timeZone,
     );

@@ -36,7 +36,7 @@ export function getShowingNextStep(showing: Showing, isAgent: boolean): NextStep
     const text = isAgent ? t`Your turn: mark it done` : t`Waiting for ${agentName} to mark it done`;
     return { text, isViewersTurn: isAgent };
   }
-  return isAgent ? null : { text: t`Meet ${agentName} at the home`, isViewersTurn: true };
+  return isAgent ? null : { text: t`Meet ${agentName} at the home`, isViewersTurn: false };
 }
 
 export function buildShowingSteps(showing: Showing) {

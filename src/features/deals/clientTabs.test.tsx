@@ -1,0 +1,80 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { createPage, createProblem, emitSocketEvent, renderRoute, stubApi } from '../../../test';
+import { createClient } from '../../../test/agentFactories';
+import { createLetter, createOffer, createShowing } from '../../../test/dealFactories';
+
+const client = createClient();
+
+function openTab(tab: string) {
+  stubApi('get', '/clients/{buyerId}', client);
+  return renderRoute(`/clients/${client.buyerId}?tab=${tab}`, 'agent');
+}
+
+function stubLetter(letter = createLetter({ buyerId: client.buyerId })) {
+  stubApi('get', '/clients/{buyerId}/approval-letter/summary', { letter });
+  stubApi('get', '/clients/{buyerId}/approval-letter', { ...letter, imageData: 'AAAA' });
+  return letter;
+}
+
+async function pressButton(name: string) {
+  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
+
+test('the Showings tab asks the agent to confirm a request', async () => {
+  stubApi('get', '/clients/{buyerId}/showings', createPage([createShowing()]));
+
+  await openTab('showings');
+
+  expect(await screen.findByText('Your turn: confirm a time')).toBeOnTheScreen();
+});
+
+test('the Offers tab asks the agent to review a submitted offer', async () => {
+  stubApi('get', '/clients/{buyerId}/offers', createPage([createOffer({ state: 'submitted' })]));
+
+  await openTab('offers');
+
+  expect(await screen.findByText('Your turn: review it')).toBeOnTheScreen();
+});
+
+test('a verified letter shows as verified', async () => {
+  const letter = stubLetter();
+  stubApi('post', '/approval-letters/{letterId}/transitions', { ...letter, state: 'verified' });
+  await openTab('letter');
+
+  await pressButton('Review letter');
+  await pressButton('Verify');
+
+  expect(await screen.findByText('Verified')).toBeOnTheScreen();
+});
+
+test('a rejection carries its reason', async () => {
+  const requests = stubApi('post', '/approval-letters/{letterId}/transitions', stubLetter());
+  await openTab('letter');
+
+  await pressButton('Review letter');
+  await pressButton('Reject');
+  await pressButton('The photo is hard to read');
+  await pressButton('Reject letter');
+
+  await waitFor(() => expect(requests[0]?.body.rejectReason).toBe('The photo is hard to read'));
+});
+
+test('a letter that changes while it is open is not verified unseen', async () => {
+  const openedLetter = stubLetter();
+  const requests = stubApi(
+    'post',
+    '/approval-letters/{letterId}/transitions',
+    createProblem(409, 'letter_changed'),
+  );
+  await openTab('letter');
+  await pressButton('Review letter');
+  stubLetter(createLetter({ buyerId: client.buyerId, amount: 900_000 }));
+  await emitSocketEvent('letter.updated', {});
+  await screen.findByText('$900,000', { includeHiddenElements: true });
+
+  await pressButton('Verify');
+
+  expect(await screen.findByText(/changed this letter after you opened it/)).toBeOnTheScreen();
+  expect(requests[0]?.params.letterId).toBe(openedLetter.id);
+});

@@ -1,0 +1,36 @@
+import { useLingui } from '@lingui/react/macro';
+
+import { useApprovalLetterQuery } from '@/features/letters/queries';
+import { formatPrice } from '@/lib';
+import { GroupedRow, Icon } from '@/ui';
+
+import { compareWithLetter } from './comparisons';
+
+interface LetterCoverageRowProps {
+  price: number;
+  /** Set when an agent looks at a client's offer. */
+  buyerId?: string;
+  onPress: () => void;
+}
+
+export function LetterCoverageRow({ price, buyerId, onPress }: LetterCoverageRowProps) {
+  const { t } = useLingui();
+  const letter = useApprovalLetterQuery(buyerId).data;
+  if (letter === undefined) return <GroupedRow title={t`Approval letter`} onPress={onPress} />;
+
+  const { text, isCovered } = compareWithLetter(price, letter);
+  return (
+    <GroupedRow
+      title={t`Approval letter`}
+      subtitle={text}
+      value={letter ? formatPrice(letter.amount) : t`None`}
+      trailing={
+        <Icon
+          name={isCovered ? 'checkmark-circle' : 'alert-circle'}
+          color={isCovered ? 'success' : 'warning'}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
