@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 import {
   createAgent,

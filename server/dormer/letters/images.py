@@ -3,7 +3,7 @@
 import base64
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from dormer.core.errors import InvalidInputError
 
@@ -34,19 +34,22 @@ def _decode_image(image_data: str) -> Image.Image:
         with Image.open(content, formats=ACCEPTED_FORMATS) as source:
             if source.width * source.height > MAX_PIXEL_COUNT:
                 raise Image.DecompressionBombError
-            upright = ImageOps.exif_transpose(source).convert("RGBA")
+            pixels = source.convert("RGBA")
+            orientation = source.getexif().get(ExifTags.Base.Orientation)
     except Image.DecompressionBombError:
         raise _build_error(
             "image_too_many_pixels", f"has more than {MAX_PIXEL_COUNT} pixels"
         ) from None
-    except (OSError, SyntaxError, ValueError):
+    except (IndexError, OSError, SyntaxError, ValueError):
         raise _build_error(
             "image_unreadable", "is not the base64 text of a complete JPEG, PNG or WebP image"
         ) from None
     # A new image has no metadata, and its white shows dark text on a transparent background.
-    page = Image.new("RGB", upright.size, "white")
-    page.paste(upright, mask=upright)
-    return page
+    page = Image.new("RGB", pixels.size, "white")
+    page.paste(pixels, mask=pixels)
+    # Transposing `source` would rewrite its other Exif tags, which fails if one is damaged.
+    page.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(page)
 
 
 def _build_error(code: str, detail: str) -> InvalidInputError:

@@ -39,6 +39,17 @@ def test_metadata_is_removed():
     assert not {"exif", "comment"} & image.info.keys()
 
 
+def test_photo_with_a_damaged_exif_tag_is_accepted():
+    # Orientation 6, then XResolution with text where a number belongs.
+    exif = b"Exif\0\0" + bytes.fromhex(
+        "4d4d002a00000008 0002 011200030000000100060000 011a00020000000241000000 00000000"
+    )
+
+    image = open_normalized(encode_image(Image.new("RGB", (80, 60)), exif=exif, dpi=(72, 72)))
+
+    assert image.size == (60, 80)
+
+
 def test_transparent_background_becomes_white():
     image = open_normalized(encode_image(Image.new("RGBA", (40, 40), (0, 0, 0, 0)), "PNG"))
 

@@ -43,10 +43,9 @@ export function PriceFields({ control, listPrice }: OfferFieldsProps & { listPri
         control={control}
         name="price"
         label={t`Offer price`}
-        hint={compareWithListPrice(price, listPrice)}
         style={{ fontSize: 28, fontFamily: fontFamilies.bold }}
       />
-      <View className="mb-3 mt-1 flex-row flex-wrap gap-x-2">
+      <View className="mb-3 flex-row flex-wrap gap-x-2">
         {PRICE_STEP_PERCENTS.map((percent) => {
           const amount = percent ? roundToHundreds(listPrice * (1 + percent / 100)) : listPrice;
           return (
@@ -63,7 +62,11 @@ export function PriceFields({ control, listPrice }: OfferFieldsProps & { listPri
         })}
       </View>
       <GroupedList>
-        <GroupedRow title={t`List price`} value={formatPrice(listPrice)} />
+        <GroupedRow
+          title={t`List price`}
+          subtitle={compareWithListPrice(price, listPrice)}
+          value={formatPrice(listPrice)}
+        />
         {financing !== 'cash' && (
           <LetterCoverageRow price={price} onPress={() => router.push(LETTER_HREF)} />
         )}

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { z } from 'zod';
 
 import type { Schemas } from '@/api';

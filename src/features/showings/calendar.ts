@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { getDevice } from '@/device';
 import type { Showing } from '@/features/deals/types';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import type { Showing } from '@/features/deals/types';
 import { formatDay, formatIsoDate } from '@/lib';

@@ -1,5 +1,6 @@
 import { TZDate, tzName, tzOffset } from '@date-fns/tz';
-import { addDays, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import { formatDateTime, formatIsoDate, formatTime } from '@/lib';
 
