@@ -61,6 +61,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // These run in Node, where `process.env` is a real object and not inlined by the bundler.
+    files: ['dev/start.ts', '{e2e,scripts}/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['src/{api,device,i18n,lib,storage,theme,ui}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {

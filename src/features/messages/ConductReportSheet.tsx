@@ -74,7 +74,12 @@ export function ConductReportSheet({
       onClose={requestClose}
       onClosed={() => form.reset()}
       title={messageId ? t`Report this message` : t`Report this person`}
-      footer={<Button label={t`Send report`} loading={isSubmitting} onPress={submitReport} />}
+      footer={
+        <>
+          {errors.root?.message ? <Notice tone="danger" message={errors.root.message} /> : null}
+          <Button label={t`Send report`} loading={isSubmitting} onPress={submitReport} />
+        </>
+      }
     >
       <Text variant="subhead" color="secondary">
         {messageId
@@ -97,7 +102,6 @@ export function ConductReportSheet({
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
-      {errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
     </Sheet>
   );
 }

@@ -18,7 +18,8 @@ export function ThreadListScreen() {
   const isBuyer = useCurrentUser().role === 'buyer';
   const { searchText, setSearchText, search, query } = useThreadSearch();
   const [firstThread] = query.items;
-  const hasSearchField = !isBuyer && (useThreadsQuery().items.length > 1 || searchText !== '');
+  const threadCount = useThreadsQuery().items.length;
+  const hasSearchField = !isBuyer && (threadCount > 1 || searchText !== '');
 
   return (
     <Screen title={t`Messages`}>
