@@ -13,7 +13,7 @@ import { useQueueCountsQuery } from './queries';
 const TABS = [
   { name: 'agents', label: msg`Agents`, Content: AgentsTab },
   { name: 'listings', label: msg`Listings`, Content: ListingsTab },
-  { name: 'conduct', label: msg`People`, Content: ConductTab },
+  { name: 'conduct', label: msg`Conduct`, Content: ConductTab },
   { name: 'history', label: msg`History`, Content: HistoryTab },
 ] as const;
 

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import type { Schemas } from '@/api';
-import { EmptyState, PagedList, SegmentedControl } from '@/ui';
-import { SearchField } from '@/ui/SearchField';
+import { EmptyState, PagedList, SearchField, SegmentedControl } from '@/ui';
 
 import { AgentReviewCard } from './AgentReviewCard';
 import { NoteSheet, type NoteRequest } from './NoteSheet';

@@ -6,8 +6,7 @@ import { useDebounce } from 'use-debounce';
 
 import type { Schemas } from '@/api';
 import { AgentCodeCard } from '@/features/agent-onboarding/AgentCodeCard';
-import { EmptyState, IconButton, PagedList, PillTabs, Screen, Sheet } from '@/ui';
-import { SearchField } from '@/ui/SearchField';
+import { EmptyState, IconButton, PagedList, PillTabs, Screen, SearchField, Sheet } from '@/ui';
 
 import { ClientCard } from './ClientCard';
 import { BADGE_ORDER, badgeAppearances } from './labels';
