@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { declareScreen, setNetwork, unwrapResponse, type Account } from '../support';
+import { declareScreen, setNetwork, signInSample, unwrapResponse, type Account } from '../support';
 
 async function findThreadPath(account: Account) {
   const { items } = await unwrapResponse(account.api.GET('/threads'));
@@ -87,3 +87,24 @@ declareScreen({
     await page.getByRole('button', { name: 'Got it' }).waitFor();
   },
 });
+
+async function findHomePath() {
+  const { items } = await unwrapResponse(
+    (await signInSample('buyer')).api.GET('/triage', { params: { query: { state: 'saved' } } }),
+  );
+  return `/properties/${items[0]?.property.id}`;
+}
+
+for (const account of ['buyer', 'agent'] as const) {
+  declareScreen({
+    name: `share-home-${account}`,
+    account,
+    path: findHomePath,
+    states: ['loaded', 'longest'],
+    interact: (page) =>
+      page
+        .getByRole('button', { name: /^Share/ })
+        .first()
+        .click(),
+  });
+}
