@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from itsdangerous import BadData, URLSafeSerializer
-from sqlalchemy import ColumnElement, delete
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from dormer.accounts.models import LoginSession, User
 from dormer.accounts.socket_registry import close_sockets
@@ -14,6 +14,9 @@ from dormer.core.services import get_now, get_settings
 
 SESSION_LIFETIME = timedelta(days=180)
 UNVERIFIED_ACCOUNT_LIFETIME = timedelta(hours=24)
+
+# Built once, because every request runs it.
+_select_session = select(LoginSession).where(LoginSession.id == bindparam("id"))
 
 
 def _create_serializer() -> URLSafeSerializer:
@@ -40,7 +43,7 @@ def find_session(token: str) -> LoginSession | None:
         session_id = UUID(_create_serializer().loads(token))
     except BadData:
         return None
-    session = db.session.get(LoginSession, session_id)
+    session = db.session.scalar(_select_session, {"id": session_id})
     if session is None or session.expires_at <= get_now() or is_registration_expired(session.user):
         return None
     return session

@@ -17,6 +17,9 @@ from dormer.listings.files.file_feed import DEFAULT_FEED_NAME, build_file_batch,
 from dormer.listings.importer import RowFilter, import_batch
 from dormer.listings.tasks import process_imported_listings
 
+# Two parsers keep up with the process that reads the file and feeds PostgreSQL.
+PARSER_PROCESS_COUNT = 2
+
 commands = AppGroup("listings", help="Import and check listing files.")
 file_argument = click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 
@@ -33,7 +36,7 @@ def print_rejection(row: RejectedRow) -> None:
 def import_file(file: Path, feed: str, complete: bool, confirm_retirement: bool) -> None:
     """Store and encode the listings of FILE, and queue them for matching."""
     require_database()
-    batch = build_file_batch(file, feed, is_complete=complete)
+    batch = build_file_batch(file, feed, is_complete=complete, process_count=PARSER_PROCESS_COUNT)
     try:
         result = import_batch(batch, print_rejection, is_retirement_confirmed=confirm_retirement)
     except FeedError as error:

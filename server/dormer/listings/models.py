@@ -118,9 +118,8 @@ class ListingChange(Base):
 
     __tablename__ = "listing_changes"
 
-    property_id: Mapped[UUID] = mapped_column(
-        ForeignKey(Property.id, ondelete="CASCADE"), primary_key=True
-    )
+    # Not a foreign key: properties are never deleted, and the checks are a tenth of an upsert.
+    property_id: Mapped[UUID] = mapped_column(primary_key=True)
     previous_price: Mapped[int | None]
     previous_status: Mapped[PropertyStatus | None]
     created_at: Mapped[CreationTime]

@@ -50,7 +50,7 @@ def match_listing_batch() -> int:
 def _claim_changes() -> list[ClaimedChange]:
     encoded_ids = (
         select(ListingChange.property_id)
-        .join(Property)
+        .join(Property, Property.id == ListingChange.property_id)
         .where(Property.fit_vector.is_not(None))
         .limit(BATCH_SIZE)
         .with_for_update(of=ListingChange, skip_locked=True)

@@ -1,5 +1,6 @@
 """The app with its production services."""
 
+import gc
 from concurrent.futures import Executor, ThreadPoolExecutor
 
 import gevent.monkey
@@ -13,6 +14,7 @@ from dormer.core.outbound import AddressPolicy, PublicHttpsPolicy
 from dormer.core.services import Services, SystemClock
 from dormer.fit.fallback import FallbackFitScorer
 from dormer.fit.onnx_scorer import OnnxFitScorer
+from dormer.geo.zips import load_zip_index
 from dormer.listings.files.file_feed import DirectoryListingFeed
 from dormer.production.senders import Gateway, GatewayPushSender, GatewaySmsSender, SmtpMailer
 from dormer.production.settings import ProductionSettings, load_settings
@@ -53,4 +55,8 @@ def create_production_app(address_policy: AddressPolicy | None = None) -> Flask:
     app = create_app(settings, services, "gevent" if _is_gevent_worker() else "threading")
     if _is_gevent_worker():
         gevent.spawn(watch_revoked_sessions, app)
+    # Loaded now rather than in the first request. Freezing keeps full garbage collections, which
+    # pause every request, from walking the ZIP table and the imported modules.
+    load_zip_index()
+    gc.freeze()
     return app

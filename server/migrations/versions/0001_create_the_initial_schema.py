@@ -18,6 +18,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("feed_name", "key", name=op.f("pk_imported_batches")),
     )
     op.create_table(
+        "listing_changes",
+        sa.Column("property_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_price", sa.Integer(), nullable=True),
+        sa.Column(
+            "previous_status",
+            sa.Enum(
+                "active",
+                "pending",
+                "sold",
+                "offMarket",
+                "hidden",
+                name="propertystatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("property_id", name=op.f("pk_listing_changes")),
+    )
+    op.create_table(
         "properties",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("feed_name", sa.Text(), nullable=False),
@@ -510,33 +531,6 @@ def upgrade() -> None:
         "idempotency_records",
         ["created_at"],
         unique=False,
-    )
-    op.create_table(
-        "listing_changes",
-        sa.Column("property_id", sa.Uuid(), nullable=False),
-        sa.Column("previous_price", sa.Integer(), nullable=True),
-        sa.Column(
-            "previous_status",
-            sa.Enum(
-                "active",
-                "pending",
-                "sold",
-                "offMarket",
-                "hidden",
-                name="propertystatus",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=True,
-        ),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["property_id"],
-            ["properties.id"],
-            name=op.f("fk_listing_changes_property_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("property_id", name=op.f("pk_listing_changes")),
     )
     op.create_table(
         "login_sessions",
@@ -1297,7 +1291,6 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_login_sessions_user_id"), table_name="login_sessions")
     op.drop_table("login_sessions")
-    op.drop_table("listing_changes")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_table("crm_connections")
@@ -1381,4 +1374,5 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'active' AND NOT geo_verified"),
     )
     op.drop_table("properties")
+    op.drop_table("listing_changes")
     op.drop_table("imported_batches")

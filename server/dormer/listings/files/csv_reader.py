@@ -7,9 +7,9 @@ from itertools import islice
 from pathlib import Path
 from typing import TextIO
 
-from dormer.listings.feed import FeedError, FeedRow, RejectedRow
+from dormer.listings.feed import FeedError, RejectedRow
 from dormer.listings.files.columns import find_missing_columns, resolve_headers
-from dormer.listings.files.records import parse_row
+from dormer.listings.files.parsing import ReaderRow
 from dormer.listings.files.row import SourceRow
 from dormer.listings.files.values import BLANK_VALUES
 
@@ -25,7 +25,7 @@ class Header:
     resolved: dict[str, str]
 
 
-def read_csv_rows(path: Path) -> Iterator[FeedRow]:
+def read_csv_rows(path: Path) -> Iterator[ReaderRow]:
     with path.open(encoding="utf-8-sig", newline="") as file:
         yield from read_data_rows(file, find_header(file))
 
@@ -49,7 +49,7 @@ def find_header(file: TextIO) -> Header:
     raise FeedError(f"line {closest.line_number}: the header has no {missing} column")
 
 
-def read_data_rows(file: TextIO, header: Header) -> Iterator[FeedRow]:
+def read_data_rows(file: TextIO, header: Header) -> Iterator[ReaderRow]:
     indexes = [(name, header.cells.index(cell)) for name, cell in header.resolved.items()]
     min_cell_count = max(index for index, cell in enumerate(header.cells) if cell) + 1
     # PostgreSQL cannot store NUL.
@@ -75,7 +75,7 @@ def read_data_rows(file: TextIO, header: Header) -> Iterator[FeedRow]:
             for name, index in indexes
             if (text := cells[index].strip()) not in BLANK_VALUES
         }
-        yield parse_row(SourceRow(location, values, header.resolved))
+        yield SourceRow(location, values, header.resolved)
 
 
 def is_note(cells: list[str]) -> bool:

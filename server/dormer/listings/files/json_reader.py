@@ -8,9 +8,9 @@ from typing import BinaryIO
 
 import ijson
 
-from dormer.listings.feed import FeedError, FeedRow, NextPageNotice, RejectedRow
+from dormer.listings.feed import FeedError, NextPageNotice, RejectedRow
 from dormer.listings.files.columns import resolve_headers
-from dormer.listings.files.records import parse_row
+from dormer.listings.files.parsing import ReaderRow
 from dormer.listings.files.row import SourceRow
 from dormer.listings.files.values import clean_text
 
@@ -18,7 +18,7 @@ from dormer.listings.files.values import clean_text
 resolve_keys = lru_cache(maxsize=256)(resolve_headers)
 
 
-def read_json_rows(path: Path) -> Iterator[FeedRow]:
+def read_json_rows(path: Path) -> Iterator[ReaderRow]:
     number = 0
     with path.open("rb") as file:
         try:
@@ -26,7 +26,7 @@ def read_json_rows(path: Path) -> Iterator[FeedRow]:
             prefix = "item" if first_event == "start_array" else "value.item"
             items = ijson.items(rewind_file(file), prefix, use_float=True)
             for number, item in enumerate(items, start=1):
-                yield parse_item(f"record {number}", item)
+                yield read_item(f"record {number}", item)
             if any(ijson.items(rewind_file(file), "@odata.nextLink")):
                 yield NextPageNotice()
         except ijson.JSONError as error:
@@ -43,7 +43,7 @@ def rewind_file(file: BinaryIO) -> BinaryIO:
     return file
 
 
-def parse_item(location: str, item: object) -> FeedRow:
+def read_item(location: str, item: object) -> ReaderRow:
     if not isinstance(item, dict):
         return RejectedRow(location, "the record is not a JSON object")
     headers = resolve_keys(tuple(item))
@@ -52,4 +52,4 @@ def parse_item(location: str, item: object) -> FeedRow:
         value = item[key]
         if value := value if isinstance(value, list | dict) else clean_text(value):
             cells[name] = value
-    return parse_row(SourceRow(location, cells, headers))
+    return SourceRow(location, cells, headers)

@@ -1,0 +1,62 @@
+"""Parses the rows that a reader yields, on several cores when a file is large."""
+
+import multiprocessing
+import os
+import threading
+from collections import deque
+from collections.abc import Iterable, Iterator
+from concurrent.futures import Future, ProcessPoolExecutor
+from itertools import islice
+
+from dormer.listings.feed import FeedRow
+from dormer.listings.files.records import parse_row
+from dormer.listings.files.row import SourceRow
+
+# Starting the processes takes about as long as parsing this many rows.
+SERIAL_ROW_COUNT = 5000
+CHUNK_SIZE = 500
+
+# A reader has already decided the rows that are not a SourceRow.
+ReaderRow = SourceRow | FeedRow
+
+
+def parse_rows(rows: Iterable[ReaderRow], process_count: int = 0) -> Iterator[FeedRow]:
+    """Keep the order of `rows`, and only a few chunks in memory."""
+    iterator = iter(rows)
+    if process_count:
+        yield from parse_chunk(islice(iterator, SERIAL_ROW_COUNT))
+        yield from _parse_in_processes(iterator, process_count)
+    else:
+        yield from map(_parse_if_needed, iterator)
+
+
+def parse_chunk(rows: Iterable[ReaderRow]) -> list[FeedRow]:
+    return [_parse_if_needed(row) for row in rows]
+
+
+def _parse_if_needed(row: ReaderRow) -> FeedRow:
+    return parse_row(row) if isinstance(row, SourceRow) else row
+
+
+def _parse_in_processes(rows: Iterator[ReaderRow], process_count: int) -> Iterator[FeedRow]:
+    # A forked process would share the parent's database connection.
+    context = multiprocessing.get_context("spawn")
+    with ProcessPoolExecutor(process_count, context, _exit_with_parent) as executor:
+        futures: deque[Future[list[FeedRow]]] = deque()
+        while chunk := list(islice(rows, CHUNK_SIZE)):
+            futures.append(executor.submit(parse_chunk, chunk))
+            if len(futures) > 2 * process_count:
+                yield from futures.popleft().result()
+        for future in futures:
+            yield from future.result()
+
+
+def _exit_with_parent() -> None:
+    """The executor's processes would otherwise wait forever after the import is killed."""
+
+    def wait_and_exit() -> None:
+        if parent := multiprocessing.parent_process():
+            parent.join()
+            os._exit(1)
+
+    threading.Thread(target=wait_and_exit, daemon=True).start()
