@@ -2,9 +2,10 @@ import { TZDate, tzName, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatDateTime, formatIsoDate, formatTime } from '@/lib';
+import { formatDay, formatIsoDate, formatTime } from '@/lib';
 
 export const MAX_SLOT_COUNT = 3;
+const NO_BREAK_SPACE = '\u00a0';
 const MAX_DAYS_AHEAD = 30;
 const SLOTS_PER_PERIOD = 9;
 const SLOT_STEP_MINUTES = 30;
@@ -44,14 +45,15 @@ export function getZoneLabel(slot: string, timeZone: string): string {
   return isPhoneZone ? '' : tzName(timeZone, date, 'short');
 }
 
-/** "10:00 AM", or "10:00 AM EDT" on a phone in another zone. */
+/** "10:00 AM", or "10:00 AM EDT" on a phone in another zone. It never wraps. */
 export function formatSlotTime(slot: string, timeZone: string): string {
-  return `${formatTime(slot, timeZone)} ${getZoneLabel(slot, timeZone)}`.trim();
+  const text = `${formatTime(slot, timeZone)} ${getZoneLabel(slot, timeZone)}`;
+  return text.trim().replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** "Mon, Mar 15 · 10:00 AM", followed by the zone on a phone in another one. */
 export function formatSlot(slot: string, timeZone: string): string {
-  return `${formatDateTime(slot, timeZone)} ${getZoneLabel(slot, timeZone)}`.trim();
+  return `${formatDay(slot, timeZone)} · ${formatSlotTime(slot, timeZone)}`;
 }
 
 export function hasSlotPassed(slot: string): boolean {
