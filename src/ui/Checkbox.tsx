@@ -20,6 +20,7 @@ export function Checkbox({ label, subtitle, value, onChange, className = '' }: C
     <Touchable
       accessibilityRole="checkbox"
       accessibilityLabel={label}
+      accessibilityHint={subtitle}
       aria-checked={value}
       feedback="row"
       onPress={() => onChange(!value)}

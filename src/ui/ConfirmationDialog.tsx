@@ -4,7 +4,7 @@ import { Keyboard, Pressable, ScrollView, View } from 'react-native';
 
 import { BulletList } from './BulletList';
 import { Button } from './Button';
-import { ModalWindow } from './ModalWindow';
+import { NativeModal } from './NativeModal';
 import { resolveConfirmation, type ConfirmationOptions } from './overlayStore';
 import { Text } from './Text';
 
@@ -24,7 +24,7 @@ export function ConfirmationDialog({
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <ModalWindow onClose={cancelConfirmation}>
+    <NativeModal onClose={cancelConfirmation}>
       <View className="flex-1 items-center justify-center px-6 py-16">
         <Pressable
           aria-hidden
@@ -60,6 +60,6 @@ export function ConfirmationDialog({
           </View>
         </View>
       </View>
-    </ModalWindow>
+    </NativeModal>
   );
 }

@@ -3,6 +3,7 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { parseISO } from 'date-fns/parseISO';
 import { maxTime } from 'date-fns/constants';
+import { startOfToday } from 'date-fns/startOfToday';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
@@ -38,7 +39,7 @@ export function DateField({
   const text = value ? formatDate(value) : (placeholder ?? t`Choose a date`);
   const start = minimumDate ? parseISO(minimumDate) : undefined;
   const end = maximumDate ? parseISO(maximumDate) : undefined;
-  const today = new Date();
+  const today = startOfToday();
   const pickerDate = value ? parseISO(value) : min([max([today, start ?? today]), end ?? maxTime]);
 
   return (
@@ -70,7 +71,8 @@ export function DateField({
           maximumDate={end}
           onDismiss={() => setIsOpen(false)}
           onChange={(selectedDate) => {
-            setIsOpen(false);
+            // The iOS calendar also reports a change for each turn of its month and year wheels.
+            if (Platform.OS !== 'ios') setIsOpen(false);
             onChange(formatIsoDate(selectedDate));
           }}
         />

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -23,6 +24,7 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps & { counter?: string }>) {
   const message = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View className={className}>
       {!hideLabel && (
@@ -36,7 +38,7 @@ export function Field({
           <Text
             variant="footnote"
             color={error ? 'danger' : 'muted'}
-            aria-live={error ? 'polite' : 'off'}
+
             className="flex-1"
           >
             {message}

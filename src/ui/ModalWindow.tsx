@@ -1,29 +1,12 @@
-import type { PropsWithChildren } from 'react';
-import { Modal } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { NativeModal, type NativeModalProps } from './NativeModal';
+import { OverlayHost } from './OverlayHost';
 
-import { ThemeScope, useTheme } from '@/theme';
-
-interface ModalWindowProps extends PropsWithChildren {
-  /** Called on Android back. */
-  onClose: () => void;
-  animationType?: 'none' | 'fade';
-}
-
-/** A transparent edge-to-edge window. On Android it needs a gesture root of its own. */
-export function ModalWindow({ onClose, animationType = 'none', children }: ModalWindowProps) {
-  const { scheme } = useTheme();
+/** A window above the screen. While it is open, toasts and dialogs are drawn in it. */
+export function ModalWindow({ children, ...modalProps }: NativeModalProps) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={animationType}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView>
-        <ThemeScope scheme={scheme}>{children}</ThemeScope>
-      </GestureHandlerRootView>
-    </Modal>
+    <NativeModal {...modalProps}>
+      {children}
+      <OverlayHost />
+    </NativeModal>
   );
 }

@@ -6,6 +6,7 @@ import { useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { toneColors, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps extends PropsWithChildren {
   message: string;
@@ -34,10 +35,11 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   const { background, foreground } = toneColors[tone];
+  useAnnouncement(tone === 'danger' ? message : null);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live={tone === 'danger' ? 'polite' : 'off'}
+
       className={`flex-row gap-2.5 rounded-lg p-3.5 ${className}`}
       style={{ backgroundColor: colors[background] }}
     >

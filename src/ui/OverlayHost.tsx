@@ -5,8 +5,8 @@ import { useOverlayStore } from './overlayStore';
 import { Toast } from './Toast';
 
 /**
- * Draws the toast and the confirmation dialog. The root and every sheet mount one, and only the
- * innermost draws: a modal covers the views below it, and iOS presents only from the top one.
+ * Draws the toast and the confirmation dialog. The root and every ModalWindow mount one, and only
+ * the innermost draws: a modal covers the views below it, and iOS presents only from the top one.
  */
 export function OverlayHost() {
   const hostId = useId();

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, type ReactNode, type Ref } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useCallback, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ActivityIndicator, RefreshControl, View } from 'react-native';
 
 import { SCREEN_MARGIN, useTheme } from '@/theme';
@@ -73,14 +74,19 @@ export function PagedList<Item>({
   endMessage,
   gap = 12,
   padded = true,
+  ref,
   ...listProps
 }: PagedListProps<Item>) {
   const { colors } = useTheme();
   const paddingBottom = useBottomClearance();
   const renderSeparator = useCallback(() => <View style={{ height: gap }} />, [gap]);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle(ref, () => listRef.current!, []);
+  useScrollToTop(listRef);
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       contentContainerStyle={{
         paddingHorizontal: padded ? SCREEN_MARGIN : 0,

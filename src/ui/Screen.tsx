@@ -9,6 +9,7 @@ import { SCREEN_MARGIN, shadows } from '@/theme';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** The height that the tab dock covers at the bottom of the screen; null outside the tabs. */
 export const DockHeightContext = createContext<number | null>(null);
@@ -120,6 +121,7 @@ interface ActionBarProps extends PropsWithChildren {
 export function ActionBar({ caption, error, children }: ActionBarProps) {
   const insets = useSafeAreaInsets();
   const message = error ?? caption;
+  useAnnouncement(error);
   return (
     <View
       className="gap-2 border-t border-border bg-surface px-4 pt-3"
@@ -129,7 +131,7 @@ export function ActionBar({ caption, error, children }: ActionBarProps) {
         <Text
           variant="footnote"
           color={error ? 'danger' : 'muted'}
-          aria-live="polite"
+
           className="text-center"
         >
           {message}

@@ -16,7 +16,7 @@ import { fadeDurationsMs, SCREEN_MARGIN, springs } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { ModalWindow } from './ModalWindow';
-import { OverlayHost } from './OverlayHost';
+import { MODAL_DISMISSAL_MS } from './NativeModal';
 import { Text } from './Text';
 
 interface SheetProps extends PropsWithChildren {
@@ -36,24 +36,26 @@ const CLOSE_DISTANCE = 120;
 const PROJECTION_SECONDS = 0.15;
 
 export function Sheet({ visible, onClosed, ...props }: SheetProps) {
-  const [isMounted, setIsMounted] = useState(visible);
-  if (visible && !isMounted) setIsMounted(true);
-  const notifyClosed = useEffectEvent(() => onClosed?.());
+  const [phase, setPhase] = useState<'presented' | 'dismissing' | 'closed'>('closed');
+  if (visible && phase !== 'presented') setPhase('presented');
+  const finishClosing = useEffectEvent(() => {
+    setPhase('closed');
+    onClosed?.();
+  });
 
   useEffect(() => {
-    if (visible || !isMounted) return;
-    const timer = setTimeout(() => {
-      setIsMounted(false);
-      notifyClosed();
-    }, fadeDurationsMs.standard);
+    if (visible || phase === 'closed') return;
+    const timer =
+      phase === 'presented'
+        ? setTimeout(() => setPhase('dismissing'), fadeDurationsMs.standard)
+        : setTimeout(() => finishClosing(), MODAL_DISMISSAL_MS);
     return () => clearTimeout(timer);
-  }, [visible, isMounted]);
+  }, [visible, phase]);
 
-  if (!isMounted) return null;
+  if (phase !== 'presented') return null;
   return (
     <ModalWindow onClose={props.onClose}>
       <SheetPanel visible={visible} {...props} />
-      <OverlayHost />
     </ModalWindow>
   );
 }

@@ -31,6 +31,8 @@ export function Text({ variant, color, weight, style, children, ...props }: Text
     <NativeText
       // Titles grow less than body text, as in the system's own type scale.
       maxFontSizeMultiplier={metrics.fontSize >= LARGE_FONT_SIZE ? 1.5 : 2}
+      // React Native translates `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[
         hasOwnVariant && metrics,
         (hasOwnVariant || weight) && { fontFamily: fontFamilies[weight ?? variantWeight] },

@@ -56,6 +56,8 @@ export function TextField({
           maxFontSizeMultiplier={2}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // The default closes the keyboard before the next field opens it again.
+          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           {...(secureTextEntry && { autoCapitalize: 'none', autoCorrect: false })}
           {...inputProps}
           onFocus={(event) => {

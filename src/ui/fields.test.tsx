@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { I18nProvider } from '@lingui/react';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
 
@@ -67,6 +68,15 @@ describe('DateField', () => {
     expect(onChange).toHaveBeenLastCalledWith('2027-06-30');
   });
 
+  test('a change leaves the iOS calendar open, and ends the Android dialog', () => {
+    renderField(<DateField label="Closing" value="2027-06-01" onChange={jest.fn()} />);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Closing' }));
+    fireEvent(screen.getByTestId('date-picker'), 'change', new Date(2027, 6, 1));
+
+    expect(screen.queryAllByTestId('date-picker')).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
+
   test('an empty field opens on its minimum when that is in the future', () => {
     renderField(
       <DateField label="Closing" value={null} minimumDate="2999-01-05" onChange={jest.fn()} />,
@@ -88,4 +98,10 @@ test('a stepper at its maximum cannot increase', () => {
   renderField(<Stepper label="Beds" value={5} max={5} onChange={jest.fn()} />);
 
   expect(screen.getByRole('button', { name: 'Increase Beds' })).toBeDisabled();
+});
+
+test('a field’s error is announced with the field’s name', () => {
+  renderField(<TextField label="Email" error="Fill this in." />);
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Email: Fill this in.');
 });

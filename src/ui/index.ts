@@ -35,4 +35,6 @@ export { TextField, type TextFieldProps } from './TextField';
 export { Timeline, type TimelineStep } from './Timeline';
 export type { Tone } from './tones';
 export { Touchable } from './Touchable';
+export { useAndroidBack } from './useAndroidBack';
 export { confirmDiscard, useDiscardGuard } from './useDiscardGuard';
+export { useIsLargeText } from './useIsLargeText';

@@ -7,7 +7,7 @@ import { AppProviders } from '@/features/shell/AppProviders';
 
 import '../../test';
 import { pressButton } from '../../test/forms';
-import { Button, confirmAction, LoadingState, Sheet, showToast, TextField } from '.';
+import { Button, confirmAction, LoadingState, ModalWindow, Sheet, showToast, TextField } from '.';
 
 function renderInApp(element?: ReactElement) {
   render(
@@ -85,6 +85,23 @@ test('a question asked while a sheet is open is presented from that sheet', () =
   askQuestion();
 
   expect(within(screen.UNSAFE_getByType(Sheet)).getByText('Unlink?')).toBeOnTheScreen();
+});
+
+test('a sheet reports that it has closed only after its modal is gone', async () => {
+  const onClosed = jest.fn(() => screen.UNSAFE_queryAllByType(Modal).length);
+  renderInApp(<OpenSheet onClosed={onClosed} />);
+
+  await pressButton('Close');
+
+  await waitFor(() => expect(onClosed).toHaveReturnedWith(0));
+});
+
+test('a toast shown while a full-screen window is open is drawn in that window', () => {
+  renderInApp(<ModalWindow onClose={jest.fn()} />);
+
+  act(() => showToast({ message: 'Saved' }));
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Saved')).toBeOnTheScreen();
 });
 
 test('a toast’s action runs and dismisses the toast', async () => {

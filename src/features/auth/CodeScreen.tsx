@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { FormScreen, type HeaderProps, type IconName } from '@/ui';
+import { FormScreen, useAndroidBack, type HeaderProps, type IconName } from '@/ui';
 
 import { CodeField } from './accountFields';
 import { createCodeSchema } from './fieldSchemas';
@@ -39,6 +39,7 @@ export function CodeScreen({
     defaultValues: { code: '' },
     send: ({ code }) => verifyCode(code),
   });
+  useAndroidBack(onBack);
 
   return (
     <FormScreen onBack={onBack} footer={<SubmitBar form={form} label={t`Verify`} />}>

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { api } from '@/api';
 import { formatPhone } from '@/lib';
-import { FormScreen, showToast } from '@/ui';
+import { FormScreen, showToast, useAndroidBack } from '@/ui';
 
 import { CodeField, EmailField, NewPasswordField, PhoneField } from './accountFields';
 import { completeSignIn } from './completeSignIn';
@@ -43,6 +43,7 @@ function NewPasswordStep({ email, phone, sentAt, onBack }: NewPasswordStepProps)
     },
   });
   const phoneNumber = formatPhone(phone);
+  useAndroidBack(onBack);
 
   return (
     <FormScreen onBack={onBack} footer={<SubmitBar form={form} label={t`Save and sign in`} />}>

@@ -43,7 +43,14 @@ function ColumnHeaders({ properties }: { properties: Property[] }) {
   );
 }
 
-function FactRow({ row, isFirst }: { row: ComparisonRow; isFirst: boolean }) {
+interface FactRowProps {
+  row: ComparisonRow;
+  /** The street of each column. */
+  streets: string[];
+  isFirst: boolean;
+}
+
+function FactRow({ row, streets, isFirst }: FactRowProps) {
   const { t } = useLingui();
   return (
     <View accessible className={`gap-0.5 px-3 py-2.5 ${isFirst ? '' : 'border-t border-border'}`}>
@@ -57,7 +64,7 @@ function FactRow({ row, isFirst }: { row: ComparisonRow; isFirst: boolean }) {
             variant="callout"
             weight={isBest ? 'bold' : 'regular'}
             color={isBest ? 'success' : 'primary'}
-            accessibilityLabel={text ?? t`Not listed`}
+            accessibilityLabel={`${streets[index]}: ${text ?? t`Not listed`}`}
             className="flex-1"
           >
             {text ?? '–'}
@@ -105,7 +112,12 @@ export function CompareScreen() {
       <ScrollBody>
         <Card padded={false}>
           {buildComparisonRows(properties).map((row, index) => (
-            <FactRow key={row.label} row={row} isFirst={index === 0} />
+            <FactRow
+              key={row.label}
+              row={row}
+              streets={properties.map(formatStreet)}
+              isFirst={index === 0}
+            />
           ))}
         </Card>
         <Text variant="footnote" color="muted" className="-mt-3 text-center">

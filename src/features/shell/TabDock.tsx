@@ -89,7 +89,7 @@ export function TabDock({
   );
 
   function openTab(route: (typeof state.routes)[number]) {
-    // A list that uses useScrollToTop listens for this event.
+    // A second press on the open tab scrolls its PagedList to the top.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     navigation.navigate(route.name);
   }

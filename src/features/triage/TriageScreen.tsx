@@ -4,7 +4,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/features/compare/limits';
-import { Button, Screen, SegmentedControl, showToast, Text, toggleItem } from '@/ui';
+import {
+  Button,
+  Screen,
+  SegmentedControl,
+  showToast,
+  Text,
+  toggleItem,
+  useAndroidBack,
+} from '@/ui';
 
 import { TRIAGE_STATES, triageLabels, type TriageState } from './labels';
 import { useTriageCount } from './queries';
@@ -37,6 +45,7 @@ export function TriageScreen() {
   const savedCount = useTriageCount('saved');
   const state = chosenState ?? (viewFirstCount === 0 && savedCount > 0 ? 'saved' : 'viewFirst');
   const counts = { viewFirst: viewFirstCount, saved: savedCount, dismissed: 0 };
+  useAndroidBack(selectedIds ? () => setSelectedIds(null) : undefined);
 
   function toggleProperty(propertyId: string): void {
     const propertyIds = toggleItem(selectedIds ?? [], propertyId);

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { featureLabels } from '@/features/property/labels';
-import { Button, Checkbox, toggleItem } from '@/ui';
+import { Button, Checkbox, toggleItem, useIsLargeText } from '@/ui';
 
 import type { SetValues } from '../queries';
 import { EditorSection } from './EditorSection';
@@ -19,6 +19,7 @@ export function MustHavesSection({ control }: { control: Control<SetValues> }) {
   const [isExpanded, setIsExpanded] = useState(() =>
     mustHaves.some((feature) => FEATURES.indexOf(feature) >= COLLAPSED_COUNT),
   );
+  const isLargeText = useIsLargeText();
   const features = isExpanded ? FEATURES : FEATURES.slice(0, COLLAPSED_COUNT);
 
   return (
@@ -30,7 +31,7 @@ export function MustHavesSection({ control }: { control: Control<SetValues> }) {
             label={t(featureLabels[feature])}
             value={mustHaves.includes(feature)}
             onChange={() => onChange(toggleItem(mustHaves, feature))}
-            className="w-1/2 pr-2"
+            className={isLargeText ? 'w-full' : 'w-1/2 pr-2'}
           />
         ))}
       </View>

@@ -41,7 +41,7 @@ test.each(['$475k', '475,000', '475000'])('the price %s is saved as 475000', asy
 
 test.each([
   [{ 'Min price': '500k' }, 'Must be above the minimum'],
-  [{ 'Max price': 'cheap' }, 'Enter a price like $450k'],
+  [{ 'Max price': 'cheap' }, 'Enter a price like $450,000'],
   [{ Name: '  ' }, 'Give this set a name'],
 ])('%j is refused at its field', async (fields, message) => {
   const requests = await renderEditor();

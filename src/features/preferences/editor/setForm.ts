@@ -53,7 +53,7 @@ export function addPlace(area: AreaValues, place: Place): AreaValues {
 /** Checks what the buyer can get wrong. The other fields come from controls with fixed options. */
 export function createSetSchema() {
   const price = z
-    .number({ error: t`Enter a price like $450k` })
+    .number({ error: t`Enter a price like $450,000` })
     .max(MAX_PRICE, t`That price is too high`)
     .nullable();
   return z

@@ -1,14 +1,13 @@
 import { plural, t } from '@lingui/core/macro';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatNumber } from '@/lib';
-import { Card, Icon, Text, type IconName } from '@/ui';
+import { Card, Icon, Text, useIsLargeText, type IconName } from '@/ui';
 
 import type { PropertySummary } from '../queries';
 
 const SQFT_PER_ACRE = 43_560;
 const MAX_FACT_COUNT = 4;
-const TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface KeyFact {
   icon: IconName;
@@ -49,10 +48,10 @@ function listKeyFacts({ beds, baths, sqft, yearBuilt, lotSqft, type }: PropertyS
 }
 
 export function KeyFacts({ property }: { property: PropertySummary }) {
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const facts = listKeyFacts(property);
   if (facts.length === 0) return null;
-  const columnCount = fontScale > TWO_COLUMN_FONT_SCALE ? 2 : facts.length;
+  const columnCount = isLargeText ? 2 : facts.length;
 
   return (
     <Card padded={false} className="flex-row flex-wrap gap-y-4 py-3.5">
