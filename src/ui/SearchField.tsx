@@ -1,18 +1,21 @@
 import { useLingui } from '@lingui/react/macro';
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { IconButton } from './IconButton';
-import { TextField } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_SEARCH_LENGTH = 100;
+const SEARCH_DELAY_MS = 250;
 
-interface SearchFieldProps {
-  /** Also the placeholder. */
+interface SearchFieldProps extends Omit<TextFieldProps, 'onChange'> {
+  /** Also the default placeholder. */
   label: string;
   value: string;
   onChange: (text: string) => void;
 }
 
-export function SearchField({ label, value, onChange }: SearchFieldProps) {
+export function SearchField({ label, value, onChange, ...fieldProps }: SearchFieldProps) {
   const { t } = useLingui();
   return (
     <TextField
@@ -37,6 +40,14 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
           />
         )
       }
+      {...fieldProps}
     />
   );
+}
+
+/** The text of a SearchField, and `search`: that text, trimmed, once typing pauses. */
+export function useSearchText() {
+  const [searchText, setSearchText] = useState('');
+  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
+  return { searchText, setSearchText, search };
 }

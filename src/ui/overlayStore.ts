@@ -1,6 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
+import { getErrorMessage, type ErrorMessages } from '@/api';
+
 export interface ToastOptions {
   message: string;
   tone?: 'success' | 'danger' | 'neutral';
@@ -34,6 +36,11 @@ export const useOverlayStore = create<OverlayState>(() => ({
 export function showToast(toast: ToastOptions): void {
   useOverlayStore.setState({ toast });
   AccessibilityInfo.announceForAccessibility(toast.message);
+}
+
+/** Reports a failed action, preferring a feature's own `messages`. */
+export function showErrorToast(error: unknown, messages?: ErrorMessages): void {
+  showToast({ message: getErrorMessage(error, messages), tone: 'danger' });
 }
 
 export function hideToast(): void {

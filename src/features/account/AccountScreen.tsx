@@ -1,10 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
-import { api, getErrorMessage, unwrapResponse, useApiMutation } from '@/api';
+import { api, unwrapResponse, useApiMutation } from '@/api';
 import { formatPhone } from '@/lib';
 import { setCurrentUser, useCurrentUser } from '@/session';
-import { GroupedList, GroupedRow, Screen, ScrollBody, showToast } from '@/ui';
+import { GroupedList, GroupedRow, Screen, ScrollBody, showErrorToast, showToast } from '@/ui';
 
 import { SignOutGroup } from './SignOutGroup';
 
@@ -15,7 +15,7 @@ function ForgetLocationRow() {
       setCurrentUser(user);
       showToast({ message: t`Location removed from your account` });
     },
-    onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+    onError: (error) => showErrorToast(error),
   });
   return (
     <GroupedRow

@@ -20,7 +20,7 @@ function listConsequences(role: User['role']): string[] {
   if (role === 'agent') {
     return [
       t`Your license details, agent code and CRM connection`,
-      t`Your links to your clients. Open showings are cancelled and submitted offers withdrawn`,
+      t`Your links to your clients. Open showings are canceled and submitted offers withdrawn`,
       t`Your messages with them`,
     ];
   }

@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 
 import { createPage, createProblem, renderRoute, stubApi } from '../../../test';
 import { createAgentProfile } from '../../../test/agentFactories';
+import { pressButton } from '../../../test/forms';
 import { createProperty } from '../../../test/propertyFactory';
 
 const at = '2027-01-04T15:00:00Z';
@@ -12,10 +13,6 @@ const agent = {
   email: null,
   isLicenseShared: false,
 };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('a pending agent', () => {
   beforeEach(async () => {

@@ -1,24 +1,20 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import type { Schemas } from '@/api';
-import { EmptyState, PagedList, SearchField, SegmentedControl } from '@/ui';
+import { EmptyState, PagedList, SearchField, SegmentedControl, useSearchText } from '@/ui';
 
 import { AgentReviewCard } from './AgentReviewCard';
 import { NoteSheet, type NoteRequest } from './NoteSheet';
 import { useAgentsQuery } from './queries';
 
-const SEARCH_DELAY_MS = 250;
-
 export function AgentsTab() {
   const { t } = useLingui();
   const [status, setStatus] = useState<Schemas['AgentStatus']>('pending');
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, search } = useSearchText();
   const [noteRequest, setNoteRequest] = useState<NoteRequest | null>(null);
   const isSearchable = status !== 'pending';
-  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
   const agentsQuery = useAgentsQuery(status, isSearchable ? search : '');
 
   return (

@@ -3,7 +3,6 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import {
   api,
-  getErrorMessage,
   invalidateQueryKeys,
   unwrapResponse,
   useApiMutation,
@@ -11,7 +10,7 @@ import {
   type ErrorMessages,
   type Schemas,
 } from '@/api';
-import { showToast } from '@/ui';
+import { showErrorToast } from '@/ui';
 
 export type AdminAgent = Schemas['AdminAgent'];
 
@@ -25,7 +24,7 @@ function refreshAdminLists() {
 }
 
 export function showActionError(error: Error): void {
-  showToast({ message: getErrorMessage(error, errorMessages), tone: 'danger' });
+  showErrorToast(error, errorMessages);
 }
 
 export function useQueueCountsQuery(enabled = true) {

@@ -4,12 +4,9 @@ import { screen } from 'expo-router/testing-library';
 
 import { createPage, createProblem, device, renderRoute, stubApi } from '../../../test';
 import { createAgentLink } from '../../../test/agentFactories';
+import { pressButton } from '../../../test/forms';
 
 const link = createAgentLink();
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function submitCode(code: string) {
   await userEvent.paste(await screen.findByLabelText('Agent code'), code);
@@ -120,7 +117,7 @@ describe('with an agent', () => {
 
     await pressButton('Unlink agent');
 
-    expect(await screen.findByText('2 open showings are cancelled.')).toBeOnTheScreen();
+    expect(await screen.findByText('2 open showings are canceled.')).toBeOnTheScreen();
     expect(screen.queryByText(/withdrawn/)).not.toBeOnTheScreen();
   });
 

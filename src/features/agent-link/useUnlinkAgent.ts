@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 
-import { getErrorMessage, type Schemas } from '@/api';
-import { confirmAction, showToast } from '@/ui';
+import type { Schemas } from '@/api';
+import { confirmAction, showErrorToast, showToast } from '@/ui';
 
 import { useUnlinkAgentMutation, useUnlinkEffectsMutation } from './queries';
 
@@ -10,8 +10,8 @@ function describeEffects(effects: Schemas['UnlinkEffects']): string[] {
   return [
     openShowingCount > 0 &&
       plural(openShowingCount, {
-        one: '# open showing is cancelled.',
-        other: '# open showings are cancelled.',
+        one: '# open showing is canceled.',
+        other: '# open showings are canceled.',
       }),
     openOfferCount > 0 &&
       plural(openOfferCount, {
@@ -46,7 +46,7 @@ export function useUnlinkAgent(agentName: string) {
       await deleteLink.mutateAsync();
       showToast({ message: t`${agentName} is no longer your agent` });
     } catch (error) {
-      showToast({ message: getErrorMessage(error), tone: 'danger' });
+      showErrorToast(error);
     }
   }
 

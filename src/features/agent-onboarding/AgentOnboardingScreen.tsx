@@ -13,9 +13,7 @@ import {
   FormTextField,
   navigateBack,
   Notice,
-  QueryView,
-  Screen,
-  ScrollBody,
+  PlaceholderScreen,
   showToast,
   Text,
   useDiscardGuard,
@@ -167,11 +165,5 @@ export function AgentOnboardingScreen() {
   const { t } = useLingui();
   const profileQuery = useAgentProfileQuery();
   if (profileQuery.data !== undefined) return <ProfileForm profile={profileQuery.data} />;
-  return (
-    <Screen title={t`License and areas`}>
-      <ScrollBody>
-        <QueryView query={profileQuery}>{() => null}</QueryView>
-      </ScrollBody>
-    </Screen>
-  );
+  return <PlaceholderScreen title={t`License and areas`} query={profileQuery} />;
 }

@@ -94,7 +94,7 @@ function NextStepButton({ status }: Pick<AgentProfile, 'status'>) {
       <Button
         label={t`Open your pipeline`}
         className="flex-1"
-        onPress={() => router.replace('/')}
+        onPress={() => router.dismissTo('/pipeline')}
       />
     );
   }

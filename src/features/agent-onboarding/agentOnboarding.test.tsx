@@ -2,12 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { createProblem, emitSocketEvent, renderRoute, stubApi } from '../../../test';
 import { createAgentProfile } from '../../../test/agentFactories';
+import { pressButton } from '../../../test/forms';
 
 const pendingProfile = createAgentProfile({ status: 'pending' });
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function fillField(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);

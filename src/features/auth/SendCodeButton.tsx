@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState } from 'react';
 
-import { getErrorMessage, useApiMutation } from '@/api';
-import { Button, showToast, Text } from '@/ui';
+import { useApiMutation } from '@/api';
+import { Button, showErrorToast, showToast, Text } from '@/ui';
 
 import { errorMessages } from './errorMessages';
 
@@ -34,8 +34,7 @@ export function SendCodeButton({ label, send, sentAt = 0 }: SendCodeButtonProps)
   const mutation = useApiMutation({
     send: () => send(),
     onSuccess: () => showToast({ message: t`Sent. It can take a moment to arrive.` }),
-    onError: (error) =>
-      showToast({ message: getErrorMessage(error, errorMessages), tone: 'danger' }),
+    onError: (error) => showErrorToast(error, errorMessages),
   });
   const lastSentAt = Math.max(sentAt, mutation.isSuccess ? mutation.submittedAt : 0);
   const secondCount = useSecondsUntil(lastSentAt + RESEND_DELAY_MS);

@@ -71,6 +71,12 @@ export function useDiscoveriesQuery(id: string) {
 
 /** Caches the first page of both lists, so that switching set or mode waits for no request. */
 export function prefetchSetLists(setId: string): void {
-  void queryClient.prefetchInfiniteQuery(createPagedQueryOptions(getMatchesOptions(setId)));
-  void queryClient.prefetchInfiniteQuery(createPagedQueryOptions(getAreaOptions(setId, false)));
+  // Only a missing or invalidated list is fetched: an old one may be on screen, and would reorder.
+  const staleTime = Infinity;
+  void queryClient.prefetchInfiniteQuery(
+    createPagedQueryOptions({ ...getMatchesOptions(setId), staleTime }),
+  );
+  void queryClient.prefetchInfiniteQuery(
+    createPagedQueryOptions({ ...getAreaOptions(setId, false), staleTime }),
+  );
 }

@@ -1,18 +1,17 @@
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 
-import { getErrorMessage } from '@/api';
 import type { PreferenceSet, SetValues } from '@/features/preferences/queries';
 import { errorMessages } from '@/features/preferences/queuedWrites';
 import { updateSet } from '@/features/preferences/saveSet';
-import { showToast } from '@/ui';
+import { showErrorToast, showToast } from '@/ui';
 
 export function openSetEditor(setId: string): void {
   router.push({ pathname: '/sets/[setId]', params: { setId } });
 }
 
 function showRefusal(error: unknown): void {
-  showToast({ message: getErrorMessage(error, errorMessages), tone: 'danger' });
+  showErrorToast(error, errorMessages);
 }
 
 /** Edits the set in one tap, and offers to undo it. */

@@ -1,10 +1,8 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import Slider from '@react-native-community/slider';
 import { View } from 'react-native';
 
-import { useTheme } from '@/theme';
-import { Stepper } from '@/ui';
+import { Slider, Stepper } from '@/ui';
 
 import { MAX_RADIUS_MI, MIN_RADIUS_MI } from './geometry';
 
@@ -15,7 +13,6 @@ interface RadiusControlProps {
 
 export function RadiusControl({ radiusMi, onChange }: RadiusControlProps) {
   const { t } = useLingui();
-  const { colors } = useTheme();
 
   return (
     <View>
@@ -28,18 +25,12 @@ export function RadiusControl({ radiusMi, onChange }: RadiusControlProps) {
         formatValue={(miles) => t`${miles} mi`}
       />
       <Slider
-        accessibilityLabel={t`Radius`}
-        accessibilityValue={{ text: plural(radiusMi, { one: '# mile', other: '# miles' }) }}
+        label={t`Radius`}
+        valueText={plural(radiusMi, { one: '# mile', other: '# miles' })}
         value={radiusMi}
-        onValueChange={onChange}
-        minimumValue={MIN_RADIUS_MI}
-        maximumValue={MAX_RADIUS_MI}
-        step={1}
-        tapToSeek
-        minimumTrackTintColor={colors.accent}
-        maximumTrackTintColor={colors.borderStrong}
-        thumbTintColor={colors.accent}
-        style={{ height: 44 }}
+        onChange={onChange}
+        min={MIN_RADIUS_MI}
+        max={MAX_RADIUS_MI}
       />
     </View>
   );

@@ -2,9 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
 import { usePropertyQuery } from '@/features/property/queries';
-import { PropertyRow } from '@/features/property-card';
+import { PropertyRow, PropertyRowSkeletons } from '@/features/property-card';
 import { shadows } from '@/theme';
-import { Chip, IconButton, Skeleton, SkeletonPulse } from '@/ui';
+import { Chip, IconButton, SkeletonPulse } from '@/ui';
 
 import type { ListedHome } from './homePins';
 import { MapErrorMessage } from './MapStatus';
@@ -17,23 +17,6 @@ interface SelectedHomeCardProps {
   /** The homes that share this pin's position, including this one. */
   buildingPropertyIds: string[];
   onSelect: (propertyId: string | null) => void;
-}
-
-function CardSkeleton() {
-  return (
-    <View className="rounded-lg bg-surface p-2.5">
-      <SkeletonPulse>
-        <View className="flex-row items-center gap-3">
-          <Skeleton className="h-[88px] w-[88px]" />
-          <View className="flex-1 gap-2">
-            <Skeleton className="h-5 w-1/2" />
-            <Skeleton className="h-3.5 w-3/4" />
-            <Skeleton className="h-3.5 w-2/3" />
-          </View>
-        </View>
-      </SkeletonPulse>
-    </View>
-  );
 }
 
 export function SelectedHomeCard({
@@ -78,7 +61,9 @@ export function SelectedHomeCard({
             }
           />
         ) : (
-          <CardSkeleton />
+          <SkeletonPulse>
+            <PropertyRowSkeletons count={1} />
+          </SkeletonPulse>
         )}
       </View>
     </View>

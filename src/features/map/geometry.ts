@@ -38,7 +38,7 @@ export function mergeBounds(boundsList: Bounds[]): Bounds | null {
   };
 }
 
-export function containsPoint(bounds: Bounds, { lat, lng }: Coordinates): boolean {
+function containsPoint(bounds: Bounds, { lat, lng }: Coordinates): boolean {
   return lat >= bounds.south && lat <= bounds.north && lng >= bounds.west && lng <= bounds.east;
 }
 

@@ -30,7 +30,7 @@ function listZipBounds(zips: string[]): Bounds[] {
 }
 
 /** ZIPs have no outline in the bundled data, so their homes stand in for it where there are any. */
-export function computeAreaBounds(area: SearchArea, homes: ListedHome[]): Bounds {
+function computeAreaBounds(area: SearchArea, homes: ListedHome[]): Bounds {
   const circle = findSearchCircle(area);
   // The coordinates of an unverified home can be anywhere.
   const homeBounds = homes.flatMap(({ property: { lat, lng, geoVerified } }) =>

@@ -2,17 +2,23 @@ import { plural, t } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import type { Schemas } from '@/api';
 import { AgentCodeCard } from '@/features/agent-onboarding/AgentCodeCard';
-import { EmptyState, IconButton, PagedList, PillTabs, Screen, SearchField, Sheet } from '@/ui';
+import {
+  EmptyState,
+  IconButton,
+  PagedList,
+  PillTabs,
+  Screen,
+  SearchField,
+  Sheet,
+  useSearchText,
+} from '@/ui';
 
 import { ClientCard } from './ClientCard';
 import { BADGE_ORDER, badgeAppearances } from './labels';
 import { useClientsQuery, type ClientBadge } from './queries';
-
-const SEARCH_DELAY_MS = 250;
 
 type Filter = ClientBadge | 'all';
 
@@ -48,10 +54,9 @@ function BadgeFilters({ counts, value, onChange }: BadgeFiltersProps) {
 
 export function PipelineScreen() {
   const { t } = useLingui();
-  const [searchText, setSearchText] = useState('');
+  const { searchText, setSearchText, search } = useSearchText();
   const [filter, setFilter] = useState<Filter>('all');
   const [isCodeVisible, setIsCodeVisible] = useState(false);
-  const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
   const clientsQuery = useClientsQuery({ search, badge: filter === 'all' ? undefined : filter });
   const firstPage = clientsQuery.data?.pages[0];
   const hasClients = firstPage !== undefined && firstPage.clientCount > 0;

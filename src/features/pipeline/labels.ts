@@ -30,7 +30,7 @@ export const activityAppearances: Record<Schemas['ActivityKind'], Appearance> = 
   dismissed: { label: msg`Dismissed a home`, icon: 'close', tone: 'neutral' },
   preferencesChanged: { label: msg`Changed preferences`, icon: 'options', tone: 'accent' },
   showingRequested: { label: msg`Requested a showing`, icon: 'calendar', tone: 'warning' },
-  showingCancelled: { label: msg`Cancelled a showing`, icon: 'calendar', tone: 'danger' },
+  showingCancelled: { label: msg`Canceled a showing`, icon: 'calendar', tone: 'danger' },
   offerStarted: { label: msg`Started an offer`, icon: 'pricetag', tone: 'success' },
   offerSubmitted: { label: msg`Submitted an offer`, icon: 'pricetag', tone: 'success' },
   offerWithdrawn: { label: msg`Withdrew an offer`, icon: 'pricetag', tone: 'danger' },

@@ -18,7 +18,7 @@ const failureMessages = {
 export function MyLocationRow({ onSelect }: { onSelect: (place: Place) => void }) {
   const { t } = useLingui();
   const { colors } = useTheme();
-  const { locate, isLocating, failure } = useCurrentZip(onSelect);
+  const { requestLocation, isLocating, failure } = useCurrentZip(onSelect);
   const label = isLocating ? t`Finding your location…` : t`Use my location`;
 
   return (
@@ -27,7 +27,7 @@ export function MyLocationRow({ onSelect }: { onSelect: (place: Place) => void }
         feedback="row"
         accessibilityLabel={label}
         disabled={isLocating}
-        onPress={locate}
+        onPress={requestLocation}
         className="min-h-11 flex-row items-center gap-3"
       >
         <IconCircle name="navigate" size={36} tone="accent" />

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { GroupedList, GroupedRow, IconButton, Text, TextField, useFieldClearance } from '@/ui';
+import { GroupedList, GroupedRow, SearchField, Text, useFieldClearance } from '@/ui';
 
 import { MyLocationRow } from './MyLocationRow';
 import { searchPlaces } from './searchPlaces';
@@ -15,8 +15,6 @@ interface PlaceSearchProps {
   autoFocus?: boolean;
   showsMyLocation?: boolean;
 }
-
-const MAX_QUERY_LENGTH = 100;
 
 /** Keeps the first two suggestions above the keyboard. */
 const SUGGESTIONS_CLEARANCE = 150;
@@ -69,30 +67,16 @@ export function PlaceSearch({
 
   return (
     <View>
-      <TextField
+      <SearchField
         label={label ?? t`City or ZIP code`}
+        hideLabel={false}
         placeholder={t`City, neighborhood or ZIP`}
-        icon="search"
         value={text}
-        onChangeText={setText}
+        onChange={setText}
         onSubmitEditing={() => selectSuggestion(searchPlaces(text)[0])}
         error={error}
         autoFocus={autoFocus}
         autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="search"
-        maxLength={MAX_QUERY_LENGTH}
-        trailing={
-          text !== '' && (
-            <IconButton
-              icon="close-circle"
-              label={t`Clear search`}
-              color="muted"
-              className="-mr-3"
-              onPress={() => setText('')}
-            />
-          )
-        }
       />
       {query !== '' && <PlaceSuggestions query={query} onSelect={selectSuggestion} />}
       {query === '' && showsMyLocation && (

@@ -32,12 +32,12 @@ async function findCurrentZip(): Promise<Place | LocationFailure> {
   }
 }
 
-/** Asks for the phone's position when `locate` is called, and reports the ZIP around it. */
+/** Asks for the phone's position when `requestLocation` is called, and reports the ZIP around it. */
 export function useCurrentZip(onFound: (place: Place) => void) {
   const [isLocating, setIsLocating] = useState(false);
   const [failure, setFailure] = useState<LocationFailure | null>(null);
 
-  async function locate(): Promise<void> {
+  async function requestLocation(): Promise<void> {
     setIsLocating(true);
     setFailure(null);
     const result = await findCurrentZip();
@@ -46,5 +46,5 @@ export function useCurrentZip(onFound: (place: Place) => void) {
     else onFound(result);
   }
 
-  return { locate, isLocating, failure };
+  return { requestLocation, isLocating, failure };
 }

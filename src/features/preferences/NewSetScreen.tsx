@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { EmptyState, QueryView, Screen, ScrollBody } from '@/ui';
+import { EmptyState, PlaceholderScreen, Screen } from '@/ui';
 
 import { SetEditor } from './editor/SetEditor';
 import { EMPTY_SET_VALUES } from './editor/setForm';
@@ -46,11 +46,5 @@ export function NewSetScreen() {
   const query = usePreferenceSetsQuery();
 
   if (query.data) return <NewSetForm setCount={query.data.length} />;
-  return (
-    <Screen title={t`New set`}>
-      <ScrollBody>
-        <QueryView query={query}>{() => null}</QueryView>
-      </ScrollBody>
-    </Screen>
-  );
+  return <PlaceholderScreen title={t`New set`} query={query} />;
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { resolvePhotoUrl } from '@/features/property/photoUrl';
+import { isOnMarket } from '@/features/property/status';
 import { Photo } from '@/ui';
 
 interface CoverPhotoProps extends PropsWithChildren {
@@ -13,10 +14,9 @@ interface CoverPhotoProps extends PropsWithChildren {
 /** The first photo, faded if the home can no longer be bought. Children are overlays. */
 export function CoverPhoto({ property, className, children }: CoverPhotoProps) {
   const [photo] = property.photos;
-  const isAvailable = property.status === 'active' || property.status === 'pending';
   return (
     <Photo uri={photo && resolvePhotoUrl(photo)} className={className}>
-      {!isAvailable && <View className="absolute inset-0 bg-white/55" />}
+      {!isOnMarket(property) && <View className="absolute inset-0 bg-white/55" />}
       {children}
     </Photo>
   );

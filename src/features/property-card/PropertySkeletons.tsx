@@ -20,10 +20,10 @@ export function PropertyCardSkeletons() {
   );
 }
 
-export function PropertyRowSkeletons() {
+export function PropertyRowSkeletons({ count = 4 }: { count?: number }) {
   return (
     <View className="gap-3">
-      {Array.from({ length: 4 }, (_, index) => (
+      {Array.from({ length: count }, (_, index) => (
         <View key={index} className="flex-row items-center gap-3 rounded-lg bg-surface p-2.5">
           <Skeleton className="h-[88px] w-[88px] rounded-md" />
           <View className="flex-1 gap-2">

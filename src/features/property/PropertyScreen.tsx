@@ -6,7 +6,7 @@ import { hasErrorStatus } from '@/api';
 import { formatStreet } from '@/features/property-card';
 import { setTriageState, useTriageState } from '@/features/triage';
 import { useCurrentUser } from '@/session';
-import { Button, EmptyState, navigateBack, QueryView, Screen, ScrollBody } from '@/ui';
+import { Button, EmptyState, navigateBack, PlaceholderScreen, Screen, ScrollBody } from '@/ui';
 
 import { PropertySkeleton } from './PropertySkeleton';
 import { PropertyView } from './PropertyView';
@@ -71,17 +71,7 @@ export function PropertyScreen() {
 
   // A malformed id in a link is a 422.
   if (hasErrorStatus(query.error, 404, 422)) return <RemovedListing property={undefined} />;
-  if (!property) {
-    return (
-      <Screen>
-        <ScrollBody>
-          <QueryView query={query} skeleton={<PropertySkeleton />}>
-            {() => null}
-          </QueryView>
-        </ScrollBody>
-      </Screen>
-    );
-  }
+  if (!property) return <PlaceholderScreen query={query} skeleton={<PropertySkeleton />} />;
   if (property.status === 'hidden' && role !== 'operator') {
     return <RemovedListing property={property} />;
   }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 
 import type { Schemas } from '@/api';
 import { PropertyRow, PropertyRowSkeletons } from '@/features/property-card';
+import { TRIAGE_STATES } from '@/features/triage/labels';
 import { formatRelativeTime } from '@/lib';
 import { EmptyState, PagedList, SegmentedControl } from '@/ui';
 
@@ -19,8 +20,6 @@ const LISTS = {
   dismissed: { label: msg`Dismissed`, icon: 'close-outline', empty: msg`Nothing dismissed yet` },
 } as const;
 
-const STATES: Schemas['TriageState'][] = ['viewFirst', 'saved', 'dismissed'];
-
 export function SavedTab({ buyerId }: { buyerId: string }) {
   const { t } = useLingui();
   const counts = useClientTriageQuery(buyerId, 'viewFirst').data?.pages[0]?.counts;
@@ -31,7 +30,7 @@ export function SavedTab({ buyerId }: { buyerId: string }) {
   return (
     <>
       <SegmentedControl
-        options={STATES.map((value) => ({
+        options={TRIAGE_STATES.map((value) => ({
           value,
           label: [t(LISTS[value].label), counts?.[value]].filter(Boolean).join(' '),
         }))}

@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
-import { api, getErrorMessage, invalidateQueryKeys, unwrapResponse, useApiMutation } from '@/api';
-import { Button, confirmAction, Icon, showToast, Text } from '@/ui';
+import { api, invalidateQueryKeys, unwrapResponse, useApiMutation } from '@/api';
+import { Button, confirmAction, Icon, showErrorToast, Text } from '@/ui';
 
 import { setKeys, useLearningQuery } from '../queries';
 import { describeTendency } from '../tendencies';
@@ -17,7 +17,7 @@ export function LearningSection({ setId }: { setId: string }) {
         api.DELETE('/preference-sets/{id}/learning', { params: { path: { id: setId } }, headers }),
       ),
     onSuccess: () => invalidateQueryKeys(setKeys.getSet(setId)),
-    onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+    onError: (error) => showErrorToast(error),
   });
   if (!learning) return null;
 

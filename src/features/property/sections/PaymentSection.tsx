@@ -1,12 +1,10 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { Trans, useLingui } from '@lingui/react/macro';
-import Slider from '@react-native-community/slider';
 import { View } from 'react-native';
 
 import { formatNumber, formatPrice } from '@/lib';
-import { useTheme } from '@/theme';
-import { Card, Divider, Section, SegmentedControl, Stepper, Text } from '@/ui';
+import { Card, Divider, Section, SegmentedControl, Slider, Stepper, Text } from '@/ui';
 
 import { estimatePayment, sumPayment, type PaymentPart } from '../payment';
 import type { PropertyDetail } from '../queries';
@@ -59,7 +57,6 @@ function PaymentBreakdown({ amounts }: { amounts: Record<PaymentPart, number> })
 
 export function PaymentSection({ detail }: { detail: PropertyDetail }) {
   const { t } = useLingui();
-  const { colors } = useTheme();
   const [terms, changeTerms] = useLoanTerms();
   const { downPaymentPercent, ratePercent, termYears } = terms;
   const downPayment = formatPrice((detail.price * downPaymentPercent) / 100);
@@ -77,18 +74,12 @@ export function PaymentSection({ detail }: { detail: PropertyDetail }) {
             <Text variant="bodyStrong">{downPaymentText}</Text>
           </View>
           <Slider
-            accessibilityLabel={t`Down payment`}
-            accessibilityValue={{ text: downPaymentText }}
+            label={t`Down payment`}
+            valueText={downPaymentText}
             value={downPaymentPercent}
-            onValueChange={(percent) => changeTerms({ downPaymentPercent: percent })}
-            minimumValue={0}
-            maximumValue={100}
-            step={1}
-            tapToSeek
-            minimumTrackTintColor={colors.accent}
-            maximumTrackTintColor={colors.borderStrong}
-            thumbTintColor={colors.accent}
-            style={{ height: 44 }}
+            onChange={(percent) => changeTerms({ downPaymentPercent: percent })}
+            min={0}
+            max={100}
           />
           <Stepper
             label={t`Interest rate`}
