@@ -46,7 +46,10 @@ def require_client(agent_id: UUID, buyer_id: UUID, *, lock: bool = False) -> Age
 
 def require_approved_agent() -> UUID:
     """A route guard that admits an agent whose license an operator has approved."""
-    agent_id = require_agent()
+    return require_approval(require_agent())
+
+
+def require_approval(agent_id: UUID) -> UUID:
     status = db.session.scalar(select(AgentProfile.status).where(AgentProfile.user_id == agent_id))
     if status != AgentStatus.APPROVED:
         raise ForbiddenError("agent_not_approved", f"The agent's status is {status}, not approved")

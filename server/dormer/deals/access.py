@@ -16,7 +16,7 @@ from dormer.accounts.models import Role, User
 from dormer.agents.access import (
     GRANTS_ACCESS,
     find_active_link,
-    require_approved_agent,
+    require_approval,
     require_client,
 )
 from dormer.agents.models import AgentLink
@@ -42,7 +42,7 @@ Agent = aliased(User, name="agent")
 def require_participant() -> UUID:
     """A route guard that admits a buyer or an approved agent."""
     user_id = require_user(Role.BUYER, Role.AGENT)
-    return require_approved_agent() if get_current_user().role == Role.AGENT else user_id
+    return require_approval(user_id) if get_current_user().role == Role.AGENT else user_id
 
 
 def select_deals(model: type[Deal], viewer: User) -> Select[*tuple[Any, ...]]:
