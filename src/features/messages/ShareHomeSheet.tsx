@@ -7,9 +7,18 @@ import { View } from 'react-native';
 import { isOffline, type Schemas } from '@/api';
 import { PropertyRow } from '@/features/property-card';
 import { useCurrentUser } from '@/session';
-import { Avatar, Button, QueryView, Sheet, showToast, Text, TextField, Touchable } from '@/ui';
+import {
+  Avatar,
+  Button,
+  QueryView,
+  SearchField,
+  Sheet,
+  showToast,
+  Text,
+  TextField,
+  Touchable,
+} from '@/ui';
 
-import { ClientSearchField } from './ClientSearchField';
 import { MAX_MESSAGE_LENGTH } from './Composer';
 import { NoThreads } from './NoThreads';
 import { formatThreadId, useThreadsQuery } from './queries';
@@ -25,12 +34,15 @@ function RecipientPicker({
   onSelect: (thread: Thread) => void;
   onLinkAgent: () => void;
 }) {
+  const { t } = useLingui();
   const isAgent = useCurrentUser().role === 'agent';
   const { searchText, setSearchText, search, query } = useThreadSearch();
 
   return (
     <View>
-      {isAgent && <ClientSearchField value={searchText} onChangeText={setSearchText} />}
+      {isAgent && (
+        <SearchField label={t`Search clients`} value={searchText} onChange={setSearchText} />
+      )}
       <QueryView query={query}>
         {() => query.items.length === 0 && <NoThreads search={search} onLinkAgent={onLinkAgent} />}
       </QueryView>

@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { PushPermissionCard } from '@/features/notifications';
 import { useCurrentUser } from '@/session';
-import { PagedList, Screen } from '@/ui';
+import { PagedList, Screen, SearchField } from '@/ui';
 
-import { ClientSearchField } from './ClientSearchField';
 import { NoThreads } from './NoThreads';
 import { useThreadsQuery } from './queries';
 import { SharedHomes } from './SharedHomes';
@@ -25,7 +24,7 @@ export function ThreadListScreen() {
     <Screen title={t`Messages`}>
       {hasSearchField && (
         <View className="px-4">
-          <ClientSearchField value={searchText} onChangeText={setSearchText} />
+          <SearchField label={t`Search clients`} value={searchText} onChange={setSearchText} />
         </View>
       )}
       <PagedList
