@@ -3,7 +3,7 @@
 import logging
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import Select, exists, select, update
 
 from dormer.accounts.models import LoginSession
 from dormer.core.database import db
@@ -13,57 +13,70 @@ from dormer.notifications.models import Notification
 
 logger = logging.getLogger(__name__)
 
-BATCH_SIZE = 100
 RETRY_DELAY = timedelta(minutes=1)
 MAX_PUSH_AGE = timedelta(minutes=30)
 
 
 @periodic_task(timedelta(seconds=5))
 def send_due_pushes() -> None:
-    while notifications := _claim_due_notifications():
-        sessions = db.session.scalars(
-            select(LoginSession).where(
-                LoginSession.user_id.in_({notification.user_id for notification in notifications}),
-                LoginSession.push_token.is_not(None),
-            )
-        ).all()
-        for notification in notifications:
-            _send_push(notification, [s for s in sessions if s.user_id == notification.user_id])
+    """Hold no lock during a push, which would make unlinking wait for a slow gateway."""
+    _skip_users_without_devices()
+    db.session.commit()
+    oldest_due = _select_due_notifications().order_by(Notification.push_due_at).limit(1)
+    while notification := db.session.scalar(oldest_due):
+        # The push is due again at this time if it fails or the worker dies.
+        notification.push_due_at = get_now() + RETRY_DELAY
+        tokens = _list_push_tokens(notification)
         db.session.commit()
 
+        accepted = [_send_push(notification, token) for token in tokens]
 
-def _claim_due_notifications() -> list[Notification]:
-    statement = (
-        select(Notification)
-        .where(Notification.push_due_at <= get_now())
-        .order_by(Notification.push_due_at)
-        .limit(BATCH_SIZE)
-        .with_for_update(skip_locked=True)
+        # A retry after one device accepted would reach that device twice.
+        has_failed = bool(tokens) and not any(accepted)
+        if not has_failed or get_now() - notification.at >= MAX_PUSH_AGE:
+            statement = update(Notification).where(Notification.id == notification.id)
+            db.session.execute(statement.values(push_due_at=None))
+            db.session.commit()
+
+
+def _select_due_notifications() -> Select[Notification]:
+    is_due = Notification.push_due_at <= get_now()
+    return select(Notification).where(is_due).with_for_update(skip_locked=True)
+
+
+def _skip_users_without_devices() -> None:
+    has_device = exists().where(
+        LoginSession.user_id == Notification.user_id, LoginSession.push_token.is_not(None)
     )
-    return list(db.session.scalars(statement))
+    ids = _select_due_notifications().with_only_columns(Notification.id).where(~has_device)
+    db.session.execute(
+        update(Notification)
+        .where(Notification.id.in_(ids.correlate(None)))
+        .values(push_due_at=None)
+        .execution_options(synchronize_session=False)
+    )
 
 
-def _send_push(notification: Notification, sessions: list[LoginSession]) -> None:
-    """Push to each device. Retry later only if none accepted it, so that none gets it twice."""
-    tokens = [
+def _list_push_tokens(notification: Notification) -> list[str]:
+    statement = select(LoginSession).where(LoginSession.user_id == notification.user_id)
+    return [
         session.push_token
-        for session in sessions
+        for session in db.session.scalars(statement)
         if session.push_token and notification.kind not in session.user.muted_notification_kinds
     ]
+
+
+def _send_push(notification: Notification, token: str) -> bool:
+    """Return whether the sender accepted the push."""
     data = {
         "id": str(notification.id),
         "userId": str(notification.user_id),
         "kind": notification.kind.value,
         "refId": notification.ref_id,
     }
-    failure_count = 0
-    for token in tokens:
-        try:
-            get_services().push_sender.send(token, notification.title, notification.body, data)
-        except SendError as error:
-            failure_count += 1
-            logger.warning("Push of notification %s failed: %s", notification.id, error)
-
-    has_failed = failure_count > 0 and failure_count == len(tokens)
-    should_retry = has_failed and get_now() - notification.at < MAX_PUSH_AGE
-    notification.push_due_at = get_now() + RETRY_DELAY if should_retry else None
+    try:
+        get_services().push_sender.send(token, notification.title, notification.body, data)
+    except SendError as error:
+        logger.warning("Push of notification %s failed: %s", notification.id, error)
+        return False
+    return True

@@ -1,7 +1,9 @@
+from sqlalchemy import select
+
 from dev.outbox import FakePushSender
 from dormer.core.database import db
 from dormer.core.services import SendError
-from dormer.notifications.models import NotificationKind
+from dormer.notifications.models import Notification, NotificationKind
 from dormer.notifications.service import NewNotification, create_notification
 from dormer.notifications.tasks import send_due_pushes
 from tests.accounts.factories import UserFactory
@@ -68,3 +70,29 @@ def test_failed_push_is_retried(buyer, buyer_client, replace_services, outbox, c
     send_due_pushes()
 
     assert list_push_tokens(outbox) == ["device"]
+
+
+def test_inbox_row_is_not_locked_during_a_push(buyer, buyer_client, replace_services):
+    unlocked_ids = []
+
+    class ProbingPushSender:
+        def send(self, token, title, body, data):
+            with db.engine.connect() as connection:
+                statement = select(Notification.id).with_for_update(skip_locked=True)
+                unlocked_ids.extend(connection.scalars(statement))
+
+    buyer_client.patch("/me", {"pushToken": "device"})
+    replace_services(push_sender=ProbingPushSender())
+
+    notify_user(buyer)
+
+    assert len(unlocked_ids) == 1
+
+
+def test_notification_from_before_a_device_registered_is_not_pushed(buyer, buyer_client, outbox):
+    notify_user(buyer)
+    buyer_client.patch("/me", {"pushToken": "device"})
+
+    send_due_pushes()
+
+    assert list_push_tokens(outbox) == []
