@@ -211,6 +211,9 @@ def _send_post(connection: socket.socket, url: str, body: bytes, headers: dict[s
         request = requests.Request("POST", url, data=body, headers=headers).prepare()
         with adapter.send(request, stream=True) as response:
             return response.status_code
+    except UnicodeEncodeError:
+        detail = "url has credentials that are not Latin-1"
+        raise OutboundRequestError(FailureCause.INVALID_URL, detail) from None
     except requests.exceptions.SSLError:
         raise OutboundRequestError(FailureCause.TLS_FAILED, "TLS handshake failed") from None
     except requests.RequestException as error:

@@ -173,3 +173,9 @@ def test_closed_port_is_a_connection_failure():
         failure = get_delivery_failure(f"http://127.0.0.1:{reserved_socket.getsockname()[1]}")
 
     assert failure.cause == FailureCause.CONNECTION_FAILED
+
+
+def test_url_password_that_http_cannot_encode_is_an_invalid_url(receiver):
+    url = receiver.url.replace("://", "://ana:\N{CHECK MARK}@")
+
+    assert get_delivery_failure(url).cause == FailureCause.INVALID_URL
