@@ -58,7 +58,7 @@ def list_moderation_queue(query: PageQuery, *, hidden: bool = False) -> Moderati
     suspicions = load_open_suspicions(property_ids)
     items = [
         ModerationItem(
-            property=build_summary(row),
+            property=build_summary(row, is_for_operator=True),
             report_count=row.report_count,
             reports=reports[row.id][:MAX_REPORTS_PER_ITEM],
             suspicions=suspicions[row.id],

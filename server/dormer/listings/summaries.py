@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import Row, ScalarSelect, SQLColumnExpression, func, select
 
 from dormer.core.database import db
+from dormer.listings.enums import PropertyStatus
 from dormer.listings.features import decode_features
 from dormer.listings.models import Property, Report
 from dormer.listings.schemas import PropertySummary
@@ -51,9 +52,12 @@ SUMMARY_COLUMNS: tuple[SQLColumnExpression[Any], ...] = (
 )
 
 
-def build_summary(row: Row[*tuple[Any, ...]]) -> PropertySummary:
+def build_summary(row: Row[*tuple[Any, ...]], *, is_for_operator: bool = False) -> PropertySummary:
     """Build a card from a row that holds `SUMMARY_COLUMNS`, and any others under other names."""
-    return PropertySummary(**row._asdict(), features=decode_features(row.feature_mask))
+    summary = PropertySummary(**row._asdict(), features=decode_features(row.feature_mask))
+    if summary.status is PropertyStatus.HIDDEN and not is_for_operator:
+        summary.photos, summary.photo_count = [], 0
+    return summary
 
 
 def load_summaries(property_ids: Collection[UUID]) -> dict[UUID, PropertySummary]:

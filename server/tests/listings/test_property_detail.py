@@ -81,3 +81,19 @@ def test_hidden_listing_stays_whole_for_an_operator(sign_in):
     detail = sign_in(UserFactory(role=Role.OPERATOR)).get(f"/properties/{listing.id}").json
 
     assert (detail["photos"], detail["description"]) == (listing.photos, listing.description)
+
+
+def test_card_of_a_hidden_listing_shows_a_buyer_no_photos(buyer_client):
+    buyer_client.put(f"/triage/{create_hidden_listing().id}", {"state": "saved"})
+
+    card = buyer_client.get("/triage").json["items"][0]["property"]
+
+    assert (card["photos"], card["photoCount"]) == ([], 0)
+
+
+def test_card_of_a_hidden_listing_keeps_its_photos_for_an_operator(sign_in):
+    listing = create_hidden_listing()
+
+    page = sign_in(UserFactory(role=Role.OPERATOR)).get("/admin/reports?hidden=true").json
+
+    assert page["items"][0]["property"]["photos"] == listing.photos
