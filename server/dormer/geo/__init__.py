@@ -9,7 +9,6 @@ from dormer.geo.distance import (
 from dormer.geo.nearby import NearbyPlace, NearbyPlaceKind, list_nearby_places
 from dormer.geo.zips import (
     ZipArea,
-    find_time_zone,
     find_zip,
     is_geo_verified,
     list_zips_centered_in_circle,
@@ -25,7 +24,6 @@ __all__ = [
     "ZipArea",
     "compute_bounding_box",
     "compute_distance_mi",
-    "find_time_zone",
     "find_zip",
     "is_geo_verified",
     "list_nearby_places",

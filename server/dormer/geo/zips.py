@@ -4,7 +4,6 @@ import math
 import sys
 from dataclasses import dataclass
 from functools import cache
-from zoneinfo import ZoneInfo
 
 from dormer.geo.distance import compute_distance_mi
 from dormer.geo.point_index import PointIndex
@@ -58,11 +57,6 @@ def load_zip_index() -> tuple[list[ZipArea], PointIndex]:
 def find_zip(zip_code: str) -> ZipArea | None:
     """Return the area of a five-digit `zip_code`, or None if the table lacks it."""
     return load_zip_areas().get(zip_code)
-
-
-def find_time_zone(zip_code: str) -> ZoneInfo | None:
-    area = find_zip(zip_code)
-    return ZoneInfo(area.time_zone) if area else None
 
 
 def is_geo_verified(zip_code: str | None, lat: float | None, lng: float | None) -> bool:

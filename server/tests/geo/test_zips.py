@@ -1,11 +1,10 @@
 import math
-from zoneinfo import ZoneInfo, available_timezones
+from zoneinfo import available_timezones
 
 import pytest
 
 from dormer.geo import (
     compute_distance_mi,
-    find_time_zone,
     find_zip,
     is_geo_verified,
     list_zips_centered_in_circle,
@@ -49,7 +48,7 @@ def test_no_radius_exceeds_the_search_margin():
     ],
 )
 def test_time_zone_follows_the_zip_and_not_its_state(zip_code, expected_zone):
-    assert find_time_zone(zip_code) == ZoneInfo(expected_zone)
+    assert find_zip(zip_code).time_zone == expected_zone
 
 
 def test_every_time_zone_is_known_to_zoneinfo():
