@@ -45,7 +45,7 @@ def _build_session_response(session: LoginSession) -> SessionResponse:
 
 @router.post("/auth/register", guard=allow_anyone, status=HTTPStatus.CREATED)
 def register_user(body: RegistrationRequest) -> SessionResponse:
-    """Create an unverified account and send a code to its phone."""
+    """Accept the terms, create an unverified account and send a code to its phone."""
     _enforce_code_limit_per_address()
     return _build_session_response(authentication.register_user(body))
 

@@ -17,6 +17,7 @@ from dormer.accounts.tasks import mail_confirmation_code
 from dormer.core.database import db
 from dormer.core.errors import InvalidInputError
 from dormer.core.rate_limits import enforce_rate_limit
+from dormer.core.services import get_now
 from dormer.core.tasks import enqueue_after_commit
 
 SIGN_IN_LIMIT_PER_EMAIL = "10/15minutes"
@@ -37,6 +38,7 @@ def register_user(registration: RegistrationRequest) -> LoginSession:
         phone=registration.phone,
         email=registration.email,
         password_hash=password_hash,
+        terms_accepted_at=get_now(),
     )
     session = create_session(user)
     send_sms_code(CodeScope(CodePurpose.REGISTRATION, user.phone, user.id))
@@ -88,6 +90,15 @@ def sign_in_with_password(email: str, password: str) -> LoginSession:
         hash_password(password)
     for user in users:
         is_correct = user.password_hash and check_password(user.password_hash, password)
-        if is_correct and not is_registration_expired(user):
+        if is_correct and not is_registration_expired(user) and _lock_password(user):
             return create_session(user)
     raise InvalidInputError("invalid_credentials", "email and password match no account")
+
+
+def _lock_password(user: User) -> bool:
+    """Return whether `user.password_hash` is still current, and keep it so until the commit.
+
+    A password change then revokes the new session too.
+    """
+    statement = select(User.id).filter_by(id=user.id, password_hash=user.password_hash)
+    return db.session.scalar(statement.with_for_update(read=True)) is not None

@@ -43,6 +43,9 @@ def reauthenticate_user(user: User, proof: ReauthenticationRequest) -> None:
 def change_password(session: LoginSession, change: PasswordChangeRequest) -> None:
     """Revoke every session but the one that made the change."""
     reauthenticate_user(session.user, change)
+    if not session.user.has_password:
+        # Without an address, the password could neither sign in nor be reset.
+        _require_email(session.user)
     session.user.password_hash = hash_password(change.new_password)
     revoke_sessions(LoginSession.user_id == session.user_id, LoginSession.id != session.id)
 
@@ -68,17 +71,17 @@ def change_email(user: User, change: EmailChangeRequest) -> None:
     send_email_code(user)
 
 
-def _get_email(user: User) -> str:
+def _require_email(user: User) -> str:
     if user.email is None:
         raise ConflictError("email_missing", "The account has no email address")
     return user.email
 
 
 def send_email_code(user: User) -> None:
-    enforce_code_limit(_get_email(user))
+    enforce_code_limit(_require_email(user))
     enqueue_after_commit(mail_confirmation_code, user.id)
 
 
 def confirm_email(user: User, code: str) -> None:
-    consume_code(CodeScope(CodePurpose.EMAIL_CONFIRMATION, _get_email(user), user.id), code)
+    consume_code(CodeScope(CodePurpose.EMAIL_CONFIRMATION, _require_email(user), user.id), code)
     claim_email(user)

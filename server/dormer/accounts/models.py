@@ -36,6 +36,8 @@ class User(Base):
     home_lat: Mapped[float | None]
     home_lng: Mapped[float | None]
     muted_notification_kinds: Mapped[list[str]] = mapped_column(default=list)
+    # Null for an operator, who does not register.
+    terms_accepted_at: Mapped[datetime | None]
     created_at: Mapped[CreationTime]
 
     @property

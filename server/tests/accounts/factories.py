@@ -2,6 +2,7 @@ import factory
 from werkzeug.security import generate_password_hash
 
 from dormer.accounts.models import Role, User
+from dormer.core.services import get_now
 from tests.factories import ModelFactory
 
 PASSWORD = "correct horse"
@@ -20,3 +21,4 @@ class UserFactory(ModelFactory):
     email_confirmed = True
     password_hash = generate_password_hash(PASSWORD, FAST_HASH_METHOD)
     time_zone = "America/Chicago"
+    terms_accepted_at = factory.LazyFunction(get_now)

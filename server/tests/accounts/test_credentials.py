@@ -1,5 +1,7 @@
 import pytest
 
+from dormer.accounts import authentication
+from dormer.accounts.passwords import check_password
 from tests.accounts.codes import create_wrong_code, read_code
 from tests.accounts.factories import PASSWORD, UserFactory
 
@@ -97,3 +99,27 @@ def test_confirming_an_email_takes_it_from_an_unconfirmed_account(sign_in, outbo
     client.post("/me/email-codes/verify", {"code": read_code(outbox, "mail")})
 
     assert (owner.email_confirmed, other_user.email) == (True, None)
+
+
+def test_account_without_an_email_cannot_set_a_password(sign_in, outbox):
+    client = sign_in(UserFactory(email=None, email_confirmed=False, password_hash=None))
+    client.post("/me/reauthentication-codes")
+
+    response = client.put("/me/password", {"code": read_code(outbox), "newPassword": NEW_PASSWORD})
+
+    assert response.json["code"] == "email_missing"
+
+
+def test_sign_in_fails_if_the_password_changes_during_its_check(
+    buyer, buyer_client, guest_client, monkeypatch
+):
+    def check_then_change_password(password_hash, password):
+        body = {"password": PASSWORD, "newPassword": NEW_PASSWORD}
+        buyer_client.request("PUT", "/me/password", body)
+        return check_password(password_hash, password)
+
+    monkeypatch.setattr(authentication, "check_password", check_then_change_password)
+
+    response = guest_client.post("/auth/login", {"email": buyer.email, "password": PASSWORD})
+
+    assert response.status_code == 422

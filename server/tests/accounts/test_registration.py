@@ -157,3 +157,9 @@ def test_sms_failure_creates_no_account(guest_client, replace_services):
 
     assert guest_client.post("/auth/register", REGISTRATION).json["code"] == "sms_unavailable"
     assert db.session.scalar(select(User)) is None
+
+
+def test_registration_records_when_the_terms_were_accepted(register, clock):
+    register()
+
+    assert db.session.scalar(select(User.terms_accepted_at)) == clock.now
