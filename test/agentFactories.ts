@@ -16,6 +16,7 @@ export function createAgentProfile(
     submittedAt: SINCE,
     premium: false,
     agentCode: 'DANA2345',
+    crmUrl: null,
     clientCount: 0,
     ...overrides,
   };
@@ -26,11 +27,14 @@ export function createAgentLink(
 ): Schemas['AgentLinkResponse'] {
   return {
     id: 'link-1',
+    buyerId: 'buyer-1',
+    agentId: 'agent-1',
     source: 'code',
+    state: 'active',
     since: SINCE,
     isPaused: false,
     agent: {
-      id: 'agent-1',
+      userId: 'agent-1',
       displayName: 'Dana Whitfield',
       brokerage: 'Lakeshore Realty',
       licenseNo: '475.168204',

@@ -83,7 +83,13 @@ declareScreen({
   account: 'buyer',
   path: '/agent-link',
   dataRoutes: /^\/agent-link$/,
-  rewriteEmpty: () => ({ link: null }),
+  states: ['loaded', 'loading', 'error', 'offline', 'longest'],
+});
+declareScreen({
+  name: 'agent-link-unlinked',
+  account: createBuyer,
+  path: '/agent-link',
+  states: ['loaded'],
 });
 declareScreen({
   name: 'agent-link-premium',

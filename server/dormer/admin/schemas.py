@@ -5,7 +5,7 @@ from pydantic import AwareDatetime, Field
 
 from dormer.admin.models import AdminActionKind
 from dormer.agents.models import AgentStatus
-from dormer.agents.schemas import AgentProfileResponse
+from dormer.agents.schemas import AgentProfileDetails
 from dormer.core.pagination import Page, PageQuery
 from dormer.core.schemas import RequestModel, ResponseModel
 from dormer.listings.enums import ModerationAction
@@ -31,7 +31,7 @@ class AdminAgentUpdate(RequestModel):
     )
 
 
-class AdminAgent(AgentProfileResponse):
+class AdminAgent(AgentProfileDetails):
     display_name: str
     phone: str
     email: str | None

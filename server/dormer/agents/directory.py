@@ -19,7 +19,7 @@ CODE_ATTEMPT_LIMITS = "10/minute;30/hour;60/day"
 PREMIUM_AGENT_COUNT = 3
 
 AGENT_COLUMNS = (
-    User.id,
+    AgentProfile.user_id,
     User.display_name,
     AgentProfile.brokerage,
     AgentProfile.license_no,
@@ -79,7 +79,7 @@ def rotate_premium_agents(buyer_id: UUID, set_id: UUID | None) -> list[AgentSumm
     last_index = db.session.scalar(
         select(func.max(AgentProfile.rotation_index)).where(AgentProfile.premium)
     )
-    indexes = {agent.id: index for index, agent in enumerate(agents, (last_index or 0) + 1)}
+    indexes = {agent.user_id: index for index, agent in enumerate(agents, (last_index or 0) + 1)}
     # Rows are updated in key order, so that concurrent rotations cannot deadlock.
     for agent_id, index in sorted(indexes.items()):
         db.session.execute(

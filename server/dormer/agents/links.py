@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from dormer.accounts.models import User
@@ -19,11 +19,12 @@ from dormer.agents.schemas import (
     LinkEvent,
 )
 from dormer.core.database import db
-from dormer.core.errors import ConflictError
+from dormer.core.errors import ConflictError, NotFoundError
 from dormer.core.events import emit_after_commit
+from dormer.core.idempotency import delete_responses_about
 from dormer.crm.events import queue_crm_event
 from dormer.crm.models import CrmEvent
-from dormer.notifications.models import NotificationKind
+from dormer.notifications.models import Notification, NotificationKind
 from dormer.notifications.service import NewNotification, create_notification
 
 LEAD_DESCRIPTIONS = {
@@ -48,7 +49,19 @@ def emit_link_event(link: AgentLink, *, has_access: bool) -> None:
     emit_after_commit(link.agent_id, "link.updated", event)
 
 
-def describe_current_link(buyer_id: UUID) -> AgentLinkResponse | None:
+def erase_client_copies(link: AgentLink) -> None:
+    """Delete what the agent could read about the buyer without passing the access check."""
+    db.session.execute(
+        delete(Notification).filter_by(user_id=link.agent_id, client_id=link.buyer_id)
+    )
+    delete_responses_about(link.buyer_id, user_id=link.agent_id)
+
+
+def build_no_link_error() -> NotFoundError:
+    return NotFoundError("agent_link_not_found", "The buyer has no linked agent")
+
+
+def describe_current_link(buyer_id: UUID) -> AgentLinkResponse:
     row = db.session.execute(
         select_open_links()
         .add_columns(*AGENT_COLUMNS, User.phone, User.email, GRANTS_ACCESS.label("has_access"))
@@ -57,17 +70,20 @@ def describe_current_link(buyer_id: UUID) -> AgentLinkResponse | None:
         .where(AgentLink.buyer_id == buyer_id)
     ).first()
     if row is None:
-        return None
+        raise build_no_link_error()
     return AgentLinkResponse(
         id=row.AgentLink.id,
+        buyer_id=buyer_id,
+        agent_id=row.AgentLink.agent_id,
         source=row.AgentLink.source,
+        state=row.AgentLink.state,
         since=row.AgentLink.since,
         is_paused=not row.has_access,
         agent=LinkedAgent.model_validate(row),
     )
 
 
-def link_agent(buyer: User, request: AgentLinkRequest) -> None:
+def link_agent(buyer: User, request: AgentLinkRequest) -> AgentLinkResponse:
     """Link the agent that `request` names. Naming the current agent again changes nothing."""
     if request.agent_id:
         agent, source = get_premium_agent(buyer.id, request.agent_id), LinkSource.PREMIUM_MATCH
@@ -75,16 +91,16 @@ def link_agent(buyer: User, request: AgentLinkRequest) -> None:
         agent, source = get_agent_by_code(buyer.id, request.agent_code or ""), LinkSource.CODE
     link_id = db.session.scalar(
         insert(AgentLink)
-        .values(buyer_id=buyer.id, agent_id=agent.id, source=source)
+        .values(buyer_id=buyer.id, agent_id=agent.user_id, source=source)
         .on_conflict_do_nothing()
         .returning(AgentLink.id)
     )
     if link_id:
         _announce_lead(buyer)
-        return
     current_link = describe_current_link(buyer.id)
-    if current_link is None or current_link.agent.id != agent.id:
+    if current_link.agent_id != agent.user_id:
         raise ConflictError("already_linked", "The buyer is linked to another agent; unlink first")
+    return current_link
 
 
 def _announce_lead(buyer: User) -> None:

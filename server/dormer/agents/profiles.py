@@ -3,19 +3,19 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import func, select
 
 from dormer.accounts.models import User
 from dormer.admin.alerts import notify_operators
 from dormer.agents.access import GRANTS_ACCESS
-from dormer.agents.links import emit_link_event, lock_agent_links
+from dormer.agents.links import emit_link_event, erase_client_copies, lock_agent_links
 from dormer.agents.models import AgentLink, AgentProfile, AgentStatus
 from dormer.agents.schemas import AgentProfileRequest, AgentProfileResponse
 from dormer.core.database import db
 from dormer.core.errors import NotFoundError
 from dormer.core.rate_limits import enforce_rate_limit
 from dormer.core.services import get_now
-from dormer.notifications.models import Notification
+from dormer.crm.models import CrmConnection
 
 # Without 0, 1, I, L and O, which people confuse when a code is read aloud or printed.
 AGENT_CODE_ALPHABET = "ABCDEFGHJKMNPQRSTUVWXYZ23456789"
@@ -42,7 +42,11 @@ def get_profile(agent_id: UUID, *, lock: bool = False) -> AgentProfile:
 
 
 def describe_profile(profile: AgentProfile) -> AgentProfileResponse:
-    statement = select(*AgentProfile.__table__.columns, CLIENT_COUNT.label("client_count"))
+    statement = select(
+        *AgentProfile.__table__.columns,
+        CLIENT_COUNT.label("client_count"),
+        CrmConnection.url.label("crm_url"),
+    ).outerjoin_from(AgentProfile, CrmConnection, CrmConnection.agent_id == AgentProfile.user_id)
     row = db.session.execute(statement.where(AgentProfile.user_id == profile.user_id)).one()
     return AgentProfileResponse.model_validate(row)
 
@@ -89,9 +93,5 @@ def set_status(
         return
     for link in lock_agent_links(profile.user_id):
         emit_link_event(link, has_access=has_access)
-    if not has_access:
-        db.session.execute(
-            delete(Notification).where(
-                Notification.user_id == profile.user_id, Notification.client_id.is_not(None)
-            )
-        )
+        if not has_access:
+            erase_client_copies(link)

@@ -3,10 +3,10 @@ from dormer.agents import client_routes, directory, links, profiles, unlinking
 from dormer.agents.schemas import (
     AgentCodeRequest,
     AgentLinkRequest,
+    AgentLinkResponse,
     AgentProfileRequest,
     AgentProfileResponse,
     AgentSummary,
-    CurrentAgentLink,
     PremiumAgentPage,
     PremiumAgentQuery,
 )
@@ -28,15 +28,13 @@ def put_agent_profile(body: AgentProfileRequest) -> AgentProfileResponse:
 
 
 @router.get("/agent-link", guard=require_buyer)
-def get_agent_link() -> CurrentAgentLink:
-    return CurrentAgentLink(link=links.describe_current_link(get_current_user().id))
+def get_agent_link() -> AgentLinkResponse:
+    return links.describe_current_link(get_current_user().id)
 
 
 @router.put("/agent-link", guard=require_buyer)
-def put_agent_link(body: AgentLinkRequest) -> CurrentAgentLink:
-    buyer = get_current_user()
-    links.link_agent(buyer, body)
-    return CurrentAgentLink(link=links.describe_current_link(buyer.id))
+def put_agent_link(body: AgentLinkRequest) -> AgentLinkResponse:
+    return links.link_agent(get_current_user(), body)
 
 
 @router.delete("/agent-link", guard=require_buyer)

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints, model_validator
 from pydantic_core import PydanticCustomError
 
-from dormer.agents.models import ActivityKind, AgentStatus, ClientBadge, LinkSource
+from dormer.agents.models import ActivityKind, AgentStatus, ClientBadge, LinkSource, LinkState
 from dormer.core.pagination import Page, PageQuery
 from dormer.core.schemas import QueryModel, RequestModel, ResponseModel
 from dormer.geo import load_zip_areas
@@ -55,7 +55,7 @@ class AgentProfileRequest(RequestModel):
     )
 
 
-class AgentProfileResponse(ResponseModel):
+class AgentProfileDetails(ResponseModel):
     user_id: UUID
     license_no: str
     license_state: str
@@ -69,10 +69,14 @@ class AgentProfileResponse(ResponseModel):
     client_count: int
 
 
+class AgentProfileResponse(AgentProfileDetails):
+    crm_url: str | None
+
+
 class AgentSummary(ResponseModel):
     """What a buyer sees of an agent before linking."""
 
-    id: UUID
+    user_id: UUID
     display_name: str
     brokerage: str
     license_no: str
@@ -110,14 +114,13 @@ class AgentLinkRequest(RequestModel):
 
 class AgentLinkResponse(ResponseModel):
     id: UUID
+    buyer_id: UUID
+    agent_id: UUID
     source: LinkSource
+    state: LinkState
     since: datetime
     is_paused: bool = Field(description="The agent is no longer approved, and sees nothing.")
     agent: LinkedAgent
-
-
-class CurrentAgentLink(ResponseModel):
-    link: AgentLinkResponse | None
 
 
 class LinkEvent(ResponseModel):

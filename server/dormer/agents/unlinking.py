@@ -5,14 +5,20 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from dormer.accounts.models import User
-from dormer.agents.links import emit_link_event, lock_agent_links, select_open_links
+from dormer.agents.links import (
+    build_no_link_error,
+    emit_link_event,
+    erase_client_copies,
+    lock_agent_links,
+    select_open_links,
+)
 from dormer.agents.models import AgentLink, ClientActivity, LinkState
 from dormer.core.database import db
-from dormer.core.errors import NotFoundError
 from dormer.core.idempotency import IdempotencyRecord
 from dormer.core.services import get_now
 from dormer.deals.schemas import UnlinkEffects
 from dormer.deals.unlinking import close_link_deals, preview_unlink
+from dormer.messages.threads import format_thread_id
 from dormer.notifications.models import Notification, NotificationKind
 from dormer.notifications.service import NewNotification, create_notification
 
@@ -20,7 +26,7 @@ from dormer.notifications.service import NewNotification, create_notification
 def list_unlink_effects(buyer_id: UUID) -> UnlinkEffects:
     link = db.session.scalar(select_open_links().where(AgentLink.buyer_id == buyer_id))
     if link is None:
-        raise NotFoundError("agent_link_not_found", "The buyer has no linked agent")
+        raise build_no_link_error()
     return preview_unlink(link)
 
 
@@ -55,10 +61,10 @@ def _end_link(link: AgentLink) -> None:
     link.last_activity_property_id = None
     link.badges = []
     db.session.execute(delete(ClientActivity).where(ClientActivity.link_id == link.id))
+    erase_client_copies(link)
+    # These quote the agent's messages, and open a thread that has ended.
     db.session.execute(
-        delete(Notification).where(
-            Notification.user_id == link.agent_id, Notification.client_id == link.buyer_id
-        )
+        delete(Notification).filter_by(user_id=link.buyer_id, ref_id=format_thread_id(link))
     )
     # A stored response would be returned to a repeated request without an access check.
     db.session.execute(

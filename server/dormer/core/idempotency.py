@@ -56,6 +56,16 @@ def run_once(user_id: UUID, key: str, run_write: Callable[[], str]) -> str:
     return record.response_body
 
 
+def delete_responses_about(subject_id: UUID, *, user_id: UUID) -> None:
+    """Delete the responses to `user_id` that hold `subject_id`, so that a replay runs anew."""
+    db.session.execute(
+        delete(IdempotencyRecord).where(
+            IdempotencyRecord.user_id == user_id,
+            IdempotencyRecord.response_body.contains(str(subject_id)),
+        )
+    )
+
+
 @periodic_task(crontab(minute="17"))
 def delete_expired_records() -> None:
     db.session.execute(

@@ -4,6 +4,7 @@ from dormer.accounts.models import Role
 from dormer.agents.models import AgentStatus
 from tests.accounts.factories import UserFactory
 from tests.agents.factories import AgentFactory
+from tests.crm.factories import CrmConnectionFactory
 
 PROFILE = {
     "licenseNo": "475.123456",
@@ -98,7 +99,7 @@ def test_profile_counts_active_clients(agent_client, link):
 def test_changing_the_license_pauses_the_buyers_link(agent_client, buyer_client, link):
     edit_profile(agent_client, licenseNo="999")
 
-    assert buyer_client.get("/agent-link").json["link"]["isPaused"] is True
+    assert buyer_client.get("/agent-link").json["isPaused"] is True
 
 
 def test_changing_the_license_removes_inbox_entries_about_clients(agent_client, buyer_client):
@@ -107,3 +108,9 @@ def test_changing_the_license_removes_inbox_entries_about_clients(agent_client, 
     edit_profile(agent_client, licenseNo="999")
 
     assert agent_client.get("/notifications").json["items"] == []
+
+
+def test_profile_has_the_crm_url(agent, agent_client):
+    connection = CrmConnectionFactory(agent_id=agent.id, url="https://crm.test/events")
+
+    assert agent_client.get("/me/agent-profile").json["crmUrl"] == connection.url

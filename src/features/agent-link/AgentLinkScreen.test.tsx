@@ -7,6 +7,7 @@ import { createAgentLink } from '../../../test/agentFactories';
 import { pressButton } from '../../../test/forms';
 
 const link = createAgentLink();
+const noLink = createProblem(404, 'agent_link_not_found');
 
 async function submitCode(code: string) {
   await userEvent.paste(await screen.findByLabelText('Agent code'), code);
@@ -15,14 +16,14 @@ async function submitCode(code: string) {
 
 function stubLinking() {
   return stubApi('put', '/agent-link', () => {
-    stubApi('get', '/agent-link', { link });
-    return { link };
+    stubApi('get', '/agent-link', link);
+    return link;
   });
 }
 
 describe('without an agent', () => {
   beforeEach(() => {
-    stubApi('get', '/agent-link', { link: null });
+    stubApi('get', '/agent-link', noLink);
     stubApi('post', '/agent-link/code-lookups', link.agent);
   });
 
@@ -88,7 +89,7 @@ describe('without an agent', () => {
 
     await pressButton('Link and share');
 
-    await waitFor(() => expect(requests[0]?.body).toEqual({ agentId: link.agent.id }));
+    await waitFor(() => expect(requests[0]?.body).toEqual({ agentId: link.agentId }));
   });
 
   test('an area without premium agents says so', async () => {
@@ -103,7 +104,7 @@ describe('without an agent', () => {
 
 describe('with an agent', () => {
   beforeEach(() => {
-    stubApi('get', '/agent-link', { link });
+    stubApi('get', '/agent-link', link);
     stubApi('get', '/agent-link/unlink-effects', {
       openShowingCount: 2,
       openOfferCount: 0,
@@ -122,7 +123,7 @@ describe('with an agent', () => {
   });
 
   test('confirming unlinks', async () => {
-    stubApi('delete', '/agent-link', () => void stubApi('get', '/agent-link', { link: null }));
+    stubApi('delete', '/agent-link', () => void stubApi('get', '/agent-link', noLink));
     await renderRoute('/agent-link');
     await pressButton('Unlink agent');
 
@@ -132,7 +133,7 @@ describe('with an agent', () => {
   });
 
   test('a paused link is explained and offers no messaging', async () => {
-    stubApi('get', '/agent-link', { link: { ...link, isPaused: true } });
+    stubApi('get', '/agent-link', { ...link, isPaused: true });
     await renderRoute('/agent-link');
 
     expect(await screen.findByText('Sharing is paused')).toBeOnTheScreen();

@@ -26,7 +26,7 @@ export function AgentLinkScreen() {
   return (
     <FormScreen title={t`Your agent`} backFallback="/profile">
       <QueryView query={linkQuery} skeleton={<SkeletonRows count={2} />}>
-        {({ link }) =>
+        {(link) =>
           link ? (
             <LinkedAgent link={link} />
           ) : (

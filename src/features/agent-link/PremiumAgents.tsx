@@ -31,13 +31,13 @@ function PremiumAgentCards({ setId, onChoose }: PremiumAgentsProps & { setId?: s
           {items.map((agent) => {
             const agentName = agent.displayName;
             return (
-              <Card key={agent.id} className="gap-4">
+              <Card key={agent.userId} className="gap-4">
                 <AgentIdentity agent={agent} />
                 <Button
                   label={t`Choose`}
                   accessibilityLabel={t`Choose ${agentName}`}
                   variant="tinted"
-                  onPress={() => onChoose({ agent, request: { agentId: agent.id } })}
+                  onPress={() => onChoose({ agent, request: { agentId: agent.userId } })}
                 />
               </Card>
             );

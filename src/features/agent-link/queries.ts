@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import {
   api,
+  hasErrorCode,
   invalidateQueryKeys,
   queryClient,
   unwrapResponse,
@@ -23,19 +24,24 @@ export const errorMessages: ErrorMessages = {
   already_linked: msg`You already have an agent. Unlink them first.`,
 };
 
-function storeLink(current: Schemas['CurrentAgentLink']): void {
-  queryClient.setQueryData(LINK_KEY, current);
+function storeLink(link: AgentLink | null): void {
+  queryClient.setQueryData(LINK_KEY, link);
   // The socket may be down, and then the event does not arrive.
   void invalidateQueryKeys(...STALE_KEYS_BY_EVENT['link.updated']);
 }
 
-/** `data.link` is null while the buyer has no agent. */
+async function fetchLink(): Promise<AgentLink | null> {
+  try {
+    return await unwrapResponse(api.GET('/agent-link'));
+  } catch (error) {
+    if (hasErrorCode(error, 'agent_link_not_found')) return null;
+    throw error;
+  }
+}
+
+/** `data` is null while the buyer has no agent. */
 export function useAgentLinkQuery({ enabled = true } = {}) {
-  return useQuery({
-    queryKey: LINK_KEY,
-    queryFn: () => unwrapResponse(api.GET('/agent-link')),
-    enabled,
-  });
+  return useQuery({ queryKey: LINK_KEY, queryFn: fetchLink, enabled });
 }
 
 export function usePremiumAgentsQuery(setId: string | undefined) {
@@ -72,6 +78,6 @@ export function useUnlinkEffectsMutation() {
 export function useUnlinkAgentMutation() {
   return useApiMutation({
     send: (_: void, headers) => unwrapResponse(api.DELETE('/agent-link', { headers })),
-    onSuccess: () => storeLink({ link: null }),
+    onSuccess: () => storeLink(null),
   });
 }

@@ -12,7 +12,7 @@ interface NoThreadsProps {
 export function NoThreads({ search, onLinkAgent }: NoThreadsProps) {
   const { t } = useLingui();
   const isBuyer = useCurrentUser().role === 'buyer';
-  const isPaused = useAgentLinkQuery({ enabled: isBuyer }).data?.link?.isPaused;
+  const isPaused = useAgentLinkQuery({ enabled: isBuyer }).data?.isPaused;
 
   if (search) {
     return (

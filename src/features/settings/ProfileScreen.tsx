@@ -11,7 +11,7 @@ import { SettingsLayout } from './SettingsLayout';
 
 function AgentRow() {
   const { t } = useLingui();
-  const link = useAgentLinkQuery().data?.link;
+  const link = useAgentLinkQuery().data;
   return (
     <GroupedRow
       icon="people-outline"

@@ -14,7 +14,7 @@ async function turnOff(name: string) {
 
 test('Profile names the linked agent', async () => {
   const link = createAgentLink();
-  stubApi('get', '/agent-link', { link });
+  stubApi('get', '/agent-link', link);
   await renderRoute('/profile');
 
   expect(await screen.findByText(link.agent.displayName)).toBeOnTheScreen();

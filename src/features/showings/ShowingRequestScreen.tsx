@@ -32,7 +32,7 @@ function ShowingRequestForm({ property, setId }: { property: Property; setId?: s
   const [note, setNote] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const { allowLeave } = useDiscardGuard(slots.length > 0 || note !== '');
-  const agentName = useAgentLinkQuery().data?.link?.agent.displayName;
+  const agentName = useAgentLinkQuery().data?.agent.displayName;
   const mutation = useRequestShowingMutation();
 
   async function submitRequest() {
