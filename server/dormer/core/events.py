@@ -21,7 +21,6 @@ EventName = Literal[
     "crm.updated",
     "letter.updated",
     "link.updated",
-    "matches.updated",
 ]
 
 

@@ -193,6 +193,7 @@ def upgrade() -> None:
         sa.Column("home_lat", sa.Double(), nullable=True),
         sa.Column("home_lng", sa.Double(), nullable=True),
         sa.Column("muted_notification_kinds", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
     )
