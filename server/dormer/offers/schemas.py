@@ -1,4 +1,5 @@
 from datetime import date
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
@@ -16,6 +17,7 @@ from dormer.deals.schemas import (
     TimelineEntry,
 )
 from dormer.offers.models import Contingency, Financing, OfferState
+from dormer.preferences.schemas import Unique
 
 
 class OfferPath(RequestModel):
@@ -27,7 +29,9 @@ class OfferTerms(RequestModel):
     earnest: int = Field(ge=0, le=MAX_AMOUNT)
     financing: Financing
     closing_date: CalendarDate
-    contingencies: list[Contingency] = Field(default=[], max_length=len(Contingency))
+    contingencies: Annotated[list[Contingency], Unique] = Field(
+        default=[], max_length=len(Contingency)
+    )
     note: DealNote = ""
 
     @field_validator("earnest")
@@ -36,11 +40,6 @@ class OfferTerms(RequestModel):
         if earnest > info.data.get("price", MAX_AMOUNT):
             raise PydanticCustomError("earnest_above_price", "earnest must not exceed price")
         return earnest
-
-    @field_validator("contingencies")
-    @classmethod
-    def remove_duplicates(cls, contingencies: list[Contingency]) -> list[Contingency]:
-        return list(dict.fromkeys(contingencies))
 
 
 class OfferRequest(OfferTerms):
