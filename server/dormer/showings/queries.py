@@ -54,7 +54,12 @@ def _find_overlaps(showings: Sequence[Showing], viewer: User) -> dict[UUID, list
         return {}
     confirmed_showings = db.session.execute(
         select_deals(Showing, viewer)
-        .with_only_columns(Showing.id, Buyer.display_name, Showing.confirmed_slot)
+        .with_only_columns(
+            Showing.id.label("showing_id"),
+            Showing.buyer_id,
+            Buyer.display_name.label("buyer_name"),
+            Showing.confirmed_slot,
+        )
         .where(
             Showing.state == ShowingState.CONFIRMED,
             Showing.confirmed_slot.between(min(slots) - DURATION, max(slots) + DURATION),
@@ -63,10 +68,10 @@ def _find_overlaps(showings: Sequence[Showing], viewer: User) -> dict[UUID, list
     ).all()
     return {
         showing.id: [
-            SlotOverlap(slot=slot, showing_id=other_id, buyer_name=name, confirmed_slot=other_slot)
+            SlotOverlap(slot=slot, **other._asdict())
             for slot in _list_open_slots(showing)
-            for other_id, name, other_slot in confirmed_showings
-            if other_slot and abs(other_slot - slot) < DURATION and other_id != showing.id
+            for other in confirmed_showings
+            if abs(other.confirmed_slot - slot) < DURATION and other.showing_id != showing.id
         ]
         for showing in showings
     }

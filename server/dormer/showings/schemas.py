@@ -38,6 +38,7 @@ class SlotOverlap(ResponseModel):
 
     slot: datetime
     showing_id: UUID
+    buyer_id: UUID
     buyer_name: str
     confirmed_slot: datetime
 

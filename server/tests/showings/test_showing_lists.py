@@ -66,3 +66,18 @@ def test_schedule_takes_a_fixed_number_of_queries(agent, agent_client):
         ShowingFactory(link=AgentLinkFactory(agent_id=agent.id), state=ShowingState.CONFIRMED)
 
     assert agent_client.get("/showings").query_count == 5
+
+
+def test_replay_does_not_name_an_overlapping_former_client(
+    agent, agent_client, buyer, buyer_client, link
+):
+    ShowingFactory(link=link, state=ShowingState.CONFIRMED)
+    request = ShowingFactory(link=AgentLinkFactory(agent_id=agent.id))
+    path, headers = f"/showings/{request.id}/transitions", {"Idempotency-Key": "1"}
+    body = {"state": "confirmed", "confirmedSlot": SLOT.isoformat()}
+    agent_client.post(path, body, headers=headers)
+    buyer_client.delete("/agent-link")
+
+    response = agent_client.post(path, body, headers=headers)
+
+    assert f'"{buyer.display_name}"' not in response.text

@@ -34,7 +34,9 @@ test('a request on the second page is listed without scrolling', async () => {
 
 test('an overlap names the other client and time', async () => {
   const slot = createSlot(16, 10);
-  const overlaps = [{ slot, confirmedSlot: slot, showingId: 'other', buyerName: 'Sam Ito' }];
+  const overlaps = [
+    { slot, confirmedSlot: slot, showingId: 'other', buyerId: 'buyer-2', buyerName: 'Sam Ito' },
+  ];
   stubApi('get', '/showings', createPage([createShowing({ overlaps })]));
 
   await renderRoute('/schedule', 'agent');
