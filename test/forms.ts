@@ -11,7 +11,7 @@ export async function fillFields(textsByLabel: Record<string, string>) {
 }
 
 export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name });
+  const button = await screen.findByRole('button', { name, disabled: false });
   await act(async () => void fireEvent.press(button));
 }
 

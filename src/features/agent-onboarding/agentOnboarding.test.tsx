@@ -1,14 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createProblem, emitSocketEvent, renderRoute, stubApi } from '../../../test';
 import { createAgentProfile } from '../../../test/agentFactories';
-import { pressButton } from '../../../test/forms';
+import { fillFields, pressButton } from '../../../test/forms';
 
 const pendingProfile = createAgentProfile({ status: 'pending' });
-
-async function fillField(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
 
 describe('a new agent', () => {
   beforeEach(async () => {
@@ -17,10 +13,12 @@ describe('a new agent', () => {
   });
 
   async function fillForm() {
-    await fillField('License number', '475.168204');
-    await fillField('State', 'il');
-    await fillField('Brokerage', 'Lakeshore Realty');
-    await fillField('Where you work', '60614');
+    await fillFields({
+      'License number': '475.168204',
+      State: 'il',
+      Brokerage: 'Lakeshore Realty',
+      'Where you work': '60614',
+    });
     await pressButton(/60614/);
   }
 
@@ -79,7 +77,7 @@ test('an approved agent is warned before changing the license', async () => {
   stubApi('get', '/me/agent-profile', createAgentProfile());
   const requests = stubApi('put', '/me/agent-profile', pendingProfile);
   await renderRoute('/agent-onboarding', 'agent');
-  await fillField('License number', '999');
+  await fillFields({ 'License number': '999' });
 
   await pressButton('Save');
 

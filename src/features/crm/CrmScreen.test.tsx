@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createPage, createProblem, renderRoute, stubApi } from '../../../test';
+import { pressButton } from '../../../test/forms';
 import type { CrmDelivery } from './queries';
 
 const connection = {
@@ -23,10 +24,6 @@ const failedDelivery: CrmDelivery = {
   lastStatusCode: 500,
   createdAt: '2027-01-04T15:00:00Z',
 };
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function connectTo(url: string) {
   stubApi('get', '/me/crm', { ...connection, crmUrl: null });

@@ -2,9 +2,8 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api';
 import { DealPlaceholder } from '@/features/deals/DealDetail';
-import { Button, confirmAction, EmptyState, PagedList, Screen, showToast, Text } from '@/ui';
+import { Button, confirmAction, EmptyState, PagedList, Screen, showErrorToast, Text } from '@/ui';
 
 import { ConnectionCard } from './ConnectionCard';
 import { CrmForm } from './CrmForm';
@@ -41,7 +40,7 @@ function DeliveryLog({ connection }: { connection: CrmConnection }) {
     });
     if (!isConfirmed) return;
     disconnectMutation.mutate(undefined, {
-      onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+      onError: (error) => showErrorToast(error),
     });
   }
 

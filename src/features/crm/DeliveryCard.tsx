@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api';
 import { formatRelativeTime, formatTime } from '@/lib';
-import { Badge, Button, Card, IconCircle, showToast, Text } from '@/ui';
+import { Badge, Button, Card, IconCircle, showErrorToast, Text } from '@/ui';
 
 import { crmErrorMessages, deliveryStatuses, describeFailure, eventStyles } from './labels';
 import { useRetryDeliveryMutation, type CrmDelivery } from './queries';
@@ -24,8 +23,7 @@ export function DeliveryCard({
 
   function retryDelivery() {
     retryMutation.mutate(id, {
-      onError: (error) =>
-        showToast({ message: getErrorMessage(error, crmErrorMessages), tone: 'danger' }),
+      onError: (error) => showErrorToast(error, crmErrorMessages),
     });
   }
 

@@ -11,7 +11,7 @@ import {
   Card,
   EmptyState,
   IconButton,
-  QueryView,
+  PlaceholderScreen,
   Screen,
   ScrollBody,
   Section,
@@ -31,8 +31,23 @@ interface DealPlaceholderProps {
 }
 
 /** The screen of a showing, an offer or their forms while it loads or cannot. */
-export function DealPlaceholder({ title, query: { error, refetch } }: DealPlaceholderProps) {
+export function DealPlaceholder({ title, query }: DealPlaceholderProps) {
   const { t } = useLingui();
+  if (hasErrorStatus(query.error, 403, 404)) {
+    return (
+      <Screen title={title}>
+        <ScrollBody>
+          <EmptyState
+            icon="eye-off-outline"
+            tone="neutral"
+            title={t`No longer available`}
+            message={t`It was removed, or it isn’t shared with you anymore.`}
+          />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
   const skeleton = (
     <View className="gap-4">
       <Skeleton className="h-36 rounded-lg" />
@@ -40,25 +55,7 @@ export function DealPlaceholder({ title, query: { error, refetch } }: DealPlaceh
       <Skeleton className="h-52 rounded-lg" />
     </View>
   );
-
-  return (
-    <Screen title={title}>
-      <ScrollBody>
-        {hasErrorStatus(error, 403, 404) ? (
-          <EmptyState
-            icon="eye-off-outline"
-            tone="neutral"
-            title={t`No longer available`}
-            message={t`It was removed, or it isn’t shared with you anymore.`}
-          />
-        ) : (
-          <QueryView query={{ data: undefined, error, refetch }} skeleton={skeleton}>
-            {() => null}
-          </QueryView>
-        )}
-      </ScrollBody>
-    </Screen>
-  );
+  return <PlaceholderScreen title={title} query={query} skeleton={skeleton} />;
 }
 
 interface DealDetailProps extends PropsWithChildren {

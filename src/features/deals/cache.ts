@@ -1,13 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import {
-  getErrorMessage,
-  hasErrorStatus,
-  invalidateQueryKeys,
-  queryClient,
-  type PagedData,
-} from '@/api';
-import { showToast } from '@/ui';
+import { hasErrorStatus, invalidateQueryKeys, queryClient, type PagedData } from '@/api';
+import { showErrorToast } from '@/ui';
 
 import { dealErrorMessages } from './errorMessages';
 import type { Deal } from './types';
@@ -48,6 +42,6 @@ export function storeDeal(collection: Collection, deal: Deal): void {
 
 /** Shows why a transition failed, and fetches the state that the other side may have set. */
 export function reportFailedTransition(collection: Collection, error: Error): void {
-  showToast({ message: getErrorMessage(error, dealErrorMessages), tone: 'danger' });
+  showErrorToast(error, dealErrorMessages);
   refreshDeals(collection);
 }

@@ -1,8 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { createPage, createProblem, emitSocketEvent, renderRoute, stubApi } from '../../../test';
 import { createClient } from '../../../test/agentFactories';
 import { createLetter, createOffer, createShowing } from '../../../test/dealFactories';
+import { pressButton } from '../../../test/forms';
 
 const client = createClient();
 
@@ -15,10 +17,6 @@ function stubLetter(letter = createLetter({ buyerId: client.buyerId })) {
   stubApi('get', '/clients/{buyerId}/approval-letter/summary', { letter });
   stubApi('get', '/clients/{buyerId}/approval-letter', { ...letter, imageData: 'AAAA' });
   return letter;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 test('the Showings tab asks the agent to confirm a request', async () => {
@@ -58,6 +56,20 @@ test('a rejection carries its reason', async () => {
   await pressButton('Reject letter');
 
   await waitFor(() => expect(requests[0]?.body.rejectReason).toBe('The photo is hard to read'));
+});
+
+test('after a rejection, the sheet closes before the viewer that presents it', async () => {
+  const letter = stubLetter();
+  stubApi('post', '/approval-letters/{letterId}/transitions', { ...letter, state: 'rejected' });
+  await openTab('letter');
+  await pressButton('Review letter');
+  await pressButton('Reject');
+  await pressButton('The photo is hard to read');
+
+  await pressButton('Reject letter');
+
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1), { interval: 5 });
+  await waitFor(() => expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0));
 });
 
 test('a letter that changes while it is open is not verified unseen', async () => {

@@ -43,6 +43,13 @@ function ClientLetter({ letter }: { letter: LetterSummary }) {
   const [openedLetter, setOpenedLetter] = useState<Letter>();
   const awaitsReview = letter.state === 'uploaded';
   const closeLetter = () => setOpenedLetter(undefined);
+  // Fixed on opening, because the review must stay mounted until its sheet has closed.
+  const [isReviewing, setIsReviewing] = useState(false);
+
+  function openLetter(letterWithImage: Letter | undefined): void {
+    setOpenedLetter(letterWithImage);
+    setIsReviewing(awaitsReview);
+  }
 
   return (
     <View className="gap-3">
@@ -51,13 +58,13 @@ function ClientLetter({ letter }: { letter: LetterSummary }) {
         <Button
           label={t`Review letter`}
           disabled={!imageQuery.data}
-          onPress={() => setOpenedLetter(imageQuery.data)}
+          onPress={() => openLetter(imageQuery.data)}
         />
       )}
-      <StoredLetterImage query={imageQuery} onOpen={setOpenedLetter} />
+      <StoredLetterImage query={imageQuery} onOpen={openLetter} />
       {openedLetter && (
         <LetterViewer imageData={openedLetter.imageData} onClose={closeLetter}>
-          {awaitsReview && <LetterReview letter={openedLetter} onDone={closeLetter} />}
+          {isReviewing && <LetterReview letter={openedLetter} onDone={closeLetter} />}
         </LetterViewer>
       )}
     </View>

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { CameraView } from 'expo-camera';
+import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,6 +33,7 @@ export function LetterCamera({ onCapture, onError, onClose }: LetterCameraProps)
 
   return (
     <ModalWindow animationType="fade" onClose={onClose}>
+      <StatusBar style="light" />
       <View
         className="flex-1 bg-black"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}

@@ -3,7 +3,16 @@ import { useState } from 'react';
 
 import { getErrorMessage, hasErrorStatus, type Schemas } from '@/api';
 import { formatDate, formatPrice } from '@/lib';
-import { ActionBar, Button, Chip, ChipRow, Sheet, showToast, TextField } from '@/ui';
+import {
+  ActionBar,
+  Button,
+  Chip,
+  ChipRow,
+  Sheet,
+  showErrorToast,
+  showToast,
+  TextField,
+} from '@/ui';
 
 import { letterErrorMessages } from './labels';
 import { useReviewLetterMutation, type Letter } from './queries';
@@ -18,6 +27,7 @@ export function LetterReview({ letter, onDone }: LetterReviewProps) {
   const { t } = useLingui();
   const mutation = useReviewLetterMutation(letter);
   const [isRejecting, setIsRejecting] = useState(false);
+  const [isFinished, setIsFinished] = useState(false);
   const [reason, setReason] = useState('');
   const { lender } = letter;
   const [amount, date] = [formatPrice(letter.amount), formatDate(letter.expiresOn)];
@@ -32,9 +42,12 @@ export function LetterReview({ letter, onDone }: LetterReviewProps) {
     } catch (error) {
       // After any other failure the letter stays open for another try.
       if (!hasErrorStatus(error, 404, 409)) return;
-      showToast({ message: getErrorMessage(error, letterErrorMessages), tone: 'danger' });
+      showErrorToast(error, letterErrorMessages);
     }
-    onDone();
+    if (review.state === 'verified') return onDone();
+    // On iOS, a modal that unmounts while it presents another stays on screen.
+    setIsFinished(true);
+    setIsRejecting(false);
   }
 
   return (
@@ -54,7 +67,8 @@ export function LetterReview({ letter, onDone }: LetterReviewProps) {
         visible={isRejecting}
         title={t`Reject this letter`}
         subtitle={t`Tell your client what to fix.`}
-        onClose={() => setIsRejecting(false)}
+        onClose={() => !mutation.isPending && setIsRejecting(false)}
+        onClosed={() => isFinished && onDone()}
         footer={
           <Button
             label={t`Reject letter`}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
@@ -6,6 +6,7 @@ import { mmkv } from '@/storage/storedValue';
 
 import { device, renderRoute, stubApi } from '../../../test';
 import { createLetter } from '../../../test/dealFactories';
+import { pressButton } from '../../../test/forms';
 import { MAX_BASE64_LENGTH } from './compressImage';
 
 jest.mock('expo-image-manipulator', () => jest.requireActual('../../../test/fakeImageManipulator'));
@@ -16,10 +17,6 @@ jest.mock('expo-camera', () => ({
 }));
 
 const STORED_IMAGE_DATA = 'U3RvcmVkSW1hZ2U=';
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openEmptyForm() {
   stubApi('get', '/approval-letter/summary', { letter: null });

@@ -3,10 +3,17 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api';
 import { DealPlaceholder } from '@/features/deals/DealDetail';
 import { LETTER_HREF } from '@/features/deals/prerequisites';
-import { ActionBar, Button, confirmAction, IconButton, Screen, ScrollBody, showToast } from '@/ui';
+import {
+  ActionBar,
+  Button,
+  confirmAction,
+  IconButton,
+  Screen,
+  ScrollBody,
+  showErrorToast,
+} from '@/ui';
 
 import { LetterFacts, StoredLetterImage } from './LetterDetails';
 import { LetterForm } from './LetterForm';
@@ -49,7 +56,7 @@ function OwnLetter({ letter }: { letter: LetterSummary }) {
     });
     if (!isConfirmed) return;
     deleteMutation.mutate(undefined, {
-      onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+      onError: (error) => showErrorToast(error),
     });
   }
 

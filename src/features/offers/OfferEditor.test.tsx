@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { createPage, createProblem, device, renderRoute, stopApp, stubApi } from '../../../test';
 import { createHome, createLetter, createOffer, stubHome } from '../../../test/dealFactories';
+import { pressButton } from '../../../test/forms';
 
 function stubSaving() {
   return stubApi('post', '/offers', ({ body }) => createOffer(body));
@@ -12,10 +13,6 @@ async function openStarter(price: string) {
   const home = stubHome(createHome({ price: 500_000 }));
   await renderRoute(`/offers/new?propertyId=${home.id}`);
   fireEvent.changeText(await screen.findByLabelText('Offer price'), price);
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('the price is compared with the list price and the letter', async () => {

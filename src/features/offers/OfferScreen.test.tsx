@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Offer } from '@/features/deals/types';
 
 import { renderRoute, stubApi } from '../../../test';
 import { createOffer } from '../../../test/dealFactories';
+import { pressButton } from '../../../test/forms';
 
 const AGENT_NEXT_STATES: Offer['state'][] = ['reviewing', 'sent', 'accepted', 'rejected'];
 
@@ -12,10 +13,6 @@ async function openOffer(offer: Offer, role: 'buyer' | 'agent') {
   await renderRoute(`/offers/${offer.id}`, role);
   await screen.findByText('Progress');
   return stubApi('post', '/offers/{offerId}/transitions', offer);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('the agent sees a draft without its form', async () => {
