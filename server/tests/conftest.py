@@ -20,6 +20,7 @@ from dormer.core.rate_limits import RateLimiter
 from dormer.core.services import Services
 from dormer.core.settings import Settings
 from tests.accounts.factories import FAST_HASH_METHOD, UserFactory
+from tests.agents.factories import AgentFactory, AgentLinkFactory
 from tests.api_client import ApiClient, issue_token
 from tests.clock import FakeClock
 from tests.fit.fake_scorer import FakeFitScorer
@@ -108,6 +109,21 @@ def buyer(app):
 @pytest.fixture
 def buyer_client(sign_in, buyer):
     return sign_in(buyer)
+
+
+@pytest.fixture
+def agent(app):
+    return AgentFactory(display_name="Dana Agent")
+
+
+@pytest.fixture
+def agent_client(sign_in, agent):
+    return sign_in(agent)
+
+
+@pytest.fixture
+def link(buyer, agent):
+    return AgentLinkFactory(buyer_id=buyer.id, agent_id=agent.id)
 
 
 @pytest.fixture

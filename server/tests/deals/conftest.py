@@ -1,1 +1,1 @@
-from tests.deals.fixtures import agent, agent_client, home, link, receiver  # noqa: F401
+from tests.deals.fixtures import home, receiver  # noqa: F401

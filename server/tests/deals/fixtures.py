@@ -1,25 +1,9 @@
-"""A linked buyer and agent and a home, for the packages that involve all three."""
+"""Fixtures that the tests of showings, offers, letters and CRM events share."""
 
 import pytest
 
-from tests.agents.factories import AgentFactory, AgentLinkFactory
 from tests.core.receiver import run_receiver
 from tests.listings.factories import PropertyFactory
-
-
-@pytest.fixture
-def agent(app):
-    return AgentFactory(display_name="Dana Agent")
-
-
-@pytest.fixture
-def agent_client(sign_in, agent):
-    return sign_in(agent)
-
-
-@pytest.fixture
-def link(buyer, agent):
-    return AgentLinkFactory(buyer_id=buyer.id, agent_id=agent.id)
 
 
 @pytest.fixture
