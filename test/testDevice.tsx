@@ -49,6 +49,7 @@ export function createTestDevice() {
     ),
     shareFile: jest.fn(async (_file) => {}),
     shareText: jest.fn(async (_message) => {}),
+    deleteSharedFiles: jest.fn(),
     deleteTemporaryFile: jest.fn(),
     openSettings: jest.fn(async () => {}),
   } satisfies Device;

@@ -72,6 +72,7 @@ export const previewDevice: Device = {
     return 'saved';
   },
   shareFile: async (file) => downloadFile(file),
+  deleteSharedFiles: () => {},
   deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
   shareText: async (message) => console.info('Shared text', message),
   openSettings: async () => localStorage.removeItem('preview.pushPermission'),

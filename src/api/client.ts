@@ -55,11 +55,15 @@ export function startReachabilityProbe(): () => void {
 }
 
 async function sendRequest(request: Request): Promise<Response> {
-  const { token } = useSession.getState();
+  const { token, user } = useSession.getState();
   const usesSession = token !== undefined && !request.headers.has('Authorization');
   if (usesSession) request.headers.set('Authorization', `Bearer ${token}`);
 
   const { response, body } = await fetchWithTimeout(request);
+  // The caller would store this response in the cache that the next account uses.
+  if (usesSession && useSession.getState().user?.id !== user?.id) {
+    throw new ApiError({ code: 'session_ended', status: 401 });
+  }
   if (response.ok) return new Response(body || null, { status: response.status });
 
   if (usesSession && response.status === 401) useSession.setState({ rejectedToken: token });

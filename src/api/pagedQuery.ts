@@ -1,5 +1,6 @@
 import {
   infiniteQueryOptions,
+  replaceEqualDeep,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
@@ -56,17 +57,21 @@ export function usePagedQuery<Result extends Page<unknown>>(options: PagedQueryO
   return { ...query, items, loadNextPage, refresh, isRefreshing };
 }
 
-/** Rewrites the items of each cached page of every paged query below `queryKey`. */
+/**
+ * Rewrites the items of each cached page of every paged query below `queryKey`. Unlike
+ * `setQueriesData`, it leaves a stale query stale, so that a local edit does not delay its refetch.
+ */
 export function updatePagedItems<Item>(
   queryKey: QueryKey,
   updateItems: (items: Item[], pageIndex: number) => Item[],
 ): void {
-  queryClient.setQueriesData<PagedData<Item>>({ queryKey }, (data) => {
-    if (!data?.pages) return undefined;
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const data = query.state.data as PagedData<Item> | null | undefined;
+    if (!data?.pages) continue;
     const pages = data.pages.map((page, pageIndex) => ({
       ...page,
       items: updateItems(page.items, pageIndex),
     }));
-    return { ...data, pages };
-  });
+    query.setState({ data: replaceEqualDeep(data, { ...data, pages }) });
+  }
 }

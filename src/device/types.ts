@@ -75,6 +75,8 @@ export interface Device {
   loadModel(assetModule: number): Promise<ModelSession>;
   addCalendarEvent(event: CalendarEvent): Promise<CalendarResult>;
   shareFile(file: TextFile): Promise<void>;
+  /** Deletes the copies that `shareFile` left on the phone. */
+  deleteSharedFiles(): void;
   /** Deletes a file that the camera, picker or manipulator left in the cache directory. */
   deleteTemporaryFile(uri: string): void;
   shareText(message: string): Promise<void>;

@@ -121,6 +121,34 @@ test('signing out leaves nothing of the account in storage or memory', async () 
   expect(queryClient.getQueryData(['homes'])).toBeUndefined();
 });
 
+test('a response that arrives after sign-out is not handed to its caller', async () => {
+  await startApp(createUser());
+  let sendResponse: (() => void) | undefined;
+  stubApi(
+    'get',
+    '/approval-letter/summary',
+    () =>
+      new Promise((resolve) => {
+        sendResponse = () => resolve({ letter: null });
+      }),
+  );
+  const call = api.GET('/approval-letter/summary');
+  await waitFor(() => expect(sendResponse).toBeDefined());
+
+  await act(signOut);
+  sendResponse?.();
+
+  await expect(call).rejects.toMatchObject({ code: 'session_ended' });
+});
+
+test('signing out deletes an exported data file', async () => {
+  await startApp(createUser());
+
+  await act(signOut);
+
+  expect(device.deleteSharedFiles).toHaveBeenCalled();
+});
+
 test('signing out stops the phone’s pushes', async () => {
   await startApp(createUser());
 

@@ -50,6 +50,7 @@ export async function signOut(): Promise<void> {
   await storedToken.remove();
   void getDevice().push.unregister();
   void revokeScheduledTokens();
+  getDevice().deleteSharedFiles();
 }
 
 /** Stores a user that the server returned. A late response for another account is ignored. */

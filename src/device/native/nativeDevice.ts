@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Asset } from 'expo-asset';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
@@ -17,6 +17,9 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 
 // A push can launch the app while the phone is locked; the item stays out of device transfers.
 const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+// On Android the receiving app may read a shared file long after the share sheet has closed.
+const sharedDirectory = new Directory(Paths.cache, 'shared');
 
 export const nativeDevice: Device = {
   apiUrl: getApiUrl(),
@@ -41,10 +44,14 @@ export const nativeDevice: Device = {
   },
 
   async shareFile({ name, mimeType, content }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
+    const file = new File(sharedDirectory, name);
+    file.create({ overwrite: true, intermediates: true });
     file.write(content);
     await shareAsync(file.uri, { mimeType });
+  },
+
+  deleteSharedFiles() {
+    if (sharedDirectory.exists) sharedDirectory.delete();
   },
 
   deleteTemporaryFile(uri) {
