@@ -20,8 +20,6 @@ export const STALE_KEYS_BY_EVENT = {
     ['approval-letter'],
     ['notifications'],
   ],
-  // A list of matches on screen reorders only on refresh, so Home handles this event itself.
-  'matches.updated': [],
 } satisfies Record<string, QueryKey[]>;
 
 export type ServerEventName = keyof typeof STALE_KEYS_BY_EVENT;

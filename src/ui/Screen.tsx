@@ -26,6 +26,12 @@ export function navigateBack(fallback: Href = '/'): void {
   else router.replace(fallback);
 }
 
+/** From a pushed screen, `router.navigate` would stack a second set of tabs. */
+export function navigateToTab(href: Href): void {
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}
+
 export interface HeaderProps {
   title?: string;
   subtitle?: string;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useCurrentUser } from '@/session';
+import { navigateToTab } from '@/ui';
 
 import { formatThreadId, useThreadsQuery } from './queries';
 
@@ -15,6 +16,6 @@ export function useOpenThread(): (buyerId?: string) => void {
   return (buyerId) => {
     if (user.role === 'agent' && buyerId) openThread(formatThreadId(buyerId, user.id));
     else if (user.role === 'buyer' && firstThread) openThread(firstThread.id);
-    else router.navigate('/messages');
+    else navigateToTab('/messages');
   };
 }

@@ -1,12 +1,8 @@
-import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useSearchText } from '@/ui';
 
 import { useThreadsQuery } from './queries';
 
-const DEBOUNCE_MS = 250;
-
 export function useThreadSearch() {
-  const [searchText, setSearchText] = useState('');
-  const [search] = useDebounce(searchText.trim(), DEBOUNCE_MS);
+  const { searchText, setSearchText, search } = useSearchText();
   return { searchText, setSearchText, search, query: useThreadsQuery(search) };
 }

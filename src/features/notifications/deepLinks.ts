@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import type { User } from '@/session';
+import { navigateToTab } from '@/ui';
 
 import type { Notification } from './queries';
 import { notificationReadWrite } from './queuedWrites';
@@ -35,8 +36,8 @@ export function openNotification(link: NotificationLink, role: User['role']): vo
   notificationReadWrite.enqueue({ ids: [link.id] });
   const path = getNotificationPath(link, role);
   if (!path) return;
-  // Navigating to a tab from a pushed screen would stack a second set of tabs.
+
   const isTab = TAB_PATHS.some((tabPath) => path.startsWith(tabPath));
-  if (isTab && router.canDismiss()) router.dismissTo(path);
+  if (isTab) navigateToTab(path);
   else router.navigate(path);
 }

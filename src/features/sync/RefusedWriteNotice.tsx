@@ -1,9 +1,11 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { describeRefusedWrite, discardWrite, useRefusedWrites } from '@/offline';
 import { Button, Notice, Sheet } from '@/ui';
+import { MODAL_DISMISSAL_MS } from '@/ui/NativeModal';
 import { useOverlayStore } from '@/ui/overlayStore';
 
 /** Lists the queued writes that the server refused. They stay stored until the user closes it. */
@@ -14,8 +16,11 @@ export function RefusedWriteNotice() {
   const isModalOpen = useOverlayStore(
     ({ hostIds, confirmation }) => hostIds.length > 1 || confirmation !== null,
   );
+  // Twice the dismissal, because a closing sheet may open the next modal after one.
+  const [wasModalOpen] = useDebounce(isModalOpen, 2 * MODAL_DISMISSAL_MS);
+  const canPresent = !isModalOpen && !wasModalOpen;
   const [step, setStep] = useState<'closed' | 'open' | 'closing'>('closed');
-  if (step === 'closed' && writes.length > 0 && !isModalOpen) setStep('open');
+  if (step === 'closed' && writes.length > 0 && canPresent) setStep('open');
 
   function discardShownWrites() {
     writes.forEach((write) => discardWrite(write.id));
