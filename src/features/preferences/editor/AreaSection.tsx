@@ -51,8 +51,8 @@ export function AreaSection({ form, hasNoListings }: AreaSectionProps) {
 
   function setCircle(circle: SearchCircle): void {
     const hasMoved = circle.centerLat !== centerLat || circle.centerLng !== centerLng;
-    const nearestCity = findNearestZip(circle.centerLat, circle.centerLng)?.detail ?? null;
-    setArea({ zips, ...circle, areaLabel: hasMoved ? nearestCity : areaLabel });
+    const centerLabel = findNearestZip(circle.centerLat, circle.centerLng)?.detail ?? null;
+    setArea({ zips, ...circle, areaLabel: hasMoved ? centerLabel : areaLabel });
   }
 
   function drawCircle(): void {
