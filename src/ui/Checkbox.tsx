@@ -11,10 +11,18 @@ interface CheckboxProps {
   subtitle?: string;
   value: boolean;
   onChange: (value: boolean) => void;
+  hasError?: boolean;
   className?: string;
 }
 
-export function Checkbox({ label, subtitle, value, onChange, className = '' }: CheckboxProps) {
+export function Checkbox({
+  label,
+  subtitle,
+  value,
+  onChange,
+  hasError,
+  className = '',
+}: CheckboxProps) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -29,7 +37,7 @@ export function Checkbox({ label, subtitle, value, onChange, className = '' }: C
       <View aria-hidden className="pointer-events-none">
         <NativeCheckbox
           value={value}
-          color={value ? colors.accent : colors.muted}
+          color={value ? colors.accent : colors[hasError ? 'danger' : 'muted']}
           style={{ width: 22, height: 22, borderRadius: radii.sm }}
         />
       </View>

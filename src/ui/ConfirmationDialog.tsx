@@ -1,6 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { useEffect } from 'react';
 import { Keyboard, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_MARGIN } from '@/theme';
 
 import { BulletList } from './BulletList';
 import { Button } from './Button';
@@ -21,11 +24,18 @@ export function ConfirmationDialog({
   destructive,
 }: ConfirmationOptions) {
   const { t } = useLingui();
+  const insets = useSafeAreaInsets();
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <NativeModal onClose={cancelConfirmation}>
-      <View className="flex-1 items-center justify-center px-6 py-16">
+      <View
+        className="flex-1 items-center justify-center px-4"
+        style={{
+          paddingTop: insets.top + SCREEN_MARGIN,
+          paddingBottom: insets.bottom + SCREEN_MARGIN,
+        }}
+      >
         <Pressable
           aria-hidden
           onPress={cancelConfirmation}
@@ -33,9 +43,9 @@ export function ConfirmationDialog({
         />
         <View
           role="alertdialog"
-          className="w-full max-w-96 shrink gap-5 rounded-2xl border border-border bg-surface p-6"
+          className="w-full max-w-[342px] shrink gap-5 rounded-2xl border border-border bg-surface p-6"
         >
-          <ScrollView className="grow-0" contentContainerClassName="gap-3">
+          <ScrollView persistentScrollbar className="grow-0" contentContainerClassName="gap-3">
             <Text variant="title2" accessibilityRole="header">
               {title}
             </Text>

@@ -46,8 +46,8 @@ export function SearchField({ label, value, onChange, ...fieldProps }: SearchFie
 }
 
 /** The text of a SearchField, and `search`: that text, trimmed, once typing pauses. */
-export function useSearchText() {
-  const [searchText, setSearchText] = useState('');
+export function useSearchText(initialText = '') {
+  const [searchText, setSearchText] = useState(initialText);
   const [search] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
   return { searchText, setSearchText, search };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { SCREEN_MARGIN, shadows } from '@/theme';
@@ -74,14 +74,16 @@ export function PillTabs<Value extends string | number>({
   const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
   const selectedOffset = offsets[value] ?? 0;
 
-  useEffect(() => {
+  const scrollToSelection = useCallback(() => {
     scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - 4 * SCREEN_MARGIN) });
   }, [selectedOffset]);
+  useEffect(scrollToSelection, [scrollToSelection]);
 
   return (
     <View role="tablist" className={className}>
       <ScrollView
         ref={scrollRef}
+        onContentSizeChange={scrollToSelection}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-2 px-4"

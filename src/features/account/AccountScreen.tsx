@@ -74,6 +74,7 @@ export function AccountScreen() {
           <GroupedRow
             icon="trash-outline"
             title={t`Delete account`}
+            destructive
             onPress={() => router.push('/account/delete')}
           />
         </GroupedList>

@@ -29,7 +29,6 @@ export function SignOutGroup() {
       <GroupedRow
         icon="log-out-outline"
         title={t`Sign out`}
-        destructive
         trailing={null}
         onPress={requestSignOut}
       />

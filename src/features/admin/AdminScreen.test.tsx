@@ -72,7 +72,7 @@ test('the switch makes an approved agent premium', async () => {
 
 test.each([
   ['active', 'Hide listing', 'hide'],
-  ['active', 'Clear', 'clear'],
+  ['active', 'Clear and keep', 'clear'],
   ['hidden', 'Restore listing', 'restore'],
 ] as const)('a listing that is %s offers “%s”', async (status, label, action) => {
   const property = createProperty({ status });

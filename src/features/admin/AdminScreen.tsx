@@ -35,7 +35,7 @@ export function AdminScreen() {
           label: [t(label), counts?.[name]].filter(Boolean).join(' · '),
         }))}
         value={tab.name}
-        onChange={(name) => router.setParams({ tab: name })}
+        onChange={(name) => router.setParams({ tab: name, agentName: undefined })}
       />
       <tab.Content />
     </Screen>

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -11,8 +12,9 @@ import { useAgentsQuery } from './queries';
 
 export function AgentsTab() {
   const { t } = useLingui();
-  const [status, setStatus] = useState<Schemas['AgentStatus']>('pending');
-  const { searchText, setSearchText, search } = useSearchText();
+  const { agentName } = useLocalSearchParams<{ agentName?: string }>();
+  const [status, setStatus] = useState<Schemas['AgentStatus']>(agentName ? 'approved' : 'pending');
+  const { searchText, setSearchText, search } = useSearchText(agentName);
   const [noteRequest, setNoteRequest] = useState<NoteRequest | null>(null);
   const isSearchable = status !== 'pending';
   const agentsQuery = useAgentsQuery(status, isSearchable ? search : '');

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -65,11 +66,18 @@ function ConductCard({ report, onRequestNote }: ConductCardProps) {
           </Text>
         </View>
       ) : null}
+      {report.note ? <Text variant="subhead">{`“${report.note}”`}</Text> : null}
       <Text variant="footnote" color="secondary">
-        {[t`Reported by ${reporterName}`, age, report.note && `“${report.note}”`]
-          .filter(Boolean)
-          .join(' · ')}
+        {t`Reported by ${reporterName} · ${age}`}
       </Text>
+      {report.reportedUser.role === 'agent' && (
+        <Button
+          label={t`Review agent`}
+          variant="tinted"
+          size="small"
+          onPress={() => router.setParams({ tab: 'agents', agentName: name })}
+        />
+      )}
       <Button
         label={t`Resolve`}
         accessibilityLabel={t`Resolve the report about ${name}`}

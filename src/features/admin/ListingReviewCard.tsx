@@ -20,7 +20,7 @@ const suspicionLabels: Record<Schemas['SuspicionReason'], MessageDescriptor> = {
 };
 
 const actionTexts: Record<Action, { label: MessageDescriptor; result: MessageDescriptor }> = {
-  clear: { label: msg`Clear`, result: msg`Cleared. The listing stays up.` },
+  clear: { label: msg`Clear and keep`, result: msg`Cleared. The listing stays up.` },
   hide: { label: msg`Hide listing`, result: msg`Hidden from buyers` },
   restore: { label: msg`Restore listing`, result: msg`Restored for buyers` },
 };
@@ -86,7 +86,7 @@ export function ListingReviewCard({ item }: { item: Schemas['ModerationItem'] })
             <Button
               key={action}
               label={t(actionTexts[action].label)}
-              variant={action === 'hide' ? 'primary' : 'secondary'}
+              variant={action === 'hide' ? 'danger' : 'secondary'}
               size="small"
               loading={isPending && variables === action}
               className="flex-1"

@@ -24,7 +24,7 @@ export function LinkedAgent({ link }: { link: AgentLink }) {
         <Notice
           tone="warning"
           title={t`Sharing is paused`}
-          message={t`Your agent’s license isn’t verified right now, so they can’t see your search or take requests. You can wait, or unlink and choose someone else.`}
+          message={t`Your agent’s license isn’t verified right now, so they can’t see your sets or take requests. You can wait, or unlink and choose someone else.`}
         />
       )}
       <Card className="gap-4">

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { usePreferenceSetsQuery } from '@/features/preferences/queries';
-import { Button, Card, EmptyState, PillTabs, QueryView, Section, SkeletonRows } from '@/ui';
+import { Button, Card, Notice, PillTabs, QueryView, Section, SkeletonRows } from '@/ui';
 
 import { AgentIdentity } from './AgentIdentity';
 import type { LinkCandidate } from './LinkConfirmationSheet';
@@ -21,7 +21,7 @@ function PremiumAgentCards({ setId, onChoose }: PremiumAgentsProps & { setId?: s
       {({ items }) => (
         <View className="gap-3">
           {items.length === 0 && (
-            <EmptyState
+            <Notice
               icon="map-outline"
               tone="neutral"
               title={t`No premium agent serves this area yet.`}

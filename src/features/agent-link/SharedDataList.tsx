@@ -6,7 +6,10 @@ import { Icon, Text } from '@/ui';
 
 const SHARED_DATA = [
   { icon: 'person-outline', text: msg`Your name, phone number and email` },
-  { icon: 'options-outline', text: msg`Your searches with their notes, changes and matches` },
+  {
+    icon: 'options-outline',
+    text: msg`Your preference sets, with their notes, changes and matches`,
+  },
   { icon: 'heart-outline', text: msg`The homes you open, save and dismiss` },
   { icon: 'document-text-outline', text: msg`Your showings, offers, drafts and approval letter` },
 ] as const;
@@ -28,7 +31,7 @@ export function SharedDataList({ title }: { title: string }) {
         </View>
       ))}
       <Text variant="footnote" color="muted">
-        {t`If they use a client management system (CRM), it receives your contact details, search changes, showing requests and offers. It never receives your letter or messages. No other agent sees any of this.`}
+        {t`If they use a client management system (CRM), it receives your contact details, preference changes, showing requests and offers. It never receives your letter or messages. No other agent sees any of this.`}
       </Text>
     </View>
   );

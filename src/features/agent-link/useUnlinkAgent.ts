@@ -19,13 +19,13 @@ function describeEffects(effects: Schemas['UnlinkEffects']): string[] {
         other: '# submitted offers are withdrawn.',
       }),
     effects.resetsLetterVerification && t`Your approval letter will need verifying again.`,
-    t`Your conversation ends, and they lose access to your search.`,
+    t`Your conversation ends, and they lose access to your sets, saved homes and letter.`,
+    t`Anything already sent to their CRM stays there.`,
     draftOfferCount > 0 &&
       plural(draftOfferCount, {
         one: 'You keep your draft offer.',
         other: 'You keep your # draft offers.',
       }),
-    t`Anything already sent to their CRM stays there.`,
   ].filter((line) => line !== false);
 }
 

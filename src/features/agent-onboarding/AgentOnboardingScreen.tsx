@@ -5,6 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { applyErrorToForm } from '@/api';
+import { IconIntro } from '@/features/auth/FormIntro';
 import {
   ActionBar,
   Button,
@@ -15,7 +16,6 @@ import {
   Notice,
   PlaceholderScreen,
   showToast,
-  Text,
   useDiscardGuard,
 } from '@/ui';
 
@@ -83,7 +83,7 @@ function ProfileForm({ profile }: { profile: AgentProfile | null }) {
 
   return (
     <FormScreen
-      title={profile ? t`License and areas` : t`Get verified`}
+      title={profile ? t`Your license` : undefined}
       showBack={profile !== null}
       actions={profile ? undefined : <AccountButton />}
       footer={
@@ -98,9 +98,11 @@ function ProfileForm({ profile }: { profile: AgentProfile | null }) {
       }
     >
       {!profile && (
-        <Text color="secondary" className="mb-4">
-          {t`Buyers trust Dormer because every agent is licensed. We check yours before you meet your first client.`}
-        </Text>
+        <IconIntro
+          icon="shield-checkmark"
+          title={t`Get verified`}
+          message={t`Buyers trust Dormer because every agent is licensed. We check yours before you meet your first client.`}
+        />
       )}
       {profile?.rejectReason ? (
         <Notice
@@ -126,7 +128,7 @@ function ProfileForm({ profile }: { profile: AgentProfile | null }) {
           control={control}
           name="licenseState"
           label={t`State`}
-          placeholder={t`IL`}
+          hint={t`Like IL`}
           autoCapitalize="characters"
           autoCorrect={false}
           maxLength={2}
@@ -165,5 +167,5 @@ export function AgentOnboardingScreen() {
   const { t } = useLingui();
   const profileQuery = useAgentProfileQuery();
   if (profileQuery.data !== undefined) return <ProfileForm profile={profileQuery.data} />;
-  return <PlaceholderScreen title={t`License and areas`} query={profileQuery} />;
+  return <PlaceholderScreen title={t`Your license`} query={profileQuery} />;
 }

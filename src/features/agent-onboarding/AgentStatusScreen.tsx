@@ -16,10 +16,12 @@ import {
   QueryView,
   Screen,
   ScrollBody,
+  Skeleton,
   Text,
 } from '@/ui';
 
 import { AccountButton } from './AccountButton';
+import { AgentCodeCard } from './AgentCodeCard';
 import { useAgentProfileQuery, type AgentProfile } from './queries';
 
 const APPEARANCES = {
@@ -117,10 +119,14 @@ export function AgentStatusScreen() {
   return (
     <Screen title={t`Your license`} showBack={false} actions={<AccountButton />}>
       <ScrollBody>
-        <QueryView query={{ ...profileQuery, data: profile }}>
+        <QueryView
+          query={{ ...profileQuery, data: profile }}
+          skeleton={<Skeleton className="h-60 rounded-lg" />}
+        >
           {(loadedProfile) => (
             <>
               <StatusCard profile={loadedProfile} />
+              {loadedProfile.status === 'approved' && <AgentCodeCard />}
               <SubmittedDetails profile={loadedProfile} />
               {loadedProfile.status === 'pending' && <PushPermissionCard />}
             </>

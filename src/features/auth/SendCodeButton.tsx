@@ -42,7 +42,7 @@ export function SendCodeButton({ label, send, sentAt = 0 }: SendCodeButtonProps)
   if (secondCount > 0) {
     return (
       <Text variant="callout" color="muted" className="min-h-12 py-3 text-center">
-        {t`You can send another in ${secondCount}s`}
+        {t`You can get a new code in ${secondCount}s`}
       </Text>
     );
   }

@@ -128,8 +128,9 @@ export function SignUpScreen() {
       <Controller
         control={control}
         name="hasAcceptedTerms"
-        render={({ field }) => (
+        render={({ field, fieldState }) => (
           <Checkbox
+            hasError={fieldState.invalid}
             label={t`I agree to the terms of use and privacy policy`}
             value={field.value}
             onChange={field.onChange}

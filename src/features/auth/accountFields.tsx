@@ -33,7 +33,15 @@ export function PhoneField<Values extends FieldValues, Output>(
   props: AccountFieldProps<Values, Output>,
 ) {
   const { t } = useLingui();
-  return <FormTextField label={t`Mobile number`} autoComplete="tel" inputMode="tel" {...props} />;
+  return (
+    <FormTextField
+      label={t`Mobile number`}
+      placeholder={t`(312) 555-0123`}
+      autoComplete="tel"
+      inputMode="tel"
+      {...props}
+    />
+  );
 }
 
 export function EmailField<Values extends FieldValues, Output>(
@@ -43,6 +51,7 @@ export function EmailField<Values extends FieldValues, Output>(
   return (
     <FormTextField
       label={t`Email`}
+      placeholder={t`you@example.com`}
       autoComplete="email"
       inputMode="email"
       autoCapitalize="none"

@@ -38,9 +38,10 @@ function SetResults({ sets, set }: { sets: PreferenceSet[]; set: PreferenceSet }
 
   const header = (
     <View className="gap-2 px-4 pb-1 pt-1.5">
-      <View className="-mr-1 flex-row items-center">
+      <View className="flex-row items-center gap-2">
         <SetPicker sets={sets} activeSet={set} />
         <IconButton
+          variant="surface"
           icon="options-outline"
           label={t`Edit this set`}
           onPress={() => openSetEditor(set.id)}

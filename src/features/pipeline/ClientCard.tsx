@@ -16,9 +16,9 @@ export const ClientCard = memo(function ClientCard({ client }: { client: Client 
   const badges = BADGE_ORDER.filter((badge) => client.badges.includes(badge));
   const activity = activityAppearances[client.lastActivityKind];
   const activityText = [t(activity.label), client.lastActivityAddress].filter(Boolean).join(' · ');
-  const searchText = firstSet
-    ? `${firstSet.name} · ${describePriceRange(firstSet.priceMin, firstSet.priceMax)}`
-    : t`No search yet`;
+  const setSummary = firstSet
+    ? `${describePriceRange(firstSet.priceMin, firstSet.priceMax)} · ${firstSet.name}`
+    : t`No set yet`;
   const age = formatRelativeTime(client.lastActivityAt);
   const badgeNames = badges.map((badge) => t(badgeAppearances[badge].label)).join(', ');
 
@@ -39,7 +39,7 @@ export const ClientCard = memo(function ClientCard({ client }: { client: Client 
             {displayName}
           </Text>
           <Text variant="subhead" color="secondary" numberOfLines={1}>
-            {searchText}
+            {setSummary}
           </Text>
         </View>
         {badges.length > 0 && <UnreadDot />}

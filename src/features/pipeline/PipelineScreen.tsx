@@ -79,7 +79,7 @@ export function PipelineScreen() {
         />
       }
     >
-      {(hasClients || searchText !== '') && (
+      {(hasClients || clientsQuery.isPending || searchText !== '') && (
         <View className="px-4 py-1">
           <SearchField label={t`Search clients`} value={searchText} onChange={setSearchText} />
         </View>
@@ -102,7 +102,7 @@ export function PipelineScreen() {
               <EmptyState
                 icon="people-outline"
                 title={t`No clients yet — share your agent code.`}
-                message={t`Buyers who enter it appear here, and belong to you alone.`}
+                message={t`Buyers who enter it appear here. Only you can see them.`}
               />
               <AgentCodeCard />
             </>

@@ -41,8 +41,9 @@ export function listFactsWithIcons({ beds, baths, sqft, type }: Property): Prope
   return facts;
 }
 
+/** With no-break spaces, so that a line of joined facts wraps only between them. */
 export function listPropertyFacts(property: Property): string[] {
-  return listFactsWithIcons(property).map((fact) => fact.label);
+  return listFactsWithIcons(property).map((fact) => fact.label.replaceAll(' ', '\u00A0'));
 }
 
 /** What a screen reader says for a card, in the order that matters to a buyer. */

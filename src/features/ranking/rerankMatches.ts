@@ -65,5 +65,5 @@ function selectValidReasons(match: Match, explanation: Match['explanation']): st
     const evidence = cached.lifestyle.find(({ label }) => reason.split(':')[0] === label);
     return evidence ? explanation.lifestyle.includes(evidence) : hasSameMustHaves;
   });
-  return reasons.length > 0 ? reasons : [t`Fits your updated search`];
+  return reasons.length > 0 ? reasons : [t`Fits your updated set`];
 }

@@ -3,6 +3,7 @@ import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 
 import type { Schemas } from '@/api';
+import { usePushPermission } from '@/features/notifications/pushPermission';
 import { useWrites } from '@/offline';
 import { useCurrentUser, type User } from '@/session';
 import { GroupedList, SwitchRow, toggleItem, type IconName } from '@/ui';
@@ -39,13 +40,18 @@ const togglesByRole: Record<User['role'], Toggle[]> = {
 export function NotificationToggles() {
   const { t } = useLingui();
   const user = useCurrentUser();
+  const permission = usePushPermission();
   const pendingWrites = useWrites(setMutedKinds).filter((write) => !write.refusal);
   const { mutedNotificationKinds: mutedKinds } = pendingWrites.at(-1)?.payload ?? user;
 
   return (
     <GroupedList
-      title={t`Push notifications`}
-      footer={t`Whatever you turn off still appears in your inbox.`}
+      title={t`Alerts`}
+      footer={
+        permission === 'granted'
+          ? t`Whatever you turn off still appears in your inbox.`
+          : t`These apply once alerts are on for this phone. Everything still appears in your inbox.`
+      }
     >
       {togglesByRole[user.role].map(({ kind, label, icon }) => (
         <SwitchRow

@@ -9,7 +9,7 @@ import { Avatar, Badge, Card, Icon, Text } from '@/ui';
 export function ProfileCard() {
   const { t } = useLingui();
   const user = useCurrentUser();
-  const roleLabels = { buyer: t`Verified buyer`, agent: t`Agent`, operator: t`Dormer staff` };
+  const roleLabels = { buyer: t`Buyer`, agent: t`Agent`, operator: t`Dormer staff` };
 
   return (
     <Card

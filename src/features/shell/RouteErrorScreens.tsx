@@ -8,7 +8,7 @@ import { EmptyState, Screen, ScrollBody } from '@/ui';
 import { AppProviders } from './AppProviders';
 
 function createStartAction() {
-  return { label: t`Go to the start`, onPress: () => router.replace('/') };
+  return { label: t`Back to Dormer`, onPress: () => router.replace('/') };
 }
 
 export function WrongRoleScreen() {

@@ -55,7 +55,7 @@ function DockItem({ tab, isActive, hasDot, inactiveWidth, onPress }: DockItemPro
             name={isActive ? tab.icon : (`${tab.icon}-outline` as IconName)}
             color={isActive ? 'accentText' : 'secondary'}
           />
-          {hasDot && <UnreadDot className="absolute -right-1 -top-0.5" />}
+          {hasDot && !isActive && <UnreadDot className="absolute -right-1 -top-0.5" />}
         </View>
         {isActive && (
           <Text

@@ -16,7 +16,8 @@ function ChangeText({ line }: { line: ChangeLine }) {
   if ('note' in line) {
     return (
       <Text variant="callout">
-        <Text weight="medium">{label}</Text> <Text color="secondary">{line.note}</Text>
+        <Text weight="medium">{line.note ? `${label}:` : label}</Text>{' '}
+        <Text color="secondary">{line.note}</Text>
       </Text>
     );
   }
@@ -33,10 +34,10 @@ function ChangeText({ line }: { line: ChangeLine }) {
 
 function useChangeLines({ oldValues, newValues }: Change): ChangeLine[] {
   const { t } = useLingui();
-  if (!newValues) return [{ label: t`Deleted this search`, note: '' }];
+  if (!newValues) return [{ label: t`Deleted this set`, note: '' }];
   if (oldValues) return listChangeLines(oldValues, newValues);
   const summary = [describeArea(newValues), ...describeCriteria(newValues)].join(' · ');
-  return [{ label: t`New search`, note: summary }];
+  return [{ label: t`New set`, note: summary }];
 }
 
 export function ChangeCard({ change }: { change: Change }) {

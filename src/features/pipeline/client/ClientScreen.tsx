@@ -17,14 +17,15 @@ import { PreferencesTab } from './PreferencesTab';
 import { useClearBadgeMutation } from './queries';
 import { SavedTab } from './SavedTab';
 
+// The tabs that can carry a badge come first, where a small screen shows them.
 const TABS = [
   { name: 'preferences', label: msg`Preferences`, Content: PreferencesTab },
-  { name: 'matched', label: msg`Matched`, Content: MatchedTab },
-  { name: 'saved', label: msg`Saved`, Content: SavedTab },
-  { name: 'activity', label: msg`Activity`, Content: ActivityTab },
   { name: 'showings', label: msg`Showings`, Content: ClientShowingsTab },
   { name: 'offers', label: msg`Offers`, Content: ClientOffersTab },
   { name: 'letter', label: msg`Approval letter`, Content: ClientLetterTab },
+  { name: 'matched', label: msg`Matched`, Content: MatchedTab },
+  { name: 'saved', label: msg`Saved`, Content: SavedTab },
+  { name: 'activity', label: msg`Activity`, Content: ActivityTab },
 ] as const;
 
 /** Clears the badge of the tab on screen, also when a new one arrives while it is open. */
@@ -103,7 +104,7 @@ export function ClientScreen() {
               icon="lock-closed-outline"
               tone="neutral"
               title={t`No longer your client`}
-              message={t`You can see a buyer’s search only while they’re linked to you.`}
+              message={t`You can see a buyer’s sets and homes only while they’re linked to you.`}
               action={{ label: t`Back to pipeline`, onPress: () => router.dismissTo('/pipeline') }}
             />
           )}

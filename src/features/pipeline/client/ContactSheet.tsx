@@ -32,17 +32,17 @@ export function ContactSheet({ client, ...sheetProps }: ContactSheetProps) {
           <Text variant="bodyStrong" selectable>
             {formatPhone(phone)}
           </Text>
+          <Badge
+            label={t`Phone verified`}
+            tone="success"
+            icon="shield-checkmark"
+            className="mb-1 self-start"
+          />
           {email ? (
             <Text variant="subhead" color="secondary" selectable>
               {email}
             </Text>
           ) : null}
-          <Badge
-            label={t`Phone verified`}
-            tone="success"
-            icon="shield-checkmark"
-            className="mt-1 self-start"
-          />
         </View>
         <ContactButtons name={displayName} phone={phone} email={email} />
       </View>

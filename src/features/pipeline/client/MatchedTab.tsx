@@ -1,13 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 
+import { useOpenThread } from '@/features/messages';
 import { PropertyCard, PropertyCardSkeletons } from '@/features/property-card';
-import { Chip, ChipRow, EmptyState, PagedList } from '@/ui';
+import { EmptyState, PagedList, PillTabs } from '@/ui';
 
 import { useClientMatchesQuery, useClientSetsQuery } from './queries';
 
 export function MatchedTab({ buyerId }: { buyerId: string }) {
   const { t } = useLingui();
+  const openThread = useOpenThread();
   const sets = useClientSetsQuery(buyerId).data ?? [];
   const [selectedSetId, setSelectedSetId] = useState<string>();
   const selectedSet = sets.find((set) => set.id === selectedSetId);
@@ -21,18 +23,16 @@ export function MatchedTab({ buyerId }: { buyerId: string }) {
       skeleton={<PropertyCardSkeletons />}
       ListHeaderComponentStyle={{ paddingBottom: sets.length > 1 ? 8 : 0 }}
       ListHeaderComponent={
-        sets.length > 1 ? (
-          <ChipRow>
-            {sets.map((set) => (
-              <Chip
-                key={set.id}
-                label={`${set.name} · ${set.matchCount}`}
-                accessibilityRole="radio"
-                selected={set === shownSet}
-                onPress={() => setSelectedSetId(set.id)}
-              />
-            ))}
-          </ChipRow>
+        shownSet && sets.length > 1 ? (
+          <PillTabs
+            options={sets.map((set) => ({
+              value: set.id,
+              label: `${set.name} · ${set.matchCount}`,
+            }))}
+            value={shownSet.id}
+            onChange={setSelectedSetId}
+            className="-mx-4"
+          />
         ) : null
       }
       keyExtractor={(match) => match.property.id}
@@ -49,6 +49,7 @@ export function MatchedTab({ buyerId }: { buyerId: string }) {
           icon="home-outline"
           title={t`No matches yet`}
           message={t`A wider area or price range may help. Send a message to suggest one.`}
+          action={{ label: t`Send a message`, onPress: () => openThread(buyerId) }}
         />
       }
     />

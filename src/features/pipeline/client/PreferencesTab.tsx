@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
-import { Notice, PagedList, QueryView, Section, SkeletonRows, Text } from '@/ui';
+import { EmptyState, PagedList, QueryView, Section, SkeletonRows, Text } from '@/ui';
 
 import { ChangeCard } from './ChangeCard';
 import { ClientSetCard } from './ClientSetCard';
@@ -15,7 +15,11 @@ function ClientSets({ buyerId }: { buyerId: string }) {
       {(sets) => (
         <View className="gap-3">
           {sets.length === 0 && (
-            <Notice tone="neutral" message={t`This client hasn’t set up a search yet.`} />
+            <EmptyState
+              icon="options-outline"
+              title={t`No preference sets yet`}
+              message={t`What your client is looking for appears here once they describe it.`}
+            />
           )}
           {sets.map((set) => (
             <ClientSetCard key={set.id} set={set} />
@@ -46,7 +50,7 @@ export function PreferencesTab({ buyerId }: { buyerId: string }) {
                 <ChangeCard change={latestChange} />
               </Section>
             )}
-            <Section title={t`Searches`}>
+            <Section title={t`Preference sets`}>
               <ClientSets buyerId={buyerId} />
             </Section>
             {earlierChanges.length > 0 && <Section title={t`Earlier changes`} />}

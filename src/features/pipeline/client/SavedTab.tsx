@@ -32,7 +32,9 @@ export function SavedTab({ buyerId }: { buyerId: string }) {
       <SegmentedControl
         options={TRIAGE_STATES.map((value) => ({
           value,
-          label: [t(LISTS[value].label), counts?.[value]].filter(Boolean).join(' '),
+          label: [t(LISTS[value].label), value !== 'dismissed' && counts?.[value]]
+            .filter(Boolean)
+            .join(' · '),
         }))}
         value={state}
         onChange={setSelectedState}
