@@ -22,11 +22,14 @@ from dormer.core.database import db
 from dormer.core.errors import ConflictError, NotFoundError
 from dormer.core.events import emit_after_commit
 from dormer.core.idempotency import delete_responses_about
+from dormer.core.rate_limits import enforce_rate_limit
 from dormer.crm.events import queue_crm_event
 from dormer.crm.models import CrmEvent
 from dormer.notifications.models import Notification, NotificationKind
 from dormer.notifications.service import NewNotification, create_notification
 
+# Each link alerts an agent and posts a lead to their CRM.
+LINK_LIMIT = "30/hour"
 LEAD_DESCRIPTIONS = {
     LinkSource.CODE: "Linked with your agent code.",
     LinkSource.PREMIUM_MATCH: "Chose you from the premium agents in their area.",
@@ -85,6 +88,7 @@ def describe_current_link(buyer_id: UUID) -> AgentLinkResponse:
 
 def link_agent(buyer: User, request: AgentLinkRequest) -> AgentLinkResponse:
     """Link the agent that `request` names. Naming the current agent again changes nothing."""
+    enforce_rate_limit(LINK_LIMIT, "link_agent", buyer.id)
     if request.agent_id:
         agent, source = get_premium_agent(buyer.id, request.agent_id), LinkSource.PREMIUM_MATCH
     else:

@@ -3,7 +3,7 @@ import json
 import pytest
 
 from dormer.listings.enums import Feature, PropertyStatus, PropertyType
-from dormer.listings.feed import FeedError, NextPageNotice
+from dormer.listings.feed import FeedError, NextPageNotice, RejectedRow
 
 LISTING = {
     "ListingKey": "K1",
@@ -132,3 +132,9 @@ def test_withheld_address_consent_is_read(read_listing):
 
 def test_characters_that_postgresql_refuses_are_removed(read_listing):
     assert read_listing(PublicRemarks="Sunny\0 <b>deck</b>").description == "Sunny <b>deck</b>"
+
+
+def test_withheld_address_is_never_turned_into_an_id(read_listing):
+    row = read_listing(ListingKey=None, InternetAddressDisplayYN=False)
+
+    assert isinstance(row, RejectedRow)

@@ -38,6 +38,13 @@ def parse_row(row: SourceRow) -> ListingRecord | RejectedRow:
         return RejectedRow(row.location, str(error), source_id)
 
 
+def is_address_withheld(row: SourceRow) -> bool:
+    return (
+        row.get_boolean("InternetAddressDisplayYN") is False
+        or row.get_boolean("AddressUndisclosedYN") is True
+    )
+
+
 def parse_source_id(row: SourceRow) -> str:
     """Return the row's id, or one derived from its address where it has none."""
     if name := row.find_name(*ID_COLUMNS):
@@ -46,6 +53,9 @@ def parse_source_id(row: SourceRow) -> str:
             raise row.build_error(name, "was rounded by a spreadsheet; format the column as text")
         number = FORMATTED_NUMBER_PATTERN.fullmatch(source_id)
         return "".join(filter(str.isdecimal, number[1])) if number else source_id
+    if is_address_withheld(row):
+        # The id is public, and one derived from the address would reveal it.
+        raise row.build_error("ListingId", "is blank, and the street address is withheld")
     address_key = build_address_key(locations.parse_address(row), locations.parse_zip(row))
     if address_key is None:
         raise row.build_error("ListingId", "is blank, and no street address identifies the home")
@@ -65,8 +75,7 @@ def build_record(row: SourceRow, source_id: str) -> ListingRecord:
         status=lookups.parse_status(row),
         type=lookups.parse_type(row),
         address=locations.parse_address(row),
-        is_address_withheld=row.get_boolean("InternetAddressDisplayYN") is False
-        or row.get_boolean("AddressUndisclosedYN") is True,
+        is_address_withheld=is_address_withheld(row),
         city=city,
         state=state,
         zip=zip_code,
