@@ -13,7 +13,7 @@ from dormer.core.database import db
 from dormer.core.services import get_now
 from dormer.listings.addresses import format_address
 from dormer.listings.models import Property
-from dormer.matching.bulk_rows import ID_ARRAY, bind_rows, force_custom_plans
+from dormer.matching.bulk_rows import ID_ARRAY, bind_rows, configure_batch_planning
 from dormer.matching.match_store import MATCH_KEYS, MatchKey
 from dormer.matching.models import Match, MatchAlert, MatchState
 from dormer.matching.visibility import select_visible_matches
@@ -90,7 +90,7 @@ def send_due_alerts(*, is_import_matched: bool) -> None:
     set_ids = connection.scalars(_lock_due_sets, {"now": now, "due_time": due_time}).all()
     if not set_ids:
         return
-    force_custom_plans()
+    configure_batch_planning()
     keys = connection.execute(_claim_alerts, {"ids": set_ids}).all()
     if not keys:
         return

@@ -11,7 +11,12 @@ from dormer.core.services import get_now
 from dormer.listings.models import ListingChange, Property
 from dormer.matching.alerts import queue_alerts
 from dormer.matching.batch_scoring import list_qualifying_pairs
-from dormer.matching.bulk_rows import ID_ARRAY, bind_rows, declare_row_source, force_custom_plans
+from dormer.matching.bulk_rows import (
+    ID_ARRAY,
+    bind_rows,
+    configure_batch_planning,
+    declare_row_source,
+)
 from dormer.matching.listing_updates import ClaimedChange, notify_listing_updates
 from dormer.matching.match_store import (
     BATCH_LOCK_KEY,
@@ -39,12 +44,16 @@ def match_listing_batch() -> int:
     changes = _claim_changes()
     if changes:
         property_ids = [change.property_id for change in changes]
-        force_custom_plans()
+        configure_batch_planning()
         _wait_for_running_rematches()
         _update_matches(property_ids)
         _record_zip_changes(property_ids)
         notify_listing_updates(changes)
     return len(changes)
+
+
+def has_queued_changes() -> bool:
+    return bool(db.session.scalar(select(select(ListingChange).exists())))
 
 
 def _claim_changes() -> list[ClaimedChange]:

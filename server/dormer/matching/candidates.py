@@ -3,7 +3,7 @@
 from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import cached_property
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 import numpy as np
@@ -62,8 +62,7 @@ class ScoreParts:
         return compute_scores(self.must_have_shares, self.fits, NEUTRAL_LEARNED_WEIGHT)
 
 
-@dataclass(frozen=True)
-class ScoredHome:
+class ScoredHome(NamedTuple):
     property_id: UUID
     score: int
     must_have_share: float

@@ -8,9 +8,8 @@ from sqlalchemy import select
 
 from dormer.core.database import db
 from dormer.core.tasks import periodic_task
-from dormer.listings.models import ListingChange
 from dormer.matching.alerts import send_due_alerts
-from dormer.matching.batch import match_listing_batch
+from dormer.matching.batch import has_queued_changes, match_listing_batch
 from dormer.matching.models import RematchRequest
 from dormer.matching.nightly import list_nightly_chunks, list_outdated_set_ids
 from dormer.matching.rematch import refresh_matches
@@ -24,7 +23,7 @@ LOWEST_PRIORITY = 9
 def match_changed_listings() -> None:
     while match_listing_batch():
         db.session.commit()
-        if not db.session.scalar(select(select(ListingChange).exists())):
+        if not has_queued_changes():
             send_due_alerts(is_import_matched=True)
             db.session.commit()
 
@@ -44,7 +43,12 @@ def rematch_set(set_id: str) -> None:
 
 @periodic_task(REMATCH_INTERVAL)
 def rematch_requested_sets() -> None:
-    """Stop when the next run is due, so that a long queue occupies about one worker."""
+    """Stop when the next run is due, so that a long queue occupies about one worker.
+
+    Waits for an import to be matched: its alerts are more urgent, and it may ask for more refills.
+    """
+    if has_queued_changes():
+        return
     deadline = time.monotonic() + REMATCH_INTERVAL.total_seconds()
     oldest_request = (
         select(RematchRequest.set_id)
