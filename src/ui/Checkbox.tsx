@@ -38,7 +38,7 @@ export function Checkbox({
         <NativeCheckbox
           value={value}
           color={value ? colors.accent : colors[hasError ? 'danger' : 'muted']}
-          style={{ width: 22, height: 22, borderRadius: radii.sm }}
+          style={{ width: 22, height: 22, borderRadius: radii.sm, backgroundColor: colors.surface }}
         />
       </View>
       <View className="flex-1">

@@ -1,4 +1,11 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +16,7 @@ interface FormScreenProps extends ScreenProps {
   /** An ActionBar, which rides on top of the keyboard. */
   footer?: ReactNode;
   scrollEnabled?: boolean;
+  scrollRef?: ComponentProps<typeof KeyboardAwareScrollView>['ref'];
 }
 
 /** Keeps the focused field's hint or error visible too. */
@@ -26,7 +34,13 @@ export function useFieldClearance(height: number): void {
 }
 
 /** A screen that scrolls the focused field above the keyboard and the footer. */
-export function FormScreen({ footer, scrollEnabled, children, ...screenProps }: FormScreenProps) {
+export function FormScreen({
+  footer,
+  scrollEnabled,
+  scrollRef,
+  children,
+  ...screenProps
+}: FormScreenProps) {
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomClearance();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -35,6 +49,7 @@ export function FormScreen({ footer, scrollEnabled, children, ...screenProps }: 
   return (
     <Screen {...screenProps}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + clearance}
         keyboardShouldPersistTaps="handled"
         scrollEnabled={scrollEnabled}

@@ -100,7 +100,7 @@ export function PagedList<Item>({
       ItemSeparatorComponent={renderSeparator}
       ListEmptyComponent={
         <QueryView query={query} skeleton={skeleton}>
-          {() => <View className="min-h-96">{empty}</View>}
+          {() => empty}
         </QueryView>
       }
       ListFooterComponent={

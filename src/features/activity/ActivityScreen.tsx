@@ -10,7 +10,7 @@ import { isShowingOpen } from '@/features/showings/status';
 import { Button, EmptyState, Screen, SegmentedControl } from '@/ui';
 
 function appendCount(label: string, count: number): string {
-  return count > 0 ? `${label} (${count})` : label;
+  return count > 0 ? `${label} · ${count}` : label;
 }
 
 export function ActivityScreen() {

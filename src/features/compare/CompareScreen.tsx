@@ -95,7 +95,7 @@ export function CompareScreen() {
           <QueryView query={viewFirstQuery}>
             {() => (
               <EmptyState
-                icon="git-compare-outline"
+                icon="swap-horizontal"
                 title={t`Choose homes to compare`}
                 message={t`Pick two or three of your saved homes to see them side by side.`}
                 action={{ label: t`Go to your homes`, onPress: () => navigateBack('/saved') }}
@@ -110,6 +110,9 @@ export function CompareScreen() {
     <Screen title={t`Compare`} backFallback="/saved">
       <ColumnHeaders properties={properties} />
       <ScrollBody>
+        <Text variant="footnote" color="muted" className="-mb-4 -mt-2 px-3">
+          {t`Bold marks the lowest cost, or the largest or newest home.`}
+        </Text>
         <Card padded={false}>
           {buildComparisonRows(properties).map((row, index) => (
             <FactRow
@@ -120,9 +123,6 @@ export function CompareScreen() {
             />
           ))}
         </Card>
-        <Text variant="footnote" color="muted" className="-mt-3 text-center">
-          {t`Bold marks the lowest cost, or the largest or newest home.`}
-        </Text>
       </ScrollBody>
     </Screen>
   );

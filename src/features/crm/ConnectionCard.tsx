@@ -23,7 +23,11 @@ function TestResult({
       message={describeFailure(data.error, data.statusCode)}
     />
   ) : (
-    <Notice tone="success" title={t`It works`} message={t`Your CRM received the test event.`} />
+    <Notice
+      tone="success"
+      title={t`Test delivered`}
+      message={t`Your CRM received the test event.`}
+    />
   );
 }
 

@@ -44,7 +44,7 @@ function CrmIntroduction() {
   const { i18n } = useLingui();
   return (
     <Card className="mb-4 gap-3">
-      <IconCircle name="git-network-outline" size={48} />
+      <IconCircle name="sync-outline" size={48} />
       <View className="gap-1">
         <Text variant="title3">{t`Keep your CRM up to date`}</Text>
         <Text variant="subhead" color="secondary">

@@ -23,7 +23,7 @@ export function NextStepLine({ step }: { step: NextStep }) {
   return (
     <View className="flex-row items-center gap-1.5">
       <Icon
-        name={step.isViewersTurn ? 'radio-button-on' : 'time-outline'}
+        name={step.isViewersTurn ? 'arrow-forward-circle' : 'time-outline'}
         size={17}
         color={color}
       />
@@ -60,7 +60,7 @@ export function DealCard(props: DealCardProps) {
             {formatStreet(property)}
           </Text>
           {detail ? (
-            <Text variant="footnote" color="muted" numberOfLines={1}>
+            <Text variant="footnote" weight="medium" numberOfLines={2}>
               {detail}
             </Text>
           ) : null}

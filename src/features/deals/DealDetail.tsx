@@ -95,8 +95,9 @@ export function DealDetail(props: DealDetailProps) {
           <AvailabilityNotice property={deal.property} />
           <Card className="gap-3">
             <Badge label={t(status.label)} tone={status.tone} className="self-start" />
+            {nextStep?.isViewersTurn && <NextStepLine step={nextStep} />}
             {summary}
-            {nextStep && <NextStepLine step={nextStep} />}
+            {nextStep && !nextStep.isViewersTurn && <NextStepLine step={nextStep} />}
           </Card>
           <PropertyRow property={deal.property} buyerId={isAgent ? deal.buyerId : undefined} />
         </View>

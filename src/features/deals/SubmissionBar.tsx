@@ -8,5 +8,5 @@ import { ActionBar } from '@/ui';
 export function SubmissionBar({ caption, ...props }: ComponentProps<typeof ActionBar>) {
   const { t } = useLingui();
   const isOffline = useIsOffline();
-  return <ActionBar {...props} caption={isOffline ? t`Needs a connection to send.` : caption} />;
+  return <ActionBar {...props} caption={isOffline ? t`Needs a connection.` : caption} />;
 }

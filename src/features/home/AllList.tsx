@@ -3,12 +3,11 @@ import { useCallback } from 'react';
 
 import { describeCriteria } from '@/features/preferences';
 import type { PreferenceSet } from '@/features/preferences/queries';
-import { PropertyCardSkeletons } from '@/features/property-card';
 import { Chip, EmptyState, PagedList } from '@/ui';
 
 import { NoListings } from './EmptyLists';
 import { HomeCard } from './HomeCard';
-import { ListHeader } from './ListHeader';
+import { ListHeader, ListSkeleton } from './ListHeader';
 import { useAreaQuery, type HomeItem } from './queries';
 
 interface AllListProps {
@@ -33,7 +32,7 @@ export function AllList({ set, isNarrowed, onNarrowedChange }: AllListProps) {
       {describeCriteria(set).length > 0 ? (
         <Chip
           icon="funnel-outline"
-          label={t`My price and size`}
+          label={t`Fits this set`}
           selected={isNarrowed}
           onPress={() => onNarrowedChange(!isNarrowed)}
         />
@@ -43,7 +42,7 @@ export function AllList({ set, isNarrowed, onNarrowedChange }: AllListProps) {
   const narrowedEmptyState = (
     <EmptyState
       icon="funnel-outline"
-      title={t`No homes at your price and size`}
+      title={t`No homes fit this set’s price and size`}
       action={{ label: t`Show every home`, onPress: () => onNarrowedChange(false) }}
     />
   );
@@ -55,7 +54,7 @@ export function AllList({ set, isNarrowed, onNarrowedChange }: AllListProps) {
       renderItem={renderItem}
       keyExtractor={(item) => item.property.id}
       ListHeaderComponent={homeCount > 0 || isNarrowed ? header : null}
-      skeleton={<PropertyCardSkeletons />}
+      skeleton={<ListSkeleton />}
       empty={isNarrowed ? narrowedEmptyState : <NoListings set={set} />}
       endMessage={t`That’s every home in this area`}
     />

@@ -1,7 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '@/ui';
+import { PropertyCardSkeletons } from '@/features/property-card';
+import { Skeleton, Text } from '@/ui';
 
 interface ListHeaderProps extends PropsWithChildren {
   title: string;
@@ -21,5 +22,15 @@ export function ListHeader({ title, order, children }: ListHeaderProps) {
         </Text>
       )}
     </View>
+  );
+}
+
+/** The header and the cards of a list that is loading. */
+export function ListSkeleton() {
+  return (
+    <>
+      <Skeleton className="mb-4 mt-2 h-4 w-24" />
+      <PropertyCardSkeletons />
+    </>
   );
 }

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { invalidateQueryKeys, type Schemas } from '@/api';
 import { setKeys, type PreferenceSet } from '@/features/preferences/queries';
-import { PropertyCardSkeletons } from '@/features/property-card';
 import { useRealtimeEvent } from '@/realtime';
 import { PagedList } from '@/ui';
 
@@ -13,7 +12,7 @@ import { Discoveries } from './Discoveries';
 import { NoMatches } from './EmptyLists';
 import { FloatingButton } from './FloatingButton';
 import { HomeCard } from './HomeCard';
-import { ListHeader } from './ListHeader';
+import { ListHeader, ListSkeleton } from './ListHeader';
 import { useMatchesQuery } from './queries';
 
 type Row = Schemas['MatchItem'] | 'discoveries';
@@ -75,7 +74,7 @@ export function MatchedList({ set }: { set: PreferenceSet }) {
             />
           ) : null
         }
-        skeleton={<PropertyCardSkeletons />}
+        skeleton={<ListSkeleton />}
         empty={<NoMatches set={set} />}
         endMessage={t`That’s every match for now`}
       />

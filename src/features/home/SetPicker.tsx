@@ -12,8 +12,8 @@ import { Button, Icon, IconButton, IconCircle, Notice, Sheet, Text, Touchable } 
 
 import { openSetEditor } from './setActions';
 
-function summarizeSet(set: PreferenceSet): string {
-  return [describeArea(set), ...describeCriteria(set)].join(' · ');
+function summarizeSet(set: PreferenceSet, separator = ' · '): string {
+  return [describeArea(set), describeCriteria(set).join(' · ')].filter(Boolean).join(separator);
 }
 
 interface SetOptionProps {
@@ -41,8 +41,8 @@ function SetOption({ set, isActive, onSelect, onEdit }: SetOptionProps) {
         <IconCircle name={purposeIcons[set.purpose]} tone={isActive ? 'accent' : 'neutral'} />
         <View className="flex-1">
           <Text variant="bodyStrong">{name}</Text>
-          <Text variant="footnote" color="secondary" numberOfLines={2}>
-            {summarizeSet(set)}
+          <Text variant="footnote" color="secondary" numberOfLines={3}>
+            {summarizeSet(set, '\n')}
           </Text>
           <Text variant="footnote" weight="medium" color="accentText">
             {matchCount}

@@ -92,6 +92,11 @@ export function LetterForm({ letter, returnsAfterSaving }: LetterFormProps) {
       {letter?.rejectReason ? (
         <Notice tone="danger" title={t`Why it was rejected`} message={letter.rejectReason} />
       ) : null}
+      {letter?.state === 'verified' && (
+        <Notice
+          message={t`After a new photo, lender, amount or later date, your agent verifies the letter again.`}
+        />
+      )}
       <LetterPhotoField
         imageData={image.field.value || storedImageData}
         onChange={image.field.onChange}
@@ -110,11 +115,6 @@ export function LetterForm({ letter, returnsAfterSaving }: LetterFormProps) {
         label={t`Valid through`}
         hint={hasExpired ? t`This date has passed, so the letter will show as expired.` : undefined}
       />
-      {letter?.state === 'verified' && (
-        <Notice
-          message={t`After a new photo, lender, amount or later date, your agent verifies the letter again.`}
-        />
-      )}
     </FormScreen>
   );
 }

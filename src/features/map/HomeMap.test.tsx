@@ -12,7 +12,14 @@ import MapCanvas, { type MapCanvasProps } from './canvas/MapCanvas';
 import { HomeMap } from './HomeMap';
 import type { ListedHome } from './homePins';
 
-const ZIP_SET = { id: 'set-1', zips: ['60614'], centerLat: null, centerLng: null, radiusMi: null };
+const ZIP_SET = {
+  alertsOn: true,
+  id: 'set-1',
+  zips: ['60614'],
+  centerLat: null,
+  centerLng: null,
+  radiusMi: null,
+};
 const VIEWPORT = { south: 41.9, west: -87.7, north: 41.95, east: -87.6 };
 const EMPTY_VIEW = { pins: [], clusters: [], totalCount: 0, bounds: null };
 const CLUSTERED_VIEW = {

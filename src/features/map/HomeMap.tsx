@@ -24,7 +24,7 @@ import { findSearchCircle, useAreaFocus, type SearchArea } from './useAreaFocus'
 import { useAreaView } from './useAreaView';
 
 interface HomeMapProps {
-  preferenceSet: SearchArea & { id: string };
+  preferenceSet: SearchArea & { id: string; alertsOn: boolean };
   mode: 'matched' | 'all';
   /** Narrows All by the set's price, beds, baths and types. */
   narrowed?: boolean;
@@ -80,12 +80,16 @@ export function HomeMap({ preferenceSet, mode, narrowed = false, list }: HomeMap
         />
       );
     }
-    if (hasFailed) return <MapErrorMessage error={error} onRetry={refetch} />;
+    if (hasFailed)
+      return <MapErrorMessage error={error} hasPins={pins.length > 0} onRetry={refetch} />;
     if (!isEmpty) return null;
+    const noMatchesTitle = preferenceSet.alertsOn
+      ? t`No matches yet — we’ll notify you`
+      : t`No matches yet`;
     return (
       <MapMessage
         icon={isMatched ? 'notifications-outline' : 'map-outline'}
-        title={isMatched ? t`No matches yet — we’ll notify you` : t`No listings in this area`}
+        title={isMatched ? noMatchesTitle : t`No listings in this area`}
         message={isMatched ? t`Tap All to see every home here.` : t`Try a wider area in this set.`}
       />
     );

@@ -51,7 +51,14 @@ export function MapMessage({ icon, title, message, tone, children }: MapMessageP
   );
 }
 
-export function MapErrorMessage({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+interface MapErrorMessageProps {
+  error: unknown;
+  /** Whether cached homes are on the map. */
+  hasPins?: boolean;
+  onRetry: () => unknown;
+}
+
+export function MapErrorMessage({ error, hasPins, onRetry }: MapErrorMessageProps) {
   const { t } = useLingui();
   if (hasErrorCode(error, 'offline')) {
     return (
@@ -66,8 +73,8 @@ export function MapErrorMessage({ error, onRetry }: { error: unknown; onRetry: (
   return (
     <MapMessage
       icon="alert-circle-outline"
-      tone="danger"
-      title={t`We couldn’t load this`}
+      tone={hasPins ? 'warning' : 'danger'}
+      title={hasPins ? t`Showing only some homes` : t`We couldn’t load this`}
       message={getErrorMessage(error)}
     >
       <Button label={t`Try again`} variant="tinted" size="small" onPress={() => void onRetry()} />

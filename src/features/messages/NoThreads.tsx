@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 
 import { useAgentLinkQuery } from '@/features/agent-link/queries';
 import { useCurrentUser } from '@/session';
-import { EmptyState } from '@/ui';
+import { EmptyState, navigateToTab } from '@/ui';
 
 interface NoThreadsProps {
   search: string;
@@ -30,6 +30,7 @@ export function NoThreads({ search, onLinkAgent }: NoThreadsProps) {
         icon="chatbubbles-outline"
         title={t`No conversations yet`}
         message={t`When a buyer links to you with your agent code, you can message them here.`}
+        action={{ label: t`Share your agent code`, onPress: () => navigateToTab('/settings') }}
       />
     );
   }

@@ -12,12 +12,12 @@ const APPEARANCES: Record<Notification['kind'], { name: IconName; tone: Tone }> 
   listingUpdate: { name: 'pricetag', tone: 'warning' },
   prefChange: { name: 'options', tone: 'accent' },
   newClient: { name: 'person-add', tone: 'success' },
-  showing: { name: 'calendar', tone: 'warning' },
-  offer: { name: 'document-text', tone: 'success' },
-  letter: { name: 'ribbon', tone: 'success' },
+  showing: { name: 'calendar', tone: 'accent' },
+  offer: { name: 'document-text', tone: 'accent' },
+  letter: { name: 'ribbon', tone: 'accent' },
   message: { name: 'chatbubble', tone: 'accent' },
   agentStatus: { name: 'shield-checkmark', tone: 'accent' },
-  adminReview: { name: 'flag', tone: 'danger' },
+  adminReview: { name: 'flag', tone: 'accent' },
 };
 const UNKNOWN_KIND_APPEARANCE = { name: 'notifications', tone: 'neutral' } as const;
 

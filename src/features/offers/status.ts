@@ -35,7 +35,7 @@ export function getOfferNextStep(offer: Offer, isAgent: boolean): NextStep | nul
       return {
         text: isAgent
           ? t`Your turn: send it to the seller`
-          : t`Waiting for ${agentName} to send it`,
+          : t`Waiting for ${agentName} to send it to the seller`,
         isViewersTurn: isAgent,
       };
     case 'sent':

@@ -22,7 +22,7 @@ export function PropertyBadges({ property, className = '' }: PropertyBadgesProps
   const priceCut = formatCompactPrice((previousPrice ?? price) - price);
   return (
     <View className={`flex-row flex-wrap gap-1.5 ${className}`}>
-      {!isActive && <Badge label={t(propertyStatusLabels[status])} />}
+      {!isActive && <Badge label={t(propertyStatusLabels[status])} tone="warning" />}
       {hasPriceCut && <Badge label={t`${priceCut} off`} tone="success" icon="arrow-down" />}
       {flaggedInaccurate && <Badge label={t`Inaccurate?`} tone="warning" icon="warning" />}
     </View>

@@ -113,9 +113,9 @@ export function PropertyView({ property, query, setId, buyerId }: PropertyViewPr
         >
           <View className="gap-4">
             <Headline property={property} detail={detail} />
+            <TrustNotices property={property} detail={detail} />
             <KeyFacts property={property} />
             {isBuyer && !fitsTwoActionRows && <Card padded={false}>{triageRow}</Card>}
-            <TrustNotices property={property} detail={detail} />
           </View>
           {isBuyer && isOnMarket(property) && (
             <MatchExplanation propertyId={property.id} setId={setId} />

@@ -25,7 +25,7 @@ function AgentSettings() {
           onPress={() => router.push('/agent-onboarding')}
         />
         <GroupedRow
-          icon="git-network-outline"
+          icon="sync-outline"
           title={t`CRM connection`}
           subtitle={
             hasFailedDeliveries

@@ -19,7 +19,7 @@ export function ShowingList({ buyerId, empty }: { buyerId?: string; empty: React
     <GroupedDealList
       query={query}
       deals={[...openShowings, ...query.items.filter((showing) => !isShowingOpen(showing))]}
-      getHeading={(showing) => (isShowingOpen(showing) ? t`Coming up` : t`Earlier`)}
+      getHeading={(showing) => (isShowingOpen(showing) ? t`Coming up` : t`Past and closed`)}
       renderDeal={(showing) => <ShowingCard showing={showing} />}
       empty={empty}
     />

@@ -58,7 +58,7 @@ export function TriageScreen() {
     <Button
       label={selectedIds ? t`Cancel` : t`Compare`}
       accessibilityLabel={selectedIds ? t`Cancel` : t`Choose homes to compare`}
-      icon={selectedIds ? undefined : 'git-compare-outline'}
+      icon={selectedIds ? undefined : 'swap-horizontal'}
       variant="text"
       size="small"
       onPress={() => setSelectedIds(selectedIds ? null : [])}

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { Controller, useForm } from 'react-hook-form';
+import { useRef } from 'react';
+import { Controller, useForm, type FieldErrors } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { applyErrorToForm, type Schemas } from '@/api';
 import { PushPermissionCard } from '@/features/notifications';
@@ -35,6 +37,8 @@ interface SetEditorProps {
   set?: PreferenceSet;
 }
 
+const TEXT_FIELDS = ['priceMin', 'priceMax', 'name'] as const;
+
 function describePreview({ fitCount, areaCount }: Schemas['Preview']): string {
   if (areaCount === 0) return t`No homes are listed in this area right now`;
   if (fitCount === 0) return t`No homes fit yet. Loosen a filter, or save and we’ll watch.`;
@@ -43,10 +47,15 @@ function describePreview({ fitCount, areaCount }: Schemas['Preview']): string {
 
 export function SetEditor({ title, initialValues, set }: SetEditorProps) {
   const user = useCurrentUser();
-  const form = useForm({ resolver: zodResolver(createSetSchema()), defaultValues: initialValues });
+  const form = useForm({
+    resolver: zodResolver(createSetSchema()),
+    defaultValues: initialValues,
+    shouldFocusError: false,
+  });
   const { control } = form;
   const { errors, isDirty, isSubmitting } = form.formState;
   const { allowLeave } = useDiscardGuard(isDirty);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const preview = useDraftPreview(control, set?.id);
 
   function leaveEditor(): void {
@@ -54,14 +63,21 @@ export function SetEditor({ title, initialValues, set }: SetEditorProps) {
     router.dismissTo('/home');
   }
 
-  const saveValues = form.handleSubmit(async (values) => {
+  function showFirstError(fieldErrors: FieldErrors<SetValues>): void {
+    const textField = TEXT_FIELDS.find((name) => fieldErrors[name]);
+    // The area is the first section, and has no field that could take focus.
+    if (fieldErrors.zips) scrollRef.current?.scrollTo({ y: 0 });
+    else if (textField) form.setFocus(textField);
+  }
+
+  async function saveValues(values: SetValues): Promise<void> {
     try {
       await (set ? updateSet(set, values) : createSet(values, user.id));
       leaveEditor();
     } catch (error) {
       applyErrorToForm(error, form, errorMessages);
     }
-  });
+  }
 
   async function confirmDeletion({ id, name }: PreferenceSet): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -75,24 +91,22 @@ export function SetEditor({ title, initialValues, set }: SetEditorProps) {
     deleteSetWrite.enqueue({ id, name });
   }
 
-  // The area field can be far above the button, and cannot take focus as the text fields do.
-  const footerError = errors.root?.message ?? errors.zips?.message;
   const footer = (
     <ActionBar
       caption={preview?.hasArea ? describePreview(preview) : undefined}
-      error={footerError}
+      error={errors.root?.message}
     >
       <Button
         label={t`Save and see matches`}
         loading={isSubmitting}
         className="flex-1"
-        onPress={() => void saveValues()}
+        onPress={() => void form.handleSubmit(saveValues, showFirstError)()}
       />
     </ActionBar>
   );
 
   return (
-    <FormScreen title={title} footer={footer}>
+    <FormScreen title={title} footer={footer} scrollRef={scrollRef}>
       <AreaSection
         form={form}
         hasNoListings={preview?.hasArea === true && preview.areaCount === 0}
