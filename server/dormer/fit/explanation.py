@@ -1,15 +1,17 @@
 """Explains a fit from stored encodings, without running the model."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from enum import StrEnum
+from typing import NamedTuple
 
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
-from dormer.fit.scorer import NEUTRAL_FIT, Preference, unpack_vectors
+from dormer.fit.scorer import NEUTRAL_FIT, Preference
 from dormer.fit.spans import NO_SENTENCE, Span, find_span
 
 MAX_QUOTE_LENGTH = 220
-MAX_REASON_QUOTE_LENGTH = 80
+MAX_REASON_QUOTE_LENGTH = 70
+# A comma this close before the focus may be inside the phrase that holds the evidence.
+MIN_CONTEXT_LENGTH = 15
 
 
 class EvidenceStatus(StrEnum):
@@ -18,8 +20,7 @@ class EvidenceStatus(StrEnum):
     NOT_MENTIONED = "notMentioned"
 
 
-@dataclass(frozen=True)
-class Evidence:
+class Evidence(NamedTuple):
     """What a listing says about one preference. quote is None for a structured fact."""
 
     preference: Preference
@@ -27,8 +28,7 @@ class Evidence:
     quote: str | None
 
 
-@dataclass(frozen=True)
-class Reason:
+class Reason(NamedTuple):
     preference: Preference
     quote: str | None
 
@@ -38,8 +38,7 @@ class Reason:
         return f"{label}: “{self.quote}”" if self.quote else label
 
 
-@dataclass(frozen=True)
-class FitExplanation:
+class FitExplanation(NamedTuple):
     evidence: list[Evidence]
     reason: Reason | None
 
@@ -51,7 +50,7 @@ def explain_fit(
 
     A fit that is neutral or worse has no reason, which covers the fallback after a model failure.
     """
-    values = unpack_vectors(vector)[0]
+    values = memoryview(vector).cast("b")
     evidence = []
     met: list[tuple[Preference, Span]] = []
     for preference in preferences:
@@ -60,7 +59,7 @@ def explain_fit(
         if span is None:
             evidence.append(Evidence(preference, EvidenceStatus.NOT_MENTIONED, None))
             continue
-        is_met = int(values[index]) * preference.sign > 0
+        is_met = values[index] * preference.sign > 0
         status = EvidenceStatus.MET if is_met else EvidenceStatus.CONTRADICTED
         quote = extract_quote(description, span, MAX_QUOTE_LENGTH)
         evidence.append(Evidence(preference, status, quote))
@@ -80,6 +79,10 @@ def extract_quote(description: str, span: Span, max_length: int) -> str | None:
         return None
     start = max(span.start, min(span.focus - max_length // 2, span.end - max_length))
     end = min(span.end, start + max_length)
+    if start > span.start:
+        # A cut reads better at a comma.
+        comma_offset = description.rfind(", ", start, max(start, span.focus - MIN_CONTEXT_LENGTH))
+        start = comma_offset + 2 if comma_offset >= 0 else start
     words = description[start:end].split()
     is_start_cut, is_end_cut = start > span.start, end < span.end
     if is_start_cut and not description[start - 1].isspace():

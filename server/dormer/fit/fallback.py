@@ -1,9 +1,8 @@
 """Keeps saves and imports working when the model fails or is slow."""
 
 import logging
-from collections.abc import Callable, Collection, Sequence
-from concurrent.futures import Executor
-from functools import partial
+from collections.abc import Collection, Sequence
+from concurrent.futures import Executor, Future
 from typing import TypeVar
 
 import numpy as np
@@ -23,10 +22,13 @@ logger = logging.getLogger(__name__)
 
 TIMEOUT_SECONDS = 5.0
 # The timeout applies to each batch, so a large import does not reach it.
-LISTING_BATCH_SIZE = 64
+LISTING_BATCH_SIZE = 32
+# Bounded, so that a buyer's note never waits in the executor behind a whole import.
+CONCURRENT_BATCH_COUNT = 4
 # Matches no model, so a vector stored after a failure is encoded again.
 FALLBACK_MODEL_VERSION = ""
 
+Item = TypeVar("Item")
 Result = TypeVar("Result")
 
 
@@ -49,29 +51,34 @@ class FallbackFitScorer:
 
     def encode_listings(self, listings: Sequence[ListingInput]) -> list[ListingEncoding]:
         neutral = ListingEncoding(NEUTRAL_VECTOR, b"", FALLBACK_MODEL_VERSION)
+        batches = _split_sequence(listings, LISTING_BATCH_SIZE)
         encodings = []
-        for start in range(0, len(listings), LISTING_BATCH_SIZE):
-            batch = listings[start : start + LISTING_BATCH_SIZE]
-            call = partial(self._scorer.encode_listings, batch)
-            encodings += self._run_call(call, [neutral] * len(batch))
+        for group in _split_sequence(batches, CONCURRENT_BATCH_COUNT):
+            futures = [self._executor.submit(self._scorer.encode_listings, b) for b in group]
+            for batch, future in zip(group, futures, strict=True):
+                encodings += self._await_result(future, [neutral] * len(batch))
         return encodings
 
     def encode_note(self, note: str, removed_keys: Collection[str] = ()) -> NoteEncoding:
         neutral = NoteEncoding(NEUTRAL_VECTOR, False, FALLBACK_MODEL_VERSION)
-        return self._run_call(partial(self._scorer.encode_note, note, removed_keys), neutral)
+        future = self._executor.submit(self._scorer.encode_note, note, removed_keys)
+        return self._await_result(future, neutral)
 
     def score_listings(
         self, preference_vector: bytes, listing_vectors: bytes
     ) -> NDArray[np.float32]:
-        call = partial(self._scorer.score_listings, preference_vector, listing_vectors)
-        return self._run_call(call, _build_neutral_fits(listing_vectors))
+        future = self._executor.submit(
+            self._scorer.score_listings, preference_vector, listing_vectors
+        )
+        return self._await_result(future, _build_neutral_fits(listing_vectors))
 
     def score_pairs(self, preference_vectors: bytes, listing_vectors: bytes) -> NDArray[np.float32]:
-        call = partial(self._scorer.score_pairs, preference_vectors, listing_vectors)
-        return self._run_call(call, _build_neutral_fits(listing_vectors))
+        future = self._executor.submit(
+            self._scorer.score_pairs, preference_vectors, listing_vectors
+        )
+        return self._await_result(future, _build_neutral_fits(listing_vectors))
 
-    def _run_call(self, call: Callable[[], Result], fallback: Result) -> Result:
-        future = self._executor.submit(call)
+    def _await_result(self, future: Future[Result], fallback: Result) -> Result:
         try:
             return future.result(self._timeout_seconds)
         except Exception:
@@ -82,3 +89,7 @@ class FallbackFitScorer:
 
 def _build_neutral_fits(listing_vectors: bytes) -> NDArray[np.float32]:
     return np.full(len(listing_vectors) // VECTOR_SIZE, NEUTRAL_FIT, np.float32)
+
+
+def _split_sequence(items: Sequence[Item], size: int) -> list[Sequence[Item]]:
+    return [items[start : start + size] for start in range(0, len(items), size)]
