@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
-import { formatStreet, listPropertyFacts, openProperty } from '@/features/property-card';
+import { formatStreet, openProperty } from '@/features/property-card';
 import { CoverPhoto } from '@/features/property-card/CoverPhoto';
+import { PriceAndFacts } from '@/features/property-card/PriceAndFacts';
 import { PropertyBadges } from '@/features/property-card/PropertyBadges';
 import { describeProperty } from '@/features/property-card/propertyText';
-import { formatPrice } from '@/lib';
 import { shadows } from '@/theme';
 import { Text, Touchable } from '@/ui';
 
@@ -17,7 +17,6 @@ interface SharedHomeCardProps {
 }
 
 export function SharedHomeCard({ property, buyerId, onLongPress }: SharedHomeCardProps) {
-  const facts = listPropertyFacts(property);
   return (
     <Touchable
       feedback="card"
@@ -29,14 +28,7 @@ export function SharedHomeCard({ property, buyerId, onLongPress }: SharedHomeCar
     >
       <CoverPhoto property={property} className="aspect-[3/2] rounded-t-xl" />
       <View className="gap-0.5 p-3">
-        <Text variant="title3" weight="bold">
-          {formatPrice(property.price)}
-        </Text>
-        {facts.length > 0 && (
-          <Text variant="footnote" weight="medium">
-            {facts.join(' · ')}
-          </Text>
-        )}
+        <PriceAndFacts property={property} />
         <Text variant="footnote" color="secondary" numberOfLines={2}>
           {formatStreet(property)}
         </Text>

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
-import { formatPrice } from '@/lib';
 import { shadows } from '@/theme';
 import { Text, Touchable } from '@/ui';
 import type { TouchableProps } from '@/ui/Touchable';
 
 import { CoverPhoto } from './CoverPhoto';
 import { openProperty, type PropertyContext } from './openProperty';
+import { PriceAndFacts } from './PriceAndFacts';
 import { PropertyBadges } from './PropertyBadges';
-import { describeProperty, formatStreet, listPropertyFacts } from './propertyText';
+import { describeProperty, formatStreet } from './propertyText';
 import { ScoreBadge } from './ScoreBadge';
 
 interface PropertyRowProps extends PropertyContext, Omit<TouchableProps, 'children'> {
@@ -34,8 +34,6 @@ export function PropertyRow({
   buyerId,
   ...touchableProps
 }: PropertyRowProps) {
-  const facts = listPropertyFacts(property);
-
   return (
     <View className="flex-row items-center rounded-lg bg-surface" style={!flat && shadows.card}>
       <Touchable
@@ -51,14 +49,7 @@ export function PropertyRow({
           )}
         </CoverPhoto>
         <View className="flex-1 gap-0.5">
-          <Text variant="title3" weight="bold">
-            {formatPrice(property.price)}
-          </Text>
-          {facts.length > 0 && (
-            <Text variant="footnote" weight="medium">
-              {facts.join(' · ')}
-            </Text>
-          )}
+          <PriceAndFacts property={property} />
           <Text variant="footnote" color="secondary" numberOfLines={1}>
             {formatStreet(property)}
           </Text>

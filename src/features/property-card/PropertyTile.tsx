@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
-import { formatPrice } from '@/lib';
 import { Card, Text } from '@/ui';
 
 import { CoverPhoto } from './CoverPhoto';
 import { openProperty, type PropertyContext } from './openProperty';
+import { PriceAndFacts } from './PriceAndFacts';
 import { PropertyBadges } from './PropertyBadges';
-import { describeProperty, listPropertyFacts } from './propertyText';
+import { describeProperty } from './propertyText';
 
 interface PropertyTileProps extends PropertyContext {
   property: Schemas['PropertySummary'];
@@ -27,12 +27,7 @@ export function PropertyTile({ property, note, ...context }: PropertyTileProps) 
         <PropertyBadges property={property} className="absolute inset-x-2 bottom-2" />
       </CoverPhoto>
       <View className="gap-0.5 p-3">
-        <Text variant="title3" weight="bold">
-          {formatPrice(property.price)}
-        </Text>
-        <Text variant="footnote" color="secondary">
-          {listPropertyFacts(property).join(' · ')}
-        </Text>
+        <PriceAndFacts property={property} />
         <Text variant="footnote" weight="semibold" color="warning" className="mt-1">
           {note}
         </Text>
