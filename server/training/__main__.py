@@ -13,7 +13,7 @@ from training.concepts import Side, expand_phrases, load_catalog
 from training.examples import ExampleGenerator
 from training.graph import export_model
 from training.network import Network
-from training.optimization import train_network
+from training.optimization import configure_thread, train_network
 from training.phrase_files import PHRASE_DIRECTORY, read_blocks
 from training.shared_vectors import write_shared_vectors
 from training.vocabulary import build_vocabulary
@@ -24,7 +24,7 @@ logger = logging.getLogger(__name__)
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m training", description=__doc__)
     parser.add_argument("--seed", type=int, default=0)
-    parser.add_argument("--steps", type=int, default=5000)
+    parser.add_argument("--steps", type=int, default=6000)
     parser.add_argument("--output-directory", type=Path, default=MODEL_DIRECTORY)
     return parser.parse_args()
 
@@ -32,9 +32,7 @@ def parse_arguments() -> argparse.Namespace:
 def main() -> None:
     arguments = parse_arguments()
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")
-    # The order of floating-point sums, and so the result, depends on the thread count.
-    torch.set_num_threads(1)
-    torch.set_flush_denormal(True)
+    configure_thread()
     torch.manual_seed(arguments.seed)
 
     catalog = load_catalog()
@@ -51,9 +49,11 @@ def main() -> None:
         "%d phrases, %d words, %d detectors", phrase_count, len(vocabulary.words), detector_count
     )
 
-    random = Random(arguments.seed)
     generators = {
-        side: ExampleGenerator(side, catalog, carriers, background[side], random) for side in Side
+        side: ExampleGenerator(
+            side, catalog, carriers, background[side], Random(f"{side} {arguments.seed}")
+        )
+        for side in Side
     }
     network = Network(vocabulary, detector_count)
     train_network(network, generators, vocabulary.words, detector_count, arguments.steps)

@@ -1,18 +1,17 @@
 """Generates labelled notes and descriptions from phrases, carriers and background text."""
 
 from collections import Counter
-from dataclasses import dataclass, replace
-from itertools import accumulate
+from dataclasses import replace
 from random import Random
-from typing import Generic, TypeVar
 
 from training.carriers import LIST_SLOT, STRENGTHS, Carrier, Polarity
 from training.concepts import RESIDENTS, Catalog, Detector, Form, PhraseGroup, Side
-from training.labels import Label, Labeler
+from training.labels import UNSUPERVISED, Labeler, Segment
+from training.negatives import NegativeGenerator
+from training.sampling import WeightedItems, weigh_groups
 from training.text_rules import Words, split_words
 from training.vocabulary import GROUP_WORD, UNKNOWN_WORD
 
-UNSUPERVISED = -1
 PLACE_WORDS = {"neighborhood", "area", "community", "street", "building"}
 ADJECTIVES = split_words("beautiful nice lovely really very great wonderful pretty truly groupterm")
 FUNCTION_WORDS = split_words("a the my our some really also just very all of and to for is")
@@ -20,27 +19,10 @@ CLAUSE_JOINS = {
     Side.NOTE: [".", ".", ".", ".", ",", ",", ",", "and", ", and", "but", "so", "with", "\n", ""],
     Side.LISTING: [".", ".", ".", ".", ",", ",", ",", "and", "and", "with", "with", "\n", "", ""],
 }
-# Shares of clauses that are background text, look-alikes, and phrases with the key word replaced.
-NEGATIVE_SHARES = {Side.NOTE: (0.14, 0.09, 0.04), Side.LISTING: (0.22, 0.12, 0.12)}
-
-Item = TypeVar("Item")
-
-
-@dataclass(frozen=True)
-class Segment:
-    words: Words
-    label: Label = Label()
-    polarity: int = UNSUPERVISED
-    strength: int = UNSUPERVISED
-
-
-class WeightedItems(Generic[Item]):
-    def __init__(self, items: list[Item], weights: list[float]) -> None:
-        self._items = items
-        self._cumulative_weights = list(accumulate(weights))
-
-    def choose_item(self, random: Random) -> Item:
-        return random.choices(self._items, cum_weights=self._cumulative_weights)[0]
+# The share of clauses, and of a carrier's slots, that express nothing.
+NEGATIVE_CLAUSE_SHARES = {Side.NOTE: 0.18, Side.LISTING: 0.32}
+NEGATIVE_SLOT_SHARE = 0.08
+TERSE_SEQUEL_SHARE = 0.25
 
 
 class ExampleGenerator:
@@ -62,12 +44,9 @@ class ExampleGenerator:
             [(carrier, self._select_fillers(carrier)) for carrier in side_carriers],
             [carrier.weight for carrier in side_carriers],
         )
-        self._look_alikes = self._weigh_groups([g for g in self._groups if not g.form])
-        self._positives = self._weigh_groups([g for g in self._groups if g.form])
-        self._background = WeightedItems(background, [len(p) ** 0.6 for p in background])
-        concept_words = {(g.concept_key, w) for g in self._groups for p in g.phrases for w in p}
-        self._concept_counts = Counter(word for _, word in concept_words)
-        self._background_words = sorted({w for phrases in background for p in phrases for w in p})
+        # Each side's first carrier holds plain names.
+        self._plain_names = side_carriers[0], self._select_fillers(side_carriers[0])
+        self._negatives = NegativeGenerator(side, catalog, self._labeler, background, random)
 
     def generate_text(self, max_length: int) -> list[Segment]:
         """Return segments with exactly max_length words, starting and ending at a sentence end."""
@@ -78,7 +57,9 @@ class ExampleGenerator:
             clause = self._generate_clause()
             is_heading = any(":" in segment.words for segment in clause)
             join = self._random.choice(CLAUSE_JOINS[self._side])
-            if previous_is_heading and not (is_heading and join == "\n"):
+            if is_heading:
+                join = self._random.choice([".", "\n"])
+            elif previous_is_heading:
                 join = "."
             if length > 1:
                 clause.insert(0, Segment(split_words(join)))
@@ -93,17 +74,28 @@ class ExampleGenerator:
         return [segment for segment in segments if segment.words]
 
     def _generate_clause(self) -> list[Segment]:
-        if self._random.random() < 0.8 * sum(NEGATIVE_SHARES[self._side]):
-            return [self._generate_negative()]
+        if self._flip_coin(NEGATIVE_CLAUSE_SHARES[self._side]):
+            return [self._negatives.generate_segment()]
         carrier, fillers = self._carriers.choose_item(self._random)
         segments = []
-        for part in self._random.choice(self._random.choice(carrier.frames_by_pattern)):
+        frame = self._random.choice(self._random.choice(carrier.frames_by_pattern))
+        for part in frame:
             if isinstance(part, tuple):
                 words = self._insert_word(part, FUNCTION_WORDS) if self._flip_coin(0.08) else part
                 segments.append(Segment(words, self._labeler.label_context(words)))
             else:
                 segments += self._fill_slot(part, carrier, fillers)
+        if carrier.polarity is not Polarity.PLAIN and LIST_SLOT not in frame:
+            segments += self._generate_terse_sequel()
         return segments
+
+    def _generate_terse_sequel(self) -> list[Segment]:
+        """Sometimes continue as in "no HOA, big yard", where the negation ends at the comma."""
+        if not self._flip_coin(TERSE_SEQUEL_SHARE):
+            return []
+        carrier, fillers = self._plain_names
+        join = Segment(split_words(self._random.choice([",", ",", ",", "and a", "with", "\n"])))
+        return [join, self._generate_phrase(fillers.choose_item(self._random), carrier)]
 
     def _fill_slot(
         self, slot: str, carrier: Carrier, fillers: WeightedItems[PhraseGroup]
@@ -113,19 +105,22 @@ class ExampleGenerator:
             separator = self._random.choice([",", ",", ",", "\n"])
             last_separator = self._random.choice([separator, "and", ", and"])
         else:
-            count = (
-                1 if carrier.filler == "statements" else self._random.choice([1] * 8 + [2, 2, 3])
-            )
+            count = 1 if carrier.filler == "statements" else self._random.choice([1] * 4 + [2])
+            # Only "no a, b or c" carries a frame's meaning across a comma.
+            if carrier.polarity is Polarity.NEGATED and self._flip_coin(0.06):
+                count = 3
             separator = ","
             is_positive = carrier.polarity in (Polarity.PLAIN, Polarity.SHARED)
-            last_separator = self._random.choice(["and", "and a", "or"] if is_positive else ["or"])
+            last_separator = self._random.choice(
+                ["and", "and a", "or"] if is_positive else ["or", "or a"]
+            )
         segments = []
         for index in range(count):
             if index:
                 join = last_separator if index == count - 1 else separator
                 segments.append(Segment(split_words(join)))
-            if self._flip_coin(0.2 * sum(NEGATIVE_SHARES[self._side]) + 0.03):
-                segments.append(self._generate_negative())
+            if self._flip_coin(NEGATIVE_SLOT_SHARE):
+                segments.append(self._negatives.generate_segment())
             else:
                 segments.append(self._generate_phrase(fillers.choose_item(self._random), carrier))
         return segments
@@ -151,9 +146,11 @@ class ExampleGenerator:
             index = self._labeler.get_index(Detector(RESIDENTS, Form.STATEMENT))
             label = replace(segment.label, positive=(*segment.label.positive, index))
             return replace(segment, words=(*words[:-1], GROUP_WORD, words[-1]), label=label)
-        if len(words) > 1 and self._flip_coin(0.18) and PLACE_WORDS.isdisjoint(words):
+        if len(words) > 1 and self._flip_coin(0.22) and PLACE_WORDS.isdisjoint(words):
             is_adjective = self._flip_coin(0.6)
             words = self._insert_word(words, ADJECTIVES if is_adjective else FUNCTION_WORDS)
+            if self._side is Side.NOTE and len(words) > 3 and self._flip_coin(0.4):
+                words = self._insert_word(words, FUNCTION_WORDS)
         elif len(words) > 3 and self._flip_coin(0.15):
             index = self._random.randrange(len(words))
             if words[index] in FUNCTION_WORDS:
@@ -167,38 +164,10 @@ class ExampleGenerator:
         word = UNKNOWN_WORD if self._flip_coin(0.3) else self._random.choice(candidates)
         return (*words[:index], word, *words[index:])
 
-    def _generate_negative(self) -> Segment:
-        generators = [self._choose_background, self._choose_look_alike, self._generate_near_miss]
-        return self._random.choices(generators, NEGATIVE_SHARES[self._side])[0]()
-
-    def _choose_background(self) -> Segment:
-        if self._flip_coin(0.2):
-            words = tuple(self._choose_any_word() for _ in range(self._random.randint(1, 5)))
-            return Segment(words, self._labeler.label_context(words))
-        words = self._random.choice(self._background.choose_item(self._random))
-        is_known = self._labeler.is_known_phrase(words)
-        return Segment(words, self._labeler.label_context(words) if is_known else Label())
-
-    def _choose_look_alike(self) -> Segment:
-        group = self._look_alikes.choose_item(self._random)
-        phrase = self._random.choice(group.phrases)
-        return Segment(phrase, self._labeler.label_phrase(phrase, group))
-
-    def _generate_near_miss(self) -> Segment:
-        """Replace a phrase's most specific words, so that the common ones alone mean nothing."""
-        phrase = self._random.choice(self._positives.choose_item(self._random).phrases)
-        ranked_words = sorted(phrase, key=self._concept_counts.__getitem__)
-        replaced_words = ranked_words[: (len(phrase) + 1) // 2]
-        words = tuple(self._choose_any_word() if w in replaced_words else w for w in phrase)
-        return Segment(words, self._labeler.label_context(words))
-
-    def _choose_any_word(self) -> str:
-        return UNKNOWN_WORD if self._flip_coin(0.4) else self._random.choice(self._background_words)
-
     def _select_fillers(self, carrier: Carrier) -> WeightedItems[PhraseGroup]:
         groups = [group for group in self._groups if self._fits_carrier(group, carrier)]
         if not carrier.concept_keys:
-            return self._weigh_groups(groups)
+            return weigh_groups(groups, self._side)
         # Each listed concept gets the same share, however many patterns it has.
         groups = [g for key in carrier.concept_keys for g in groups if g.concept_key == key]
         group_counts = Counter(group.concept_key for group in groups)
@@ -217,14 +186,6 @@ class ExampleGenerator:
             return group.form is Form.NAME or (group.form is Form.HINT and not carrier.concept_keys)
         is_unwelcome = self._catalog.concepts[group.concept_key].is_unwelcome
         return group.form is Form.NAME and is_unwelcome == (carrier.filler == "unwelcome")
-
-    def _weigh_groups(self, groups: list[PhraseGroup]) -> WeightedItems[PhraseGroup]:
-        weights = []
-        for group in groups:
-            weight = 1 + min(len(group.phrases), 150) ** 0.5
-            is_borrowed = self._side is Side.NOTE and group.field_name == "listing"
-            weights.append(0.25 * weight if is_borrowed else weight)
-        return WeightedItems(groups, weights)
 
     def _flip_coin(self, probability: float) -> bool:
         return self._random.random() < probability

@@ -60,10 +60,10 @@ class IntegerMatrixProduct(torch.autograd.Function):
 
 
 class Graph(nn.Module):
-    def __init__(self, network: Network, catalog: Catalog) -> None:
+    def __init__(self, network: Network, catalog: Catalog, words: list[str]) -> None:
         super().__init__()
-        self.note_encoder = NoteEncoder(network, catalog)
-        self.listing_encoder = ListingEncoder(network, catalog)
+        self.note_encoder = NoteEncoder(network, catalog, words)
+        self.listing_encoder = ListingEncoder(network, catalog, words)
 
     def forward(
         self,
@@ -100,7 +100,7 @@ def export_model(network: Network, catalog: Catalog, words: list[str], directory
         "listing_vectors": torch.zeros(2, 3, VECTOR_SIZE, dtype=torch.int8),
     }
     torch.onnx.export(
-        Graph(network, catalog).eval(),
+        Graph(network, catalog, words).eval(),
         tuple(example_inputs.values()),
         model_path,
         input_names=list(example_inputs),

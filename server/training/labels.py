@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
-from functools import cache
 
 from training.concepts import RESIDENTS, Catalog, Detector, Form, PhraseGroup, Side
 from training.text_rules import Words
@@ -18,19 +17,31 @@ class Label:
     unsupervised: tuple[int, ...] = ()
 
 
+SILENT = Label()
+UNSUPERVISED = -1
+
+
+@dataclass(frozen=True)
+class Segment:
+    """Consecutive words with one label, and the classes of Polarity and Strength that apply."""
+
+    words: Words
+    label: Label = SILENT
+    polarity: int = UNSUPERVISED
+    strength: int = UNSUPERVISED
+
+
 class Labeler:
     """Labels phrases for one side.
 
-    A phrase often contains another concept's phrase ("walk to the beach bars"). The nested concept
-    is left unsupervised, unless it is the opposite or lists the phrase as a look-alike.
+    A phrase often contains another concept's phrase ("walk to the beach bars"). The nested
+    detector is left unsupervised, unless its concept is the opposite or lists a look-alike.
     """
 
     def __init__(self, catalog: Catalog, side: Side) -> None:
         self._catalog = catalog
+        self._side = side
         self._indexes = {detector: index for index, detector in enumerate(catalog.detectors)}
-        self._indexes_by_concept: dict[str, list[int]] = defaultdict(list)
-        for detector, index in self._indexes.items():
-            self._indexes_by_concept[detector.concept_key].append(index)
         self._detectors_by_phrase: dict[Words, set[Detector]] = defaultdict(set)
         self._look_alikes: dict[Words, set[str]] = defaultdict(set)
         for group in catalog.groups:
@@ -39,7 +50,6 @@ class Labeler:
                     self._detectors_by_phrase[phrase].add(Detector(group.concept_key, group.form))
                 else:
                     self._look_alikes[phrase].add(group.concept_key)
-        self.find_nested_concepts = cache(self._find_nested_concepts)
 
     def is_known_phrase(self, phrase: Words) -> bool:
         return phrase in self._detectors_by_phrase
@@ -49,42 +59,56 @@ class Labeler:
 
     def label_context(self, words: Words) -> Label:
         """Label words that are not meant to express anything, but may by chance."""
-        return self._build_label(set(), self.find_nested_concepts(words))
+        return self._build_label(set(), self._find_nested_detectors(words))
+
+    def label_foreign_phrase(self, phrase: Words, concept_key: str) -> Label:
+        """Label a phrase that only the other side learns. It expresses at most its own concept."""
+        own_detectors = {Detector(concept_key, form) for form in Form}
+        return self._build_label(set(), self._find_nested_detectors(phrase) | own_detectors)
 
     def label_phrase(self, phrase: Words, group: PhraseGroup) -> Label:
         key = group.concept_key
-        detectors = self._detectors_by_phrase.get(phrase, set())
-        nested_keys = self.find_nested_concepts(phrase)
+        positives = self._detectors_by_phrase.get(phrase, set())
+        if group.form is None:
+            others = {d for d in self._find_nested_detectors(phrase) if d.concept_key != key}
+            return self._build_label(positives, others)
+
+        equivalent_forms = [] if group.form is Form.HINT else set(Form) - {Form.HINT}
+        equivalents = {Detector(key, form) for form in equivalent_forms}
         if key == RESIDENTS:
             # Text about people must not express an attribute, whatever words it contains.
-            if group.form:
-                return self._build_label({Detector(key, group.form)}, {key})
-            return self._build_label(detectors, nested_keys - {key})
-        if group.form is None:
-            return self._build_label(detectors, self._indexes_by_concept.keys() - {key})
-        if group.form is not Form.IDIOM:
-            nested_keys = nested_keys - self._find_contradicting_keys(key, nested_keys)
-        return self._build_label(detectors, nested_keys | {key})
+            return self._build_label({Detector(key, group.form)}, equivalents)
+        if group.form is Form.IDIOM:
+            return self._build_label(positives, equivalents | self._find_nested_detectors(phrase))
+        # In a note the longer phrase wins: "fenced yard" does not also ask for a big yard.
+        is_request = self._side is Side.NOTE and group.form is Form.NAME
+        nested = self._find_nested_detectors(phrase, 2 if is_request else 1)
+        compatible = {detector for detector in nested if not self._is_opposite(detector, key)}
+        return self._build_label(positives, equivalents | compatible)
 
     def has_nested_opposite(self, phrase: Words, concept_key: str) -> bool:
-        return bool(self._find_contradicting_keys(concept_key, self.find_nested_concepts(phrase)))
+        return any(self._is_opposite(d, concept_key) for d in self._find_nested_detectors(phrase))
 
-    def _find_contradicting_keys(self, concept_key: str, keys: set[str]) -> set[str]:
-        return {key for key in keys if self._catalog.concepts[key].opposite_key == concept_key}
+    def _is_opposite(self, detector: Detector, concept_key: str) -> bool:
+        return self._catalog.concepts[detector.concept_key].opposite_key == concept_key
 
-    def _find_nested_concepts(self, words: Words) -> set[str]:
-        nested_keys: set[str] = set()
-        look_alike_keys: set[str] = set()
-        for start in range(len(words)):
-            for end in range(start + 1, min(len(words), start + MAX_NESTED_PHRASE_LENGTH) + 1):
+    def _find_nested_detectors(self, words: Words, min_length: int = 1) -> set[Detector]:
+        """Return the detectors of the phrases in words that no look-alike covers."""
+        detectors: set[Detector] = set()
+        look_alikes: list[tuple[int, int, str]] = []
+        for length in range(min(len(words), MAX_NESTED_PHRASE_LENGTH), min_length - 1, -1):
+            for start in range(len(words) - length + 1):
+                end = start + length
                 part = words[start:end]
-                detectors = self._detectors_by_phrase.get(part, ())
-                nested_keys.update(detector.concept_key for detector in detectors)
-                look_alike_keys.update(self._look_alikes.get(part, ()))
-        return nested_keys - look_alike_keys
+                look_alikes += [(start, end, key) for key in self._look_alikes.get(part, ())]
+                for detector in self._detectors_by_phrase.get(part, ()):
+                    keys = [key for first, last, key in look_alikes if first <= start < end <= last]
+                    if detector.concept_key not in keys:
+                        detectors.add(detector)
+        return detectors
 
-    def _build_label(self, detectors: set[Detector], unsupervised_keys: set[str]) -> Label:
+    def _build_label(self, positives: set[Detector], unsupervised: set[Detector]) -> Label:
         return Label(
-            tuple(self._indexes[detector] for detector in detectors),
-            tuple(index for key in unsupervised_keys for index in self._indexes_by_concept[key]),
+            tuple(self._indexes[detector] for detector in positives),
+            tuple(self._indexes[d] for d in unsupervised if d in self._indexes),
         )

@@ -14,7 +14,8 @@ EMBEDDING_SIZE = 64
 HIDDEN_SIZE = 192
 CUE_SIZE = 24
 SUMMARY_SIZE = 16
-SCOPE_SIZE = 40
+SCOPE_SIZE = 48
+QUALIFIER_SIZE = 64
 EMBEDDING_NOISE = 0.12
 
 
@@ -37,8 +38,10 @@ class Tower(nn.Module):
         self.scope = nn.GRU(
             CUE_SIZE + SUMMARY_SIZE, SCOPE_SIZE, batch_first=True, bidirectional=True
         )
-        self.polarity = nn.Linear(2 * SCOPE_SIZE, len(Polarity))
-        self.strength = nn.Linear(2 * SCOPE_SIZE, len(STRENGTHS))
+        # "no X is a dealbreaker" depends on both directions at once, which needs a hidden layer.
+        self.qualifier = nn.Linear(2 * SCOPE_SIZE, QUALIFIER_SIZE)
+        self.polarity = nn.Linear(QUALIFIER_SIZE, len(Polarity))
+        self.strength = nn.Linear(QUALIFIER_SIZE, len(STRENGTHS))
 
 
 class Network(nn.Module):
@@ -64,17 +67,22 @@ class Network(nn.Module):
         self.wide = nn.Conv1d(HIDDEN_SIZE, HIDDEN_SIZE, 3, padding=2, dilation=2)
         self.towers = nn.ModuleDict({side.value: Tower(detector_count) for side in Side})
 
-    def forward(self, token_ids: Tensor, side: Side) -> TokenLogits:
+    def forward(
+        self, token_ids: Tensor, side: Side, noise: torch.Generator | None = None
+    ) -> TokenLogits:
         tower = self.towers[side.value]
         embeddings = self.words(token_ids) + self.stems(self.stem_ids[token_ids])
-        if self.training:
-            embeddings = embeddings + EMBEDDING_NOISE * torch.randn_like(embeddings)
+        if noise is not None:
+            embeddings = embeddings + EMBEDDING_NOISE * torch.randn(
+                embeddings.shape, generator=noise
+            )
         hidden = functional.relu(self.narrow(embeddings.transpose(1, 2)))
         hidden = (hidden + functional.relu(self.wide(hidden))).transpose(1, 2)
         cues = torch.cat([self.cues(self.cue_ids[token_ids]), tower.summary(hidden).tanh()], 2)
         scope, _ = tower.scope(cues)
+        qualifier = functional.relu(tower.qualifier(scope))
         return TokenLogits(
             tower.detectors(torch.cat([hidden, embeddings], 2)),
-            tower.polarity(scope),
-            tower.strength(scope),
+            tower.polarity(qualifier),
+            tower.strength(qualifier),
         )

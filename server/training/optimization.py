@@ -1,6 +1,7 @@
 """The training loop."""
 
 import logging
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 
 import numpy as np
@@ -10,14 +11,15 @@ from torch.nn import functional
 
 from dormer.fit.tokenizer import UNKNOWN_ID
 from training.concepts import Side
-from training.examples import UNSUPERVISED, ExampleGenerator, Segment
+from training.examples import ExampleGenerator
+from training.labels import UNSUPERVISED, Segment
 from training.network import Network, TokenLogits
 
 logger = logging.getLogger(__name__)
 
 TEXT_COUNT = 32
 TEXT_LENGTH = 40
-POSITIVE_WEIGHT = 3
+POSITIVE_WEIGHT = 5
 EMBEDDING_LEARNING_RATE = 3e-2
 LEARNING_RATE = 5e-3
 
@@ -48,23 +50,37 @@ def train_network(
     schedule = torch.optim.lr_scheduler.OneCycleLR(
         optimizer, [EMBEDDING_LEARNING_RATE, LEARNING_RATE], total_steps=step_count, pct_start=0.08
     )
+    parameters = list(network.parameters())
+    noises = {side: torch.Generator().manual_seed(int(torch.randint(2**31, ()))) for side in Side}
+
+    def compute_gradients(side: Side) -> tuple[Tensor, tuple[Tensor, ...]]:
+        texts = [generators[side].generate_text(TEXT_LENGTH) for _ in range(TEXT_COUNT)]
+        batch = _build_batch(texts, word_ids, detector_count)
+        losses = _compute_losses(network(batch.token_ids, side, noises[side]), batch)
+        gradients = torch.autograd.grad(losses.sum(), parameters, materialize_grads=True)
+        return losses.detach(), gradients
+
     recent_losses = []
-    for step in range(1, step_count + 1):
-        optimizer.zero_grad()
-        for side, generator in generators.items():
-            texts = [generator.generate_text(TEXT_LENGTH) for _ in range(TEXT_COUNT)]
-            batch = _build_batch(texts, word_ids, detector_count)
-            losses = _compute_losses(network(batch.token_ids, side), batch)
-            losses.sum().backward()
-            recent_losses.append(losses.detach())
-        torch.nn.utils.clip_grad_norm_(network.parameters(), 2)
-        optimizer.step()
-        schedule.step()
-        if step % 250 == 0:
-            means = torch.stack(recent_losses).mean(0).tolist()
-            logger.info("step %d: detector %.3f, polarity %.3f, strength %.3f", step, *means)
-            recent_losses.clear()
-    network.eval()
+    # One thread per side, each with its own random state, keeps a run reproducible.
+    with ThreadPoolExecutor(len(Side), initializer=configure_thread) as executor:
+        for step in range(1, step_count + 1):
+            losses, gradients = zip(*executor.map(compute_gradients, Side), strict=True)
+            for parameter, from_notes, from_listings in zip(parameters, *gradients, strict=True):
+                parameter.grad = from_notes + from_listings
+            torch.nn.utils.clip_grad_norm_(parameters, 1)
+            optimizer.step()
+            schedule.step()
+            recent_losses += losses
+            if step % 250 == 0:
+                means = torch.stack(recent_losses).mean(0).tolist()
+                logger.info("step %d: detector %.3f, polarity %.3f, strength %.3f", step, *means)
+                recent_losses.clear()
+
+
+def configure_thread() -> None:
+    # The order of floating-point sums, and so the result, depends on the thread count.
+    torch.set_num_threads(1)
+    torch.set_flush_denormal(True)
 
 
 def _build_batch(

@@ -9,6 +9,9 @@ from training.carriers import Polarity
 from training.concepts import RESIDENTS, UNQUALIFIED_POOL, Catalog, Detector, Form, Side
 from training.network import TokenLogits
 
+# "Room to add a workshop" is weak evidence for these.
+ADDABLE_KEYS = {"ev_charging", "fenced_yard", "generator", "guest_suite", "hot_tub", "workshop"}
+
 
 class Signal(NamedTuple):
     """A detector that fired under one polarity."""
@@ -46,7 +49,7 @@ class SignalPooling(nn.Module):
         self.signals = [
             Signal(detector, polarity)
             for detector in detectors
-            for polarity in _list_polarities(detector)
+            for polarity in _list_polarities(detector, side)
         ]
         indexes = [catalog.detectors.index(signal.detector) for signal in self.signals]
         gates = [_build_gate(signal, catalog, side) for signal in self.signals]
@@ -58,19 +61,21 @@ class SignalPooling(nn.Module):
         self.register_buffer("resident_indexes", torch.tensor(resident_indexes))
 
     def forward(self, logits: TokenLogits) -> tuple[Tensor, Tensor, Tensor]:
-        """Return each signal's probability and best token, and each token's resident probability."""
+        """Return each signal's probability and best token, and residents' per token."""
         probabilities = logits.detectors[0].transpose(0, 1).sigmoid()
         gates = self.gates @ logits.polarity[0].softmax(1).transpose(0, 1)
         values, token_indexes = (probabilities[self.detector_indexes] * gates).max(1)
         return values, token_indexes, probabilities[self.resident_indexes].amax(0)
 
 
-def _list_polarities(detector: Detector) -> list[Polarity]:
+def _list_polarities(detector: Detector, side: Side) -> list[Polarity]:
     if detector.concept_key == RESIDENTS:
         return []
     polarities = [Polarity.PLAIN]
     if detector.form is Form.NAME:
         polarities.append(Polarity.NEGATED)
+        if side is Side.LISTING and detector.concept_key in ADDABLE_KEYS:
+            polarities.append(Polarity.IGNORED)
     if detector.concept_key == UNQUALIFIED_POOL:
         polarities.append(Polarity.SHARED)
     return polarities

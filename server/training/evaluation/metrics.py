@@ -8,8 +8,8 @@ from pathlib import Path
 from statistics import fmean
 from typing import Any
 
-from dormer.fit.text_pairs import score_text_pair
 from dormer.fit.scorer import FitScorer
+from dormer.fit.text_pairs import score_text_pair
 
 SPLITS = ("validation", "test")
 GRADES = {"good": 2, "partial": 1, "poor": 0}
