@@ -43,8 +43,7 @@ _points = select_area_listings(
 ).subquery()
 _select_points = select(
     packed_columns.pack_column(func.uuid_send(_points.c.id)),
-    packed_columns.pack_column(func.float8send(_points.c.lat)),
-    packed_columns.pack_column(func.float8send(_points.c.lng)),
+    packed_columns.pack_column(func.point_send(func.point(_points.c.lat, _points.c.lng))),
     packed_columns.pack_column(func.boolsend(_points.c.geo_verified)),
 )
 
@@ -52,12 +51,11 @@ _select_points = select(
 def get_map_view(buyer_id: UUID, set_id: UUID, query: MapQuery) -> MapView:
     preference_set = get_preference_set(buyer_id, set_id)
     viewport = MapBounds.model_validate(query)
-    packed_ids, packed_lats, packed_lngs, packed_flags = packed_columns.fetch_packed_columns(
+    packed_ids, packed_points, packed_flags = packed_columns.fetch_packed_columns(
         _select_points, bind_narrowed_area(preference_set, query.narrowed) | dict(viewport)
     )
     ids = packed_columns.unpack_ids(packed_ids)
-    lats = packed_columns.unpack_floats(packed_lats)
-    lngs = packed_columns.unpack_floats(packed_lngs)
+    lats, lngs = packed_columns.unpack_floats(packed_points).reshape(-1, 2).T
     # An unverified point can be anywhere on Earth.
     is_verified = np.frombuffer(packed_flags, np.bool_)
     bounds = compute_bounds(lats[is_verified], lngs[is_verified]) if is_verified.any() else None

@@ -78,7 +78,7 @@ def test_pages_run_from_newest_to_oldest(create_set, get_page):
     assert (first_page["totalCount"], second_page["totalCount"]) == (5, None)
 
 
-def test_first_page_takes_five_queries(create_set, get_page):
+def test_first_page_takes_four_queries(create_set, get_page):
     create_homes(5)
 
-    assert get_page(create_set()).query_count == 5
+    assert get_page(create_set()).query_count == 4
