@@ -11,6 +11,7 @@ from dormer.core.services import get_now
 from dormer.geo import compute_bounding_box
 from dormer.matching.filters import get_circle
 from dormer.matching.match_lists import count_matches
+from dormer.matching.match_store import lock_match_states
 from dormer.matching.rematch import match_saved_set
 from dormer.preferences.changes import record_change
 from dormer.preferences.lookup import get_preference_set
@@ -76,6 +77,8 @@ def update_preference_set(
 
 def delete_preference_set(buyer: User, set_id: UUID) -> None:
     preference_set = get_preference_set(buyer.id, set_id, lock=True)
+    # A batch locks the state before the agent link, and so must this, or the two can deadlock.
+    lock_match_states([set_id])
     record_change(buyer, set_id, PreferenceValues.model_validate(preference_set), None)
     db.session.delete(preference_set)
 
