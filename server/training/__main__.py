@@ -9,12 +9,11 @@ import torch
 
 from dormer.fit.onnx_scorer import MODEL_DIRECTORY
 from training.carriers import load_carriers
-from training.concepts import Side, expand_phrases, load_catalog
+from training.concepts import Side, load_catalog
 from training.examples import ExampleGenerator
 from training.graph import export_model
 from training.network import Network
 from training.optimization import configure_thread, train_network
-from training.phrase_files import PHRASE_DIRECTORY, read_blocks
 from training.shared_vectors import write_shared_vectors
 from training.vocabulary import build_vocabulary
 
@@ -24,7 +23,7 @@ logger = logging.getLogger(__name__)
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m training", description=__doc__)
     parser.add_argument("--seed", type=int, default=0)
-    parser.add_argument("--steps", type=int, default=6000)
+    parser.add_argument("--steps", type=int, default=5500)
     parser.add_argument("--output-directory", type=Path, default=MODEL_DIRECTORY)
     return parser.parse_args()
 
@@ -37,10 +36,7 @@ def main() -> None:
 
     catalog = load_catalog()
     carriers = load_carriers()
-    background = {
-        Side(block.header): [expand_phrases(pattern) for pattern in block.get_patterns("text")]
-        for block in read_blocks(PHRASE_DIRECTORY / "background.txt")
-    }
+    background = catalog.background
     all_background = background[Side.NOTE] + background[Side.LISTING]
     vocabulary = build_vocabulary(catalog, carriers, all_background)
     detector_count = len(catalog.detectors)
@@ -57,7 +53,7 @@ def main() -> None:
     }
     network = Network(vocabulary, detector_count)
     train_network(network, generators, vocabulary.words, detector_count, arguments.steps)
-    export_model(network, catalog, vocabulary.words, arguments.output_directory)
+    export_model(network, catalog, vocabulary, arguments.output_directory)
     write_shared_vectors(arguments.output_directory)
     logger.info("Wrote the model to %s", arguments.output_directory)
 

@@ -64,6 +64,8 @@ class Concept:
     is_private: bool
     # Usually named in order to rule it out.
     is_unwelcome: bool
+    # Never requested, so a note that names it without a negation also rules it out.
+    is_always_unwelcome: bool
 
 
 @dataclass(frozen=True)
@@ -82,12 +84,19 @@ class PhraseGroup:
     sides: tuple[Side, ...]
     phrases: list[Words]
 
+    @property
+    def is_main_name(self) -> bool:
+        """A name without variants is the usual one for its concept."""
+        return self.field_name == "name" and len(self.phrases) == 1
+
 
 @dataclass(frozen=True)
 class Catalog:
     concepts: dict[str, Concept]
     groups: list[PhraseGroup]
     detectors: list[Detector]
+    # Per side, the expansions of each pattern that expresses nothing.
+    background: dict[Side, list[list[Words]]]
 
 
 def load_catalog() -> Catalog:
@@ -100,7 +109,11 @@ def load_catalog() -> Catalog:
         concepts.setdefault(f"-{key}", _build_concept(Block(f"-{key}", {})))
     groups = [group for block in blocks for group in _build_groups(block)]
     detectors = [Detector(group.concept_key, group.form) for group in groups if group.form]
-    return Catalog(concepts, groups, list(dict.fromkeys(detectors)))
+    background = {
+        Side(block.header): [expand_phrases(pattern) for pattern in block.get_patterns("text")]
+        for block in read_blocks(PHRASE_DIRECTORY / "background.txt")
+    }
+    return Catalog(concepts, groups, list(dict.fromkeys(detectors)), background)
 
 
 def expand_phrases(pattern: str) -> list[Words]:
@@ -124,6 +137,7 @@ def _build_concept(block: Block) -> Concept:
         _parse_weights(block, "implies"),
         is_private="private" in block.fields,
         is_unwelcome="unwelcome" in block.fields,
+        is_always_unwelcome="always" in block.get_patterns("unwelcome"),
     )
 
 

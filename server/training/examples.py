@@ -20,9 +20,10 @@ CLAUSE_JOINS = {
     Side.LISTING: [".", ".", ".", ".", ",", ",", ",", "and", "and", "with", "with", "\n", "", ""],
 }
 # The share of clauses, and of a carrier's slots, that express nothing.
-NEGATIVE_CLAUSE_SHARES = {Side.NOTE: 0.18, Side.LISTING: 0.32}
+NEGATIVE_CLAUSE_SHARES = {Side.NOTE: 0.22, Side.LISTING: 0.32}
 NEGATIVE_SLOT_SHARE = 0.08
 TERSE_SEQUEL_SHARE = 0.25
+SUBSTITUTION_SHARE = 0.25
 
 
 class ExampleGenerator:
@@ -155,7 +156,18 @@ class ExampleGenerator:
             index = self._random.randrange(len(words))
             if words[index] in FUNCTION_WORDS:
                 words = words[:index] + words[index + 1 :]
+        elif self._side is Side.NOTE and self._flip_coin(SUBSTITUTION_SHARE):
+            words = self._substitute_function_word(words)
         return replace(segment, words=words)
+
+    def _substitute_function_word(self, words: Words) -> Words:
+        """Vary an article or preposition, so that detection depends on the content words."""
+        indexes = [index for index, word in enumerate(words) if word in FUNCTION_WORDS]
+        if len(words) < 4 or not indexes:
+            return words
+        index = self._random.choice(indexes)
+        word = self._random.choice([*FUNCTION_WORDS, UNKNOWN_WORD])
+        return (*words[:index], word, *words[index + 1 :])
 
     def _insert_word(self, words: Words, candidates: Words) -> Words:
         if len(words) < 2:

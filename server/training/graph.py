@@ -19,13 +19,20 @@ import torch
 from torch import Tensor, nn
 
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
-from dormer.fit.onnx_scorer import IDLE_INPUTS, MODEL_FILE_NAME, TOKENIZER_FILE_NAME
+from dormer.fit.onnx_scorer import (
+    IDLE_INPUTS,
+    KEYWORDS_FILE_NAME,
+    MODEL_FILE_NAME,
+    TOKENIZER_FILE_NAME,
+)
 from dormer.fit.scorer import FULL_EVIDENCE, NEUTRAL_FIT, NORMAL_WEIGHT, VECTOR_SIZE
 from training.concepts import Catalog
 from training.listing_encoder import ListingEncoder
 from training.network import Network
 from training.note_encoder import NoteEncoder
+from training.quote_keywords import select_keywords
 from training.text_rules import load_rules
+from training.vocabulary import Vocabulary
 
 OUTPUT_NAMES = [
     "preference_vector",
@@ -60,10 +67,10 @@ class IntegerMatrixProduct(torch.autograd.Function):
 
 
 class Graph(nn.Module):
-    def __init__(self, network: Network, catalog: Catalog, words: list[str]) -> None:
+    def __init__(self, network: Network, catalog: Catalog, vocabulary: Vocabulary) -> None:
         super().__init__()
-        self.note_encoder = NoteEncoder(network, catalog, words)
-        self.listing_encoder = ListingEncoder(network, catalog, words)
+        self.note_encoder = NoteEncoder(network, catalog, vocabulary)
+        self.listing_encoder = ListingEncoder(network, catalog, vocabulary.words)
 
     def forward(
         self,
@@ -89,7 +96,9 @@ def compute_fits(preference_vectors: Tensor, listing_vectors: Tensor) -> Tensor:
     return NEUTRAL_FIT + agreement.float().squeeze(2) / (2 * FULL_EVIDENCE * total_weight)
 
 
-def export_model(network: Network, catalog: Catalog, words: list[str], directory: Path) -> None:
+def export_model(
+    network: Network, catalog: Catalog, vocabulary: Vocabulary, directory: Path
+) -> None:
     directory.mkdir(parents=True, exist_ok=True)
     model_path = directory / MODEL_FILE_NAME
     # The tracer would treat an axis of length 1 as broadcast.
@@ -100,7 +109,7 @@ def export_model(network: Network, catalog: Catalog, words: list[str], directory
         "listing_vectors": torch.zeros(2, 3, VECTOR_SIZE, dtype=torch.int8),
     }
     torch.onnx.export(
-        Graph(network, catalog, words).eval(),
+        Graph(network, catalog, vocabulary).eval(),
         tuple(example_inputs.values()),
         model_path,
         input_names=list(example_inputs),
@@ -116,8 +125,11 @@ def export_model(network: Network, catalog: Catalog, words: list[str], directory
         "replacements": rules.replacements,
         "numberBounds": rules.number_bounds,
         "numberWords": rules.number_words,
-        "vocabulary": words,
+        "vocabulary": vocabulary.words,
     }
-    digest = hashlib.sha256(model_path.read_bytes() + json.dumps(config).encode())
+    keywords = {"stems": vocabulary.stems, "keywords": select_keywords(catalog, vocabulary)}
+    keywords_text = json.dumps(keywords, separators=(",", ":"))
+    (directory / KEYWORDS_FILE_NAME).write_text(keywords_text + "\n", encoding="utf-8")
+    digest = hashlib.sha256(model_path.read_bytes() + (json.dumps(config) + keywords_text).encode())
     text = json.dumps({"modelVersion": digest.hexdigest()[:12], **config}, separators=(",", ":"))
     (directory / TOKENIZER_FILE_NAME).write_text(text + "\n", encoding="utf-8")

@@ -12,8 +12,8 @@ from training.network import Network
 from training.signals import Routing, SignalPooling, find_concept_key
 
 # Probabilities are stretched so that this range covers 0 to 1.
-MIN_PROBABILITY = 0.15
-MAX_PROBABILITY = 0.85
+MIN_PROBABILITY = 0.05
+MAX_PROBABILITY = 1.0
 # Showing evidence takes more certainty than ranking by it.
 MIN_QUOTED_PROBABILITY = 0.95
 MIN_STATED_CONFIDENCE = 0.9

@@ -35,10 +35,10 @@ class NegativeGenerator:
 
         is_note = side is Side.NOTE
         shares = {
-            self._choose_background: 34 if is_note else 28,
+            self._choose_background: 46 if is_note else 30,
             self._choose_look_alike: 28 if is_note else 24,
             self._generate_word_salad: 10,
-            self._generate_near_miss: 9 if is_note else 12,
+            self._generate_near_miss: 9 if is_note else 16,
             self._generate_fragment: 7 if is_note else 10,
             self._choose_foreign_phrase: 1 if is_note else 6,
         }
@@ -73,6 +73,9 @@ class NegativeGenerator:
         """Replace a phrase's most specific words, so that the common ones alone mean nothing."""
         phrase = self._choose_phrase()
         replaced = self._rank_by_specificity(phrase)[: (len(phrase) + 1) // 2]
+        if self._side is Side.LISTING and len(phrase) == 2:
+            # Both words are required: "face lift" is not "car lift".
+            replaced = [self._random.choice(phrase)]
         return self._label_words(tuple(self._choose_word() if w in replaced else w for w in phrase))
 
     def _generate_fragment(self) -> Segment:

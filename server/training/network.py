@@ -17,6 +17,7 @@ SUMMARY_SIZE = 16
 SCOPE_SIZE = 48
 QUALIFIER_SIZE = 64
 EMBEDDING_NOISE = 0.12
+DETECTOR_DROPOUT = 0.1
 
 
 class TokenLogits(NamedTuple):
@@ -81,8 +82,13 @@ class Network(nn.Module):
         cues = torch.cat([self.cues(self.cue_ids[token_ids]), tower.summary(hidden).tanh()], 2)
         scope, _ = tower.scope(cues)
         qualifier = functional.relu(tower.qualifier(scope))
+        features = torch.cat([hidden, embeddings], 2)
+        if noise is not None:
+            # functional.dropout draws from the global generator, which both threads would share.
+            draws = torch.rand(len(features), 1, features.shape[2], generator=noise)
+            features = features * ((draws > DETECTOR_DROPOUT) / (1 - DETECTOR_DROPOUT))
         return TokenLogits(
-            tower.detectors(torch.cat([hidden, embeddings], 2)),
+            tower.detectors(features),
             tower.polarity(qualifier),
             tower.strength(qualifier),
         )

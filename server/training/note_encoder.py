@@ -6,15 +6,19 @@ from torch import Tensor, nn
 from dormer.fit.attributes import ATTRIBUTES
 from dormer.fit.scorer import NORMAL_WEIGHT, Strength
 from training.carriers import STRENGTHS, Polarity
-from training.concepts import Catalog, Side
+from training.concepts import Catalog, Form, Side
+from training.current_home import CurrentHomeMarker
 from training.negation import NegationCheck
 from training.network import Network
-from training.signals import Routing, SignalPooling, find_concept_key
+from training.signals import Routing, Signal, SignalPooling, find_concept_key
+from training.vocabulary import Vocabulary
+from training.word_support import WordSupport
 
-# A signal counts above this share of the note's strongest one, so a vague note gets the model's
-# best guess while a clear one gains no doubtful attribute.
-MIN_RELATIVE_PROBABILITY = 0.6
-MIN_PROBABILITY = 0.3
+# A signal's score is its probability times its word support. It counts above SUFFICIENT_SCORE. In a
+# note without such a signal, the best ones count down to MIN_SCORE, so a vague note gets a guess.
+SUFFICIENT_SCORE = 0.2
+MIN_RELATIVE_SCORE = 0.6
+MIN_SCORE = 0.05
 # Losing a need is worse than keeping one that the buyer shrugged at.
 IGNORED_PENALTY = 1.5
 # Scaling the logits makes the most likely polarity nearly certain.
@@ -31,16 +35,18 @@ class NoteEncoder(nn.Module):
     polarity_penalties: Tensor
     strength_factors: Tensor
 
-    def __init__(self, network: Network, catalog: Catalog, words: list[str]) -> None:
+    def __init__(self, network: Network, catalog: Catalog, vocabulary: Vocabulary) -> None:
         super().__init__()
-        self.negation_check = NegationCheck(words, Side.NOTE)
+        self.negation_check = NegationCheck(vocabulary.words, Side.NOTE)
         penalties = [IGNORED_PENALTY * (polarity is Polarity.IGNORED) for polarity in Polarity]
         self.register_buffer("polarity_penalties", torch.tensor(penalties))
+        self.current_home_marker = CurrentHomeMarker(catalog, vocabulary.words)
         self.network = network
         self.pooling = SignalPooling(catalog, Side.NOTE)
+        self.word_support = WordSupport(catalog, vocabulary, self.pooling.signals)
         sources: dict[str, dict[int, float]] = {attribute.key: {} for attribute in ATTRIBUTES}
         for index, signal in enumerate(self.pooling.signals):
-            if concept_key := find_concept_key(signal, catalog):
+            if concept_key := _find_requested_key(signal, catalog):
                 for key, weight in catalog.concepts[concept_key].preferences.items():
                     if weight > 0 or key not in UNAVOIDABLE_KEYS:
                         sources[key][index] = weight * NORMAL_WEIGHT
@@ -49,19 +55,30 @@ class NoteEncoder(nn.Module):
         self.register_buffer("strength_factors", torch.tensor(factors))
 
     def forward(self, token_ids: Tensor, attribute_mask: Tensor) -> tuple[Tensor, Tensor]:
-        logits = self.network(token_ids.long()[None], Side.NOTE)
+        logits = self.network(self.current_home_marker(token_ids.long())[None], Side.NOTE)
         logits = self.negation_check(logits, token_ids.long())
         polarity = POLARITY_SHARPNESS * (logits.polarity - self.polarity_penalties)
         values, token_indexes, resident_probabilities = self.pooling(
             logits._replace(polarity=polarity)
         )
-        threshold = (MIN_RELATIVE_PROBABILITY * values.amax(0)).clamp(min=MIN_PROBABILITY)
+        scores = values * self.word_support(token_ids.long(), token_indexes)
+        threshold = (MIN_RELATIVE_SCORE * scores.amax(0)).clamp(MIN_SCORE, SUFFICIENT_SCORE)
         factors = self.strength_factors[logits.strength[0].argmax(1)][token_indexes]
-        weights = self.routing((values > threshold) * factors)
-        largest, smallest = weights.amax(1), weights.amin(1)
-        # The stronger direction wins: "we have a dog, but no big yard" avoids big yards.
-        balance = largest + smallest
-        weight = (balance > 0) * largest + (balance < 0) * smallest
+        counted_factors = (scores > threshold) * factors
+        weights = self.routing(counted_factors)
+        # The stronger and more probable direction wins: "we have a dog, but no big yard" avoids
+        # big yards. Squaring keeps several implied needs from outweighing a stated one.
+        expected_weights = self.routing(counted_factors * values)
+        balance = (expected_weights * expected_weights.abs()).sum(1)
+        weight = (balance > 0) * weights.amax(1) + (balance < 0) * weights.amin(1)
         vector = (weight * attribute_mask).round().to(torch.int8)
         has_ignored_text = resident_probabilities.amax(0, keepdim=True) > MIN_RESIDENT_PROBABILITY
         return vector, has_ignored_text.int()
+
+
+def _find_requested_key(signal: Signal, catalog: Catalog) -> str | None:
+    """Return the concept that signal asks for. "Traffic noise" asks for a quiet street."""
+    concept = catalog.concepts[signal.detector.concept_key]
+    if concept.is_always_unwelcome and signal.detector.form is Form.NAME:
+        return concept.opposite_key
+    return find_concept_key(signal, catalog)

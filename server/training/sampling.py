@@ -6,7 +6,6 @@ from typing import Generic, TypeVar
 
 from training.concepts import PhraseGroup, Side
 
-# A name without variants is the usual one for its concept.
 MAIN_NAME_WEIGHT = 10
 
 Item = TypeVar("Item")
@@ -27,7 +26,7 @@ def weigh_groups(groups: list[PhraseGroup], side: Side) -> WeightedItems[PhraseG
     for group in groups:
         word_count = len({word for phrase in group.phrases for word in phrase})
         weight = 2 + min(word_count, 30) ** 0.7
-        if group.field_name == "name" and len(group.phrases) == 1:
+        if group.is_main_name:
             weight = MAIN_NAME_WEIGHT
         is_borrowed = side is Side.NOTE and group.field_name == "listing"
         weights.append(0.2 * weight if is_borrowed else weight)

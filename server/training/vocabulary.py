@@ -25,6 +25,10 @@ class Vocabulary:
     # Per word, its own id if it can mark negation or emphasis, else UNKNOWN_ID.
     cue_ids: list[int]
 
+    @property
+    def stems(self) -> list[str]:
+        return [self.words[stem_id] for stem_id in self.stem_ids]
+
 
 def build_vocabulary(
     catalog: Catalog, carriers: list[Carrier], background: list[list[Words]]

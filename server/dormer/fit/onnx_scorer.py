@@ -12,6 +12,7 @@ from numpy.typing import NDArray
 
 from dormer.fit.attributes import ATTRIBUTES
 from dormer.fit.facts import encode_facts
+from dormer.fit.quote_check import QuoteCheck
 from dormer.fit.scorer import (
     VECTOR_SIZE,
     ListingEncoding,
@@ -25,6 +26,7 @@ from dormer.fit.tokenizer import LINE_BREAK_ID, SENTENCE_END_ID, Tokenizer, Toke
 MODEL_DIRECTORY = Path(__file__).parent / "model"
 MODEL_FILE_NAME = "lifestyle.onnx"
 TOKENIZER_FILE_NAME = "tokenizer.json"
+KEYWORDS_FILE_NAME = "quote_keywords.json"
 MAX_DESCRIPTION_LENGTH = 10_000
 
 # The runtime requires every input on every run. These make the unused branches trivial.
@@ -48,6 +50,8 @@ class OnnxFitScorer:
             config["pattern"], config["replacements"], config["numberBounds"], config["numberWords"]
         )
         self.tokenizer = Tokenizer(rules, config["vocabulary"])
+        keywords = json.loads((model_directory / KEYWORDS_FILE_NAME).read_text(encoding="utf-8"))
+        self._quote_check = QuoteCheck(keywords["keywords"], keywords["stems"])
         options = onnxruntime.SessionOptions()
         # Runs are short, and requests already run in parallel.
         options.intra_op_num_threads = 1
@@ -91,16 +95,20 @@ class OnnxFitScorer:
 
     def _encode_listing(self, listing: ListingInput) -> ListingEncoding:
         tokens = self.tokenizer.tokenize_description(listing.description[:MAX_DESCRIPTION_LENGTH])
+        facts = encode_facts(listing)
         vector, is_stated, focus_indexes, is_about_residents = self._run_model(
             ["listing_vector", "is_stated", "focus_indexes", "is_about_residents"],
             listing_token_ids=np.array(tokens.ids, np.int32),
-            listing_facts=encode_facts(listing),
+            listing_facts=facts,
         )
         sentences = _Sentences(tokens, np.flatnonzero(is_about_residents).tolist())
-        spans = {
-            attribute_index: sentences.find_span(int(focus_indexes[attribute_index]))
-            for attribute_index in np.flatnonzero(is_stated).tolist()
-        }
+        spans = {}
+        for index in np.flatnonzero(is_stated).tolist():
+            key, focus_index = ATTRIBUTES[index].key, int(focus_indexes[index])
+            if focus_index >= 0 and self._quote_check.has_keywords(key, tokens.ids, focus_index):
+                spans[index] = sentences.find_span(focus_index)
+            elif facts[index] == np.sign(vector[index]):
+                spans[index] = NO_SENTENCE
         return ListingEncoding(vector.tobytes(), pack_spans(spans), self.model_version)
 
     def _run_model(self, output_names: list[str], **inputs: NDArray[Any]) -> list[NDArray[Any]]:
@@ -121,7 +129,6 @@ class _Sentences:
         self._unquotable = {bisect_left(self._boundaries, i) for i in resident_token_indexes}
 
     def find_span(self, token_index: int) -> Span:
-        """token_index is -1 for evidence that comes from a structured field alone."""
         sentence_index = bisect_left(self._boundaries, token_index)
         if sentence_index == 0 or sentence_index in self._unquotable:
             return NO_SENTENCE

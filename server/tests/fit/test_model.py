@@ -15,7 +15,7 @@ SHARED_VECTORS = json.loads((MODEL_DIRECTORY / "test_vectors.json").read_text(en
 
 @pytest.mark.parametrize(
     ("split", "min_ndcg", "min_pairwise_accuracy"),
-    [("validation", 0.88, 0.91), ("test", 0.70, 0.79)],
+    [("validation", 0.90, 0.94), ("test", 0.88, 0.91), ("holdout", 0.81, 0.88)],
 )
 def test_ranking_quality_stays_above_the_floor(scorer, split, min_ndcg, min_pairwise_accuracy):
     quality = measure_quality(scorer, split)

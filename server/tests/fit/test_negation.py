@@ -48,6 +48,8 @@ def test_a_description_gives_every_attribute_the_right_sign(scorer, template, si
         ("no basement, pool or fireplace", "fireplace", -1),
         ("we can't live without a garage", "garage", 1),
         ("our apartment has no laundry room", "laundry", 1),
+        ("my place has no pantry", "pantry", 1),
+        ("our house has no stairs and we love it", "single_level", 1),
         ("we don't need a basement", "basement", 0),
         ("we don't golf", "golf", 0),
     ],

@@ -71,3 +71,9 @@ def test_the_end_of_a_500_character_note_counts(scorer):
 @given(note=st.text(max_size=500), description=st.text(max_size=500))
 def test_any_text_gives_a_fit_from_0_to_1(scorer, note, description):
     assert 0 <= compute_fit(scorer, f"garage {note}", f"{description} garage") <= 1
+
+
+def test_a_complaint_without_a_negation_asks_for_the_opposite(scorer):
+    (preference,) = scorer.encode_note("traffic noise").preferences
+
+    assert (preference.key, preference.sign) == ("quiet_street", 1)

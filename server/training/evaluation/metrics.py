@@ -11,7 +11,7 @@ from typing import Any
 from dormer.fit.scorer import FitScorer
 from dormer.fit.text_pairs import score_text_pair
 
-SPLITS = ("validation", "test")
+SPLITS = ("validation", "test", "holdout")
 GRADES = {"good": 2, "partial": 1, "poor": 0}
 CUTOFF = 5
 
