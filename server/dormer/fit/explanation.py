@@ -34,13 +34,16 @@ class Reason(NamedTuple):
 
     @property
     def text(self) -> str:
-        label = self.preference.label
-        return f"{label}: “{self.quote}”" if self.quote else label
+        return format_reason(self.preference.label, self.quote)
 
 
 class FitExplanation(NamedTuple):
     evidence: list[Evidence]
     reason: Reason | None
+
+
+def format_reason(label: str, quote: str | None) -> str:
+    return f"{label}: “{quote}”" if quote else label
 
 
 def explain_fit(

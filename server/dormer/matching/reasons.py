@@ -1,6 +1,6 @@
 """Puts the evidence for a match into short sentences for the buyer."""
 
-from dormer.fit.explanation import Reason
+from dormer.fit.explanation import EvidenceStatus, Reason, format_reason
 from dormer.listings.enums import Feature
 from dormer.matching.schemas import MatchExplanation, Tendency
 from dormer.preferences.models import PreferenceSet
@@ -45,6 +45,13 @@ def list_reasons(
         reasons.append(_describe_must_haves(explanation))
     if explanation.lifted_by:
         reasons.append(_describe_tendency(explanation.lifted_by))
+    if lifestyle_reason:
+        reasons += [
+            format_reason(evidence.label, evidence.quote)
+            for evidence in explanation.lifestyle
+            if evidence.status is EvidenceStatus.MET
+            and evidence.key != lifestyle_reason.preference.key
+        ]
     return reasons or [_describe_filters(preference_set)]
 
 

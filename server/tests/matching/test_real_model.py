@@ -35,6 +35,15 @@ def test_reason_quotes_the_listing(create_set, get_matches):
     assert "heated saltwater pool" in match["reasons"][0]
 
 
+def test_every_met_attribute_is_a_reason(create_set, get_matches):
+    PropertyFactory(description="Relax by the private pool. Enjoy stunning mountain views.")
+
+    (match,) = get_matches(create_set(lifestyle="we want our own pool and mountain views"))
+
+    assert "private pool" in " ".join(match["reasons"])
+    assert "mountain views" in " ".join(match["reasons"])
+
+
 def test_batch_and_save_give_one_listing_the_same_score(create_set):
     saved_home = PropertyFactory(description=DESCRIPTION)
     preference_set = create_set(lifestyle="we want our own pool and a garage")
