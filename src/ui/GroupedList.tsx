@@ -107,6 +107,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       {...rowProps}
       trailing={
         <Switch
+          accessible
           accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}

@@ -48,6 +48,7 @@ test('a 12-megapixel photo is uploaded within the limit', async () => {
   fireEvent.changeText(screen.getByLabelText('Lender'), 'Lakeshore Bank');
   fireEvent.changeText(screen.getByLabelText('Approved amount'), '500k');
   await pressButton('Valid through');
+  fireEvent(screen.getByTestId('date-picker'), 'change', new Date(2099, 0, 1));
   await pressButton('Save letter');
 
   await waitFor(() => expect(requests[0]?.body.amount).toBe(500_000));

@@ -23,10 +23,14 @@ export function useLeafletMap(isInteractive: boolean) {
         trackResize: false,
         keyboard: isInteractive,
       });
+      let isZooming = false;
+      createdMap.on('zoomanim zoomend', ({ type }) => (isZooming = type === 'zoomanim'));
       setMap(createdMap);
       return () => {
         setMap(null);
-        createdMap.remove();
+        // Leaflet ends a zoom animation from a timer, which throws if the map has been removed.
+        if (isZooming) createdMap.once('zoomend', () => setTimeout(() => createdMap.remove()));
+        else createdMap.remove();
       };
     },
     [isInteractive],
