@@ -1,10 +1,13 @@
 /**
- * Captures screens into screenshots/NAME/, and one contact sheet per size into screenshots/.
- * STATE, SCHEME and SIZE are comma-separated filters, such as `STATE=loaded SIZE=390x2000`.
+ * Captures screens into screenshots/NAME/, and one contact sheet per display into screenshots/.
+ * STATE, SCHEME, SIZE and FONT_SCALE take comma-separated values, such as `STATE=loaded
+ * SIZE=390x2000 FONT_SCALE=1,2`. `MOTION=reduced` turns reduced motion on.
  */
 import { expect, test, type Browser, type Page, type Request } from '@playwright/test';
 
 import { signInSample, type Account, type SampleAccountName } from './accounts';
+import { emulateDisplay, listDisplays, type Display } from './displays';
+import { findLayoutProblems } from './layoutProblems';
 import { createPhonePage, setNetwork } from './pages';
 import { SCREEN_STATES, simulateState, type ScreenState, type StateOptions } from './screenStates';
 
@@ -20,7 +23,6 @@ export interface ScreenDeclaration extends StateOptions {
 }
 
 interface Capture {
-  size: string;
   scheme: string;
   state: ScreenState;
   image: Buffer;
@@ -30,12 +32,6 @@ const OUTPUT_DIRECTORY = 'screenshots';
 const QUIET_PERIOD_MS = 600;
 const STATES = process.env.STATE?.split(',') ?? SCREEN_STATES;
 const SCHEMES = (process.env.SCHEME ?? 'light,dark').split(',') as ('light' | 'dark')[];
-const SIZES = (process.env.SIZE ?? '390x844,320x568').split(',');
-
-function parseSize(size: string) {
-  const [width = 0, height = 0] = size.split('x').map(Number);
-  return { width, height };
-}
 
 function trackRequests(page: Page) {
   const openRequests = new Set<Request>();
@@ -69,10 +65,12 @@ async function captureState(
   screen: ScreenDeclaration,
   path: string,
   state: ScreenState,
+  display: Display,
 ) {
   const { endRequest, waitUntilQuiet } = trackRequests(page);
   page.on('pageerror', (error) => expect.soft(error, `${state}: uncaught error`).toBeUndefined());
   await simulateState(page, state, screen, (route) => endRequest(route.request()));
+  await emulateDisplay(page, display);
   await page.goto(path);
   // The app renders nothing until its fonts have loaded.
   await page.waitForFunction(() => document.querySelectorAll('#root div').length > 10);
@@ -81,14 +79,15 @@ async function captureState(
   if (state === 'offline') await setNetwork(page, 'offline');
 
   const captures: Capture[] = [];
-  for (const size of SIZES) {
-    await page.setViewportSize(parseSize(size));
-    for (const scheme of SCHEMES) {
-      await page.emulateMedia({ colorScheme: scheme });
-      await waitUntilQuiet();
-      const file = `${OUTPUT_DIRECTORY}/${screen.name}/${state}-${scheme}-${size}.png`;
-      captures.push({ size, scheme, state, image: await page.screenshot({ path: file }) });
-    }
+  for (const scheme of SCHEMES) {
+    await page.emulateMedia({ colorScheme: scheme });
+    await waitUntilQuiet();
+    const file = `${OUTPUT_DIRECTORY}/${screen.name}/${state}-${scheme}-${display.name}.png`;
+    captures.push({ scheme, state, image: await page.screenshot({ path: file }) });
+  }
+  const problems = await findLayoutProblems(page);
+  if (problems.length > 0) {
+    console.warn(`${screen.name}, ${state}, ${display.name}: ${problems.join('; ')}`);
   }
   return captures;
 }
@@ -118,23 +117,19 @@ export function declareScreen(screen: ScreenDeclaration) {
   const states = (screen.states ?? SCREEN_STATES).filter((state) => STATES.includes(state));
   if (states.length === 0) return;
 
-  test(screen.name, async ({ browser }) => {
-    const account = await resolveAccount(screen.account);
-    const path = typeof screen.path === 'string' ? screen.path : await screen.path(account!);
-    const captures: Capture[] = [];
-    for (const state of states) {
-      const page = await createPhonePage(browser, account);
-      captures.push(...(await captureState(page, screen, path, state)));
-      await page.unrouteAll({ behavior: 'ignoreErrors' });
-      await page.context().close();
-    }
-    for (const size of SIZES) {
-      const file = `${OUTPUT_DIRECTORY}/${screen.name}-${size}.png`;
-      await saveContactSheet(
-        browser,
-        file,
-        captures.filter((capture) => capture.size === size),
-      );
-    }
-  });
+  for (const display of listDisplays()) {
+    test(`${screen.name} ${display.name}`, async ({ browser }) => {
+      const account = await resolveAccount(screen.account);
+      const path = typeof screen.path === 'string' ? screen.path : await screen.path(account!);
+      const captures: Capture[] = [];
+      for (const state of states) {
+        const page = await createPhonePage(browser, account);
+        captures.push(...(await captureState(page, screen, path, state, display)));
+        await page.unrouteAll({ behavior: 'ignoreErrors' });
+        await page.context().close();
+      }
+      const file = `${OUTPUT_DIRECTORY}/${screen.name}-${display.name}.png`;
+      await saveContactSheet(browser, file, captures);
+    });
+  }
 }

@@ -17,6 +17,10 @@ const variants = {
   translucent: { className: 'bg-white/15', color: 'white' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
+/** A dimmed fill would make its label unreadable. */
+const disabledAppearance = { className: 'bg-track', color: 'muted' } as const;
+const FILLED_VARIANTS: (keyof typeof variants)[] = ['primary', 'tinted', 'danger'];
+
 const sizeClassNames = {
   small: 'min-h-11 rounded-md px-3 py-1.5',
   medium: 'min-h-12 rounded-lg px-4 py-2',
@@ -40,16 +44,21 @@ export function Button({
   size = 'medium',
   icon,
   loading = false,
+  disabled,
   className = '',
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { className: variantClassName, color } = variants[variant];
+  const isFilled = FILLED_VARIANTS.includes(variant);
+  const { className: variantClassName, color } =
+    disabled && isFilled ? disabledAppearance : variants[variant];
 
   return (
     <Touchable
       accessibilityLabel={label}
       aria-busy={loading}
+      disabled={disabled}
+      dimsWhenDisabled={!isFilled}
       onPress={() => {
         if (!loading) onPress();
       }}

@@ -5,6 +5,7 @@ import { shadows } from '@/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 interface CardProps extends ViewProps {
   onPress?: () => void;
@@ -36,10 +37,11 @@ interface SectionProps extends PropsWithChildren {
 }
 
 export function Section({ title, subtitle, action, className = '', children }: SectionProps) {
+  const isStacked = useIsLargeText();
   return (
     <View className={`gap-3 ${className}`}>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1 gap-0.5">
+      <View className={`gap-2 ${isStacked ? 'items-start' : 'flex-row items-center'}`}>
+        <View className={`gap-0.5 ${isStacked ? '' : 'flex-1'}`}>
           <Text variant="title3" accessibilityRole="header">
             {title}
           </Text>

@@ -26,7 +26,7 @@ export function Chip({ label, selected, icon, trailingIcon, className = '', ...p
       {...props}
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 py-1 ${
+        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-2xl border px-3.5 py-1 ${
           selected ? 'border-accent bg-accent-tint' : 'border-border-strong bg-surface'
         }`}
       >

@@ -9,7 +9,7 @@ import { BulletList } from './BulletList';
 import { Button } from './Button';
 import { NativeModal } from './NativeModal';
 import { resolveConfirmation, type ConfirmationOptions } from './overlayStore';
-import { Text } from './Text';
+import { BarTextScale, Text } from './Text';
 
 function cancelConfirmation() {
   resolveConfirmation(false);
@@ -57,16 +57,18 @@ export function ConfirmationDialog({
             {details && <BulletList items={details} />}
           </ScrollView>
           <View className="gap-2">
-            <Button
-              label={confirmLabel}
-              variant={destructive ? 'danger' : 'primary'}
-              onPress={() => resolveConfirmation(true)}
-            />
-            <Button
-              label={cancelLabel ?? t`Cancel`}
-              variant="secondary"
-              onPress={cancelConfirmation}
-            />
+            <BarTextScale>
+              <Button
+                label={confirmLabel}
+                variant={destructive ? 'danger' : 'primary'}
+                onPress={() => resolveConfirmation(true)}
+              />
+              <Button
+                label={cancelLabel ?? t`Cancel`}
+                variant="secondary"
+                onPress={cancelConfirmation}
+              />
+            </BarTextScale>
           </View>
         </View>
       </View>

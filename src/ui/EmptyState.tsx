@@ -5,6 +5,7 @@ import { Button } from './Button';
 import { IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
 import type { Tone } from './tones';
+import { useIsLargeText } from './useIsLargeText';
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -15,8 +16,9 @@ interface EmptyStateProps extends PropsWithChildren {
 }
 
 export function EmptyState({ icon, title, message, tone, action, children }: EmptyStateProps) {
+  const padding = useIsLargeText() ? 'py-4' : 'px-6 py-10';
   return (
-    <View className="grow items-center justify-center px-6 py-10">
+    <View className={`grow items-center justify-center ${padding}`}>
       <IconCircle name={icon} size={72} tone={tone} />
       <Text variant="title3" accessibilityRole="header" className="mt-5 text-center">
         {title}

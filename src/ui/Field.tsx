@@ -35,12 +35,7 @@ export function Field({
       {children}
       {!hideLabel || message || counter ? (
         <View className="min-h-[26px] flex-row gap-3 py-1">
-          <Text
-            variant="footnote"
-            color={error ? 'danger' : 'muted'}
-
-            className="flex-1"
-          >
+          <Text variant="footnote" color={error ? 'danger' : 'muted'} className="flex-1">
             {message}
           </Text>
           {counter ? (

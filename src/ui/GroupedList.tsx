@@ -6,8 +6,9 @@ import { useTheme } from '@/theme';
 import { Badge } from './Badge';
 import { Card, Divider } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 import type { Tone } from './tones';
+import { useIsLargeText } from './useIsLargeText';
 
 interface GroupedListProps extends PropsWithChildren {
   title?: string;
@@ -54,7 +55,15 @@ interface GroupedRowProps extends RowProps {
   onPress?: () => void;
 }
 
+/** A longer value goes below the title, where it has the row's whole width. */
+const MAX_INLINE_VALUE_LENGTH = 16;
+
 const ROW_CLASS_NAME = 'min-h-[52px] flex-row items-center gap-3 px-4 py-3';
+
+/** Text without spaces, such as an email address, is shortened instead of split. */
+function getWrappingProps(text: string): TextProps {
+  return text.includes(' ') ? {} : { numberOfLines: 1, ellipsizeMode: 'middle' };
+}
 
 export function GroupedRow({
   title,
@@ -66,23 +75,30 @@ export function GroupedRow({
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="muted" />,
 }: GroupedRowProps) {
+  const isStacked = useIsLargeText() || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
+  const details = (
+    <>
+      {value ? (
+        <Text variant="callout" color="secondary" {...getWrappingProps(value)}>
+          {value}
+        </Text>
+      ) : null}
+      {badge && <Badge {...badge} className={isStacked ? 'mt-1 self-start' : ''} />}
+    </>
+  );
   const content = (
     <>
       {icon && <Icon name={icon} color={destructive ? 'danger' : 'secondary'} />}
       <View className="flex-1">
         <Text color={destructive ? 'danger' : 'primary'}>{title}</Text>
         {subtitle ? (
-          <Text variant="footnote" color="muted">
+          <Text variant="footnote" color="muted" {...getWrappingProps(subtitle)}>
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && details}
       </View>
-      {value ? (
-        <Text variant="callout" color="secondary" className="max-w-[55%] text-right">
-          {value}
-        </Text>
-      ) : null}
-      {badge && <Badge {...badge} />}
+      {!isStacked && details}
       {trailing}
     </>
   );

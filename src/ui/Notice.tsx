@@ -39,7 +39,6 @@ export function Notice({
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-
       className={`flex-row gap-2.5 rounded-lg p-3.5 ${className}`}
       style={{ backgroundColor: colors[background] }}
     >

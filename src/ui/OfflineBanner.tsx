@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useIsOffline } from '@/api';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { BarTextScale, Text } from './Text';
 
 export function OfflineBanner() {
   if (!useIsOffline()) return null;
@@ -14,9 +14,11 @@ export function OfflineBanner() {
       className="flex-row items-center justify-center gap-1.5 bg-warning-tint px-4 py-1.5"
     >
       <Icon name="cloud-offline-outline" size={15} color="warning" />
-      <Text variant="footnote" weight="semibold" color="warning">
-        <Trans>Offline</Trans>
-      </Text>
+      <BarTextScale>
+        <Text variant="footnote" weight="semibold" color="warning">
+          <Trans>Offline</Trans>
+        </Text>
+      </BarTextScale>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { SCREEN_MARGIN, shadows } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
-import { Text } from './Text';
+import { BarTextScale, Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 /** The height that the tab dock covers at the bottom of the screen; null outside the tabs. */
@@ -96,7 +96,7 @@ export function Screen({ header, children, ...headerProps }: ScreenProps) {
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       <OfflineBanner />
-      {header === undefined ? <Header {...headerProps} /> : header}
+      <BarTextScale>{header === undefined ? <Header {...headerProps} /> : header}</BarTextScale>
       {children}
     </View>
   );
@@ -133,17 +133,15 @@ export function ActionBar({ caption, error, children }: ActionBarProps) {
       className="gap-2 border-t border-border bg-surface px-4 pt-3"
       style={[shadows.bar, { paddingBottom: insets.bottom + 12 }]}
     >
-      {message ? (
-        <Text
-          variant="footnote"
-          color={error ? 'danger' : 'muted'}
-
-          className="text-center"
-        >
-          {message}
-        </Text>
-      ) : null}
-      <View className="flex-row items-center gap-2">{children}</View>
+      <BarTextScale>
+        {' '}
+        {message ? (
+          <Text variant="footnote" color={error ? 'danger' : 'muted'} className="text-center">
+            {message}
+          </Text>
+        ) : null}
+        <View className="flex-row items-center gap-2">{children}</View>
+      </BarTextScale>
     </View>
   );
 }

@@ -17,7 +17,7 @@ import { fadeDurationsMs, SCREEN_MARGIN, springs } from '@/theme';
 import { IconButton } from './IconButton';
 import { ModalWindow } from './ModalWindow';
 import { MODAL_DISMISSAL_MS } from './NativeModal';
-import { Text } from './Text';
+import { BarTextScale, Text } from './Text';
 
 interface SheetProps extends PropsWithChildren {
   visible: boolean;
@@ -110,14 +110,16 @@ function SheetPanel({ visible, onClose, title, subtitle, footer, children }: She
                 <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-border-strong" />
                 <View className="flex-row items-start gap-2 pt-1">
                   <View className="flex-1 pt-2.5">
-                    <Text variant="title3" accessibilityRole="header">
-                      {title}
-                    </Text>
-                    {subtitle ? (
-                      <Text variant="subhead" color="secondary" className="mt-0.5">
-                        {subtitle}
+                    <BarTextScale>
+                      <Text variant="title3" accessibilityRole="header">
+                        {title}
                       </Text>
-                    ) : null}
+                      {subtitle ? (
+                        <Text variant="subhead" color="secondary" className="mt-0.5">
+                          {subtitle}
+                        </Text>
+                      ) : null}
+                    </BarTextScale>
                   </View>
                   <IconButton icon="close" label={t`Close`} color="secondary" onPress={onClose} />
                 </View>
@@ -130,7 +132,11 @@ function SheetPanel({ visible, onClose, title, subtitle, footer, children }: She
             >
               {children}
             </ScrollView>
-            {footer && <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>}
+            {footer && (
+              <View className="gap-2 border-t border-border px-4 py-3">
+                <BarTextScale>{footer}</BarTextScale>
+              </View>
+            )}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>

@@ -27,25 +27,27 @@ export function Stepper({
 }: StepperProps) {
   const { t } = useLingui();
   return (
-    <View className="flex-row items-center gap-1">
-      <Text className="flex-1">{label}</Text>
-      <IconButton
-        icon="remove"
-        variant="surface"
-        label={t`Decrease ${label}`}
-        disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
-      />
-      <Text variant="bodyStrong" aria-live="polite" className="min-w-14 text-center">
-        {formatValue(value)}
-      </Text>
-      <IconButton
-        icon="add"
-        variant="surface"
-        label={t`Increase ${label}`}
-        disabled={value >= max}
-        onPress={() => onChange(Math.min(max, value + step))}
-      />
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <Text>{label}</Text>
+      <View className="flex-row items-center gap-1">
+        <IconButton
+          icon="remove"
+          variant="surface"
+          label={t`Decrease ${label}`}
+          disabled={value <= min}
+          onPress={() => onChange(Math.max(min, value - step))}
+        />
+        <Text variant="bodyStrong" aria-live="polite" className="min-w-14 text-center">
+          {formatValue(value)}
+        </Text>
+        <IconButton
+          icon="add"
+          variant="surface"
+          label={t`Increase ${label}`}
+          disabled={value >= max}
+          onPress={() => onChange(Math.min(max, value + step))}
+        />
+      </View>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { fadeDurationsMs, SCREEN_MARGIN, shadows } from '@/theme';
 
 import { Icon } from './Icon';
 import { hideToast, type ToastOptions } from './overlayStore';
-import { Text } from './Text';
+import { BarTextScale, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 3000;
@@ -51,22 +51,24 @@ export function Toast({ toast }: { toast: ToastOptions }) {
         style={shadows.floating}
       >
         <Icon name={icons[tone]} size={19} color="surface" />
-        <Text variant="subhead" weight="medium" color="surface" className="flex-1 py-3">
-          {message}
-        </Text>
-        {action && (
-          <Touchable
-            className="-mr-2 min-h-11 justify-center px-2"
-            onPress={() => {
-              hideToast();
-              action.onPress();
-            }}
-          >
-            <Text variant="subhead" weight="bold" color="accentTint">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
+        <BarTextScale>
+          <Text variant="subhead" weight="medium" color="surface" className="flex-1 py-3">
+            {message}
+          </Text>
+          {action && (
+            <Touchable
+              className="-mr-2 min-h-11 justify-center px-2"
+              onPress={() => {
+                hideToast();
+                action.onPress();
+              }}
+            >
+              <Text variant="subhead" weight="bold" color="accentTint">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </BarTextScale>
       </View>
     </Animated.View>
   );

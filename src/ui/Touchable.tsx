@@ -17,6 +17,8 @@ import { pressScales, springs } from '@/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   feedback?: keyof typeof pressScales;
+  /** False for a control that has a disabled look of its own. */
+  dimsWhenDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -36,6 +38,7 @@ export function Touchable({
   feedback = 'button',
   style,
   disabled,
+  dimsWhenDisabled = true,
   onPressIn,
   onPressOut,
   ...props
@@ -43,7 +46,10 @@ export function Touchable({
   const pressProgress = useSharedValue(0);
   const scaleLoss = useReducedMotion() ? 0 : 1 - pressScales[feedback];
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: disabled ? DISABLED_OPACITY : 1 - pressProgress.get() * PRESSED_OPACITY_LOSS,
+    opacity:
+      disabled && dimsWhenDisabled
+        ? DISABLED_OPACITY
+        : 1 - pressProgress.get() * PRESSED_OPACITY_LOSS,
     transform: [{ scale: 1 - pressProgress.get() * scaleLoss }],
   }));
 
