@@ -13,10 +13,22 @@ interface IconProps {
   color?: ColorName;
 }
 
+/** An icon up to this size sits in a line of text, and grows with it. */
+const MAX_INLINE_SIZE = 19;
+
 /** Decorative: the control or text beside it carries the accessible name. */
 export function Icon({ name, size = 22, color = 'primary' }: IconProps) {
   const { colors } = useTheme();
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={colors[color]}
+      allowFontScaling={size <= MAX_INLINE_SIZE}
+      maxFontSizeMultiplier={1.4}
+      aria-hidden
+    />
+  );
 }
 
 interface IconCircleProps {

@@ -5,6 +5,7 @@ import { shadows } from '@/theme';
 import { UnreadDot } from './Badge';
 import type { IconName } from './Icon';
 import { BarTextScale, Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface Option<Value> {
   value: Value;
@@ -26,8 +27,10 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   className = '',
 }: TabsProps<Value>) {
+  // Large labels do not fit equal shares of the width.
+  const segmentSizing = useIsLargeText() ? 'grow' : 'flex-1';
   return (
-    <View role="tablist" className={`flex-row rounded-lg bg-track px-1 ${className}`}>
+    <View role="tablist" className={`flex-row flex-wrap rounded-lg bg-track px-1 ${className}`}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -37,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
             accessibilityLabel={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 py-1 active:opacity-70"
+            className={`min-h-11 py-1 active:opacity-70 ${segmentSizing}`}
           >
             <View
               className={`grow flex-row items-center justify-center gap-1.5 rounded-md px-1 ${isSelected ? 'bg-thumb' : ''}`}

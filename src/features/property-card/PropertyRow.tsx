@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { shadows } from '@/theme';
-import { Text, Touchable } from '@/ui';
+import { Text, Touchable, useIsLargeText } from '@/ui';
 import type { TouchableProps } from '@/ui/Touchable';
 
 import { CoverPhoto } from './CoverPhoto';
@@ -34,6 +34,7 @@ export function PropertyRow({
   buyerId,
   ...touchableProps
 }: PropertyRowProps) {
+  const isStacked = useIsLargeText();
   return (
     <View className="flex-row items-center rounded-lg bg-surface" style={!flat && shadows.card}>
       <Touchable
@@ -41,20 +42,23 @@ export function PropertyRow({
         accessibilityLabel={describeProperty(property, score, caption)}
         {...touchableProps}
         onPress={touchableProps.onPress ?? (() => openProperty(property.id, { setId, buyerId }))}
-        className={`flex-1 flex-row items-center gap-3 p-2.5 ${trailing ? 'pr-0' : ''}`}
+        className={`flex-1 gap-3 p-2.5 ${isStacked ? '' : 'flex-row items-center'} ${trailing ? 'pr-0' : ''}`}
       >
-        <CoverPhoto property={property} className="h-[88px] w-[88px] rounded-md">
+        <CoverPhoto
+          property={property}
+          className={`rounded-md ${isStacked ? 'h-28' : 'h-[88px] w-[88px]'}`}
+        >
           {score !== undefined && (
             <ScoreBadge score={score} compact className="absolute left-1 top-1" />
           )}
         </CoverPhoto>
-        <View className="flex-1 gap-0.5">
+        <View className={`gap-0.5 ${isStacked ? '' : 'flex-1'}`}>
           <PriceAndFacts property={property} />
-          <Text variant="footnote" color="secondary" numberOfLines={1}>
+          <Text variant="footnote" color="secondary" numberOfLines={isStacked ? 3 : 1}>
             {formatStreet(property)}
           </Text>
           {caption ? (
-            <Text variant="caption" color="muted" numberOfLines={2}>
+            <Text variant="caption" color="muted" numberOfLines={isStacked ? 4 : 2}>
               {caption}
             </Text>
           ) : null}
