@@ -1,6 +1,8 @@
 """Registration and sign-in."""
 
-from sqlalchemy import select
+from uuid import uuid4
+
+from sqlalchemy import select, update
 
 from dormer.accounts.codes import CodeScope, consume_code, send_sms_code
 from dormer.accounts.models import CodePurpose, LoginSession, Role, User
@@ -33,6 +35,7 @@ def register_user(registration: RegistrationRequest) -> LoginSession:
     if registration.email:
         require_available_email(registration.email)
     user = User(
+        id=uuid4(),
         role=Role(registration.role),
         display_name=registration.display_name,
         phone=registration.phone,
@@ -40,16 +43,18 @@ def register_user(registration: RegistrationRequest) -> LoginSession:
         password_hash=password_hash,
         terms_accepted_at=get_now(),
     )
-    session = create_session(user)
     send_sms_code(CodeScope(CodePurpose.REGISTRATION, user.phone, user.id))
-    return session
+    return create_session(user)
 
 
 def resend_registration_code(user: User, phone: str) -> None:
     """A different `phone` corrects the number of the unverified account."""
     require_available_phone(phone)
-    user.phone = phone
     send_sms_code(CodeScope(CodePurpose.REGISTRATION, phone, user.id))
+    # Another request may have verified the earlier number while the gateway answered.
+    db.session.execute(
+        update(User).where(User.id == user.id, ~User.phone_verified).values(phone=phone)
+    )
 
 
 def verify_registration(session: LoginSession, phone: str, code: str) -> LoginSession:

@@ -39,9 +39,11 @@ def enforce_code_limit(destination: str) -> None:
     enforce_rate_limit(CODE_LIMIT_PER_DESTINATION, "send_code", destination)
 
 
-def issue_code(scope: CodeScope) -> str:
-    """Store a new code, replacing the scope's earlier one."""
-    code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+def _generate_code() -> str:
+    return f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"
+
+
+def _store_code(scope: CodeScope, code: str) -> None:
     values = {
         "code_hash": scope.compute_hash(code),
         "attempt_count": 0,
@@ -52,6 +54,12 @@ def issue_code(scope: CodeScope) -> str:
         .values(scope_hash=scope.compute_hash(), **values)
         .on_conflict_do_update(index_elements=[VerificationCode.scope_hash], set_=values)
     )
+
+
+def issue_code(scope: CodeScope) -> str:
+    """Store a new code, replacing the scope's earlier one."""
+    code = _generate_code()
+    _store_code(scope, code)
     return code
 
 
@@ -60,11 +68,19 @@ def format_code_message(code: str) -> str:
 
 
 def send_sms_code(scope: CodeScope) -> None:
+    """Send a new code, and store it once the gateway has accepted it.
+
+    Commits the session first, so that a slow gateway holds no connection. A write that must
+    depend on the gateway's answer therefore comes after this call.
+    """
     enforce_code_limit(scope.destination)
+    db.session.commit()
+    code = _generate_code()
     try:
-        get_services().sms_sender.send(scope.destination, format_code_message(issue_code(scope)))
+        get_services().sms_sender.send(scope.destination, format_code_message(code))
     except SendError as error:
         raise UnavailableError("sms_unavailable", "The SMS gateway refused the code") from error
+    _store_code(scope, code)
 
 
 def check_code(scope: CodeScope, code: str) -> None:

@@ -1,5 +1,5 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from dormer.accounts.models import User, VerificationCode
 from dormer.accounts.tasks import delete_expired_rows
@@ -11,6 +11,11 @@ from tests.api_client import ApiClient
 
 PHONE = "+13125550142"
 REGISTRATION = {"role": "buyer", "displayName": "Ana", "phone": PHONE}
+
+
+class FailingSmsSender:
+    def send(self, phone, body):
+        raise SendError
 
 
 @pytest.fixture
@@ -149,14 +154,47 @@ def test_unverified_account_is_deleted_after_a_day(register, clock, buyer):
 
 
 def test_sms_failure_creates_no_account(guest_client, replace_services):
-    class FailingSmsSender:
-        def send(self, phone, body):
-            raise SendError
-
     replace_services(sms_sender=FailingSmsSender())
 
     assert guest_client.post("/auth/register", REGISTRATION).json["code"] == "sms_unavailable"
     assert db.session.scalar(select(User)) is None
+
+
+def test_failed_resend_keeps_the_earlier_code(register, outbox, replace_services):
+    client = register()
+    replace_services(sms_sender=FailingSmsSender())
+
+    client.post("/auth/verification-codes", {"phone": PHONE})
+
+    assert verify_code(client, read_code(outbox)).json["user"]["phoneVerified"]
+
+
+def test_request_holds_no_connection_while_the_sms_is_sent(register, replace_services):
+    transaction_states = []
+
+    class RecordingSmsSender:
+        def send(self, phone, body):
+            transaction_states.append(db.session().in_transaction())
+
+    replace_services(sms_sender=RecordingSmsSender())
+
+    register()
+
+    assert transaction_states == [False]
+
+
+def test_number_verified_during_a_correction_is_kept(register, replace_services):
+    class VerifyingSmsSender:
+        def send(self, phone, body):
+            with db.engine.begin() as connection:
+                connection.execute(update(User).values(phone_verified=True))
+
+    client = register()
+    replace_services(sms_sender=VerifyingSmsSender())
+
+    client.post("/auth/verification-codes", {"phone": "312 555 0199"})
+
+    assert client.get("/me").json["phone"] == PHONE
 
 
 def test_registration_records_when_the_terms_were_accepted(register, clock):
