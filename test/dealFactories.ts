@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Schemas } from '@/api';
+import { getSystemTimeZone } from '@/lib';
 
 import { stubApi } from './apiStub';
 import { createProperty } from './propertyFactory';
-
-const PHONE_TIME_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
 /** A time on the phone's clock in March 2099, when the 16th is a Monday. */
 export function createSlot(day: number, hour: number): string {
@@ -16,7 +15,7 @@ export function createHome(overrides: Partial<Schemas['PropertySummary']> = {}) 
   return createProperty({
     address: '12 Elm St',
     price: 500_000,
-    timeZone: PHONE_TIME_ZONE,
+    timeZone: getSystemTimeZone(),
     ...overrides,
   });
 }

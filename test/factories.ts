@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getSystemTimeZone } from '@/i18n/systemTimeZone';
+import { getSystemTimeZone } from '@/lib';
 import type { User } from '@/session';
 
 const DISPLAY_NAMES = { buyer: 'Ana Rivera', agent: 'Morgan Lee', operator: 'Olive Park' };

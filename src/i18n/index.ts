@@ -1,13 +1,7 @@
-// First, because it keeps the native DateTimeFormat that the polyfill replaces.
-import './systemTimeZone';
-// Hermes lacks plural rules and the zone offsets that @date-fns/tz reads. The polyfills are forced
-// so that tests run the same code as a phone. They need the Intl.Locale polyfill only for a locale
-// whose data is not loaded, so pass them only `en` or `en-US`.
+// Hermes lacks plural rules. The polyfill is forced so that tests run the same code as a phone. It
+// needs the Intl.Locale polyfill only for a locale whose data is not loaded, so pass it only `en`.
 import '@formatjs/intl-pluralrules/polyfill-force.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/polyfill-force.js';
-import '@formatjs/intl-datetimeformat/locale-data/en.js';
-import '@formatjs/intl-datetimeformat/add-all-tz.js';
 
 import { i18n } from '@lingui/core';
 

@@ -1,12 +1,12 @@
-import { TZDate } from '@date-fns/tz';
 import { t } from '@lingui/core/macro';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A Date, an ISO timestamp, or a calendar date ("2027-06-30"), which never shifts by a day. */
-export type DateInput = Date | string;
+type DateInput = Date | string;
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -14,7 +14,7 @@ const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 function resolveDate(input: DateInput, timeZone?: string): Date {
   const date = typeof input === 'string' ? parseISO(input) : input;
   const isCalendarDate = typeof input === 'string' && !input.includes('T');
-  return timeZone && !isCalendarDate ? new TZDate(date, timeZone) : date;
+  return timeZone && !isCalendarDate ? toZonedTime(date, timeZone) : date;
 }
 
 /** "2027-06-30" */

@@ -3,7 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { api, ApiError, unwrapResponse } from '@/api';
 import { deleteQueryCache, openQueryCache } from '@/api/queryPersistence';
 import { getDevice } from '@/device';
-import { getSystemTimeZone } from '@/i18n/systemTimeZone';
+import { getSystemTimeZone } from '@/lib';
 import { clearAccountStorage, defineDeviceValue, selectStorageAccount } from '@/storage';
 
 import { useSession, type User } from './store';

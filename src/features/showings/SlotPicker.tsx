@@ -1,9 +1,8 @@
-import { tzName } from '@date-fns/tz';
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { formatIsoDate, formatTime } from '@/lib';
+import { formatIsoDate, formatTime, formatZoneName } from '@/lib';
 import {
   Chip,
   GroupedList,
@@ -43,7 +42,7 @@ export function SlotPicker({ timeZone, value, onChange }: SlotPickerProps) {
   const day = days[dayIndex]!;
   const slots = listSlots(day, period, timeZone);
   const columnCount = Math.max(1, Math.floor(width / (MIN_CHIP_WIDTH * fontScale)));
-  const zoneName = getZoneLabel(slots[0]!, timeZone) && tzName(timeZone, new Date(slots[0]!));
+  const zoneName = getZoneLabel(slots[0]!, timeZone) && formatZoneName(slots[0]!, timeZone, 'long');
 
   function toggleSlot(slot: string) {
     const nextSlots = toggleItem(value, slot).sort();

@@ -1,8 +1,14 @@
-import { TZDate, tzName, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatDay, formatIsoDate, formatTime } from '@/lib';
+import {
+  createZonedTimestamp,
+  formatDay,
+  formatIsoDate,
+  formatTime,
+  formatZoneName,
+  hasSystemOffset,
+} from '@/lib';
 
 export const MAX_SLOT_COUNT = 3;
 const NO_BREAK_SPACE = '\u00a0';
@@ -23,26 +29,15 @@ export function listBookableDays(timeZone: string, now = new Date()): string[] {
 
 /** The half-hour slots of a period of the calendar date `day` in `timeZone`, as UTC timestamps. */
 export function listSlots(day: string, period: DayPeriod, timeZone: string): string[] {
-  const date = parseISO(day);
   return Array.from({ length: SLOTS_PER_PERIOD }, (_, index) => {
     const minutes = PERIOD_START_HOURS[period] * 60 + index * SLOT_STEP_MINUTES;
-    const slot = new TZDate(
-      date.getFullYear(),
-      date.getMonth(),
-      date.getDate(),
-      0,
-      minutes,
-      timeZone,
-    );
-    return new Date(slot.getTime()).toISOString();
+    return createZonedTimestamp(day, minutes, timeZone);
   });
 }
 
 /** The zone's abbreviation, such as "EDT", or '' if the phone's clock agrees with it at `slot`. */
 export function getZoneLabel(slot: string, timeZone: string): string {
-  const date = new Date(slot);
-  const isPhoneZone = tzOffset(timeZone, date) === -date.getTimezoneOffset();
-  return isPhoneZone ? '' : tzName(timeZone, date, 'short');
+  return hasSystemOffset(slot, timeZone) ? '' : formatZoneName(slot, timeZone, 'short');
 }
 
 /** "10:00 AM", or "10:00 AM EDT" on a phone in another zone. It never wraps. */
