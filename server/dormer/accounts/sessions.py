@@ -1,6 +1,7 @@
 """Issues, finds and revokes login sessions. A token is a signed session id."""
 
 from datetime import timedelta
+from hashlib import sha256
 from uuid import UUID
 
 from itsdangerous import BadData, URLSafeSerializer
@@ -32,6 +33,14 @@ def create_session(user: User) -> LoginSession:
 
 def encode_token(session: LoginSession) -> str:
     return _create_serializer().dumps(session.id.hex)
+
+
+def compute_push_channel_id(session: LoginSession) -> str:
+    """Return the Android notification channel that the app creates for `session`.
+
+    The app derives the same id from its token, and blocks the channel when it signs out.
+    """
+    return f"session-{sha256(encode_token(session).encode()).hexdigest()[:16]}"
 
 
 def is_registration_expired(user: User) -> bool:

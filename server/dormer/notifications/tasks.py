@@ -6,6 +6,7 @@ from datetime import timedelta
 from sqlalchemy import Select, exists, select, update
 
 from dormer.accounts.models import LoginSession
+from dormer.accounts.sessions import compute_push_channel_id
 from dormer.core.database import db
 from dormer.core.services import SendError, get_now, get_services
 from dormer.core.tasks import periodic_task
@@ -26,13 +27,16 @@ def send_due_pushes() -> None:
     while notification := db.session.scalar(oldest_due):
         # The push is due again at this time if it fails or the worker dies.
         notification.push_due_at = get_now() + RETRY_DELAY
-        tokens = _list_push_tokens(notification)
+        channel_ids_by_token = _find_devices(notification)
         db.session.commit()
 
-        accepted = [_send_push(notification, token) for token in tokens]
+        accepted = [
+            _send_push(notification, token, channel_id)
+            for token, channel_id in channel_ids_by_token.items()
+        ]
 
         # A retry after one device accepted would reach that device twice.
-        has_failed = bool(tokens) and not any(accepted)
+        has_failed = bool(accepted) and not any(accepted)
         if not has_failed or get_now() - notification.at >= MAX_PUSH_AGE:
             statement = update(Notification).where(Notification.id == notification.id)
             db.session.execute(statement.values(push_due_at=None))
@@ -57,22 +61,24 @@ def _skip_users_without_devices() -> None:
     )
 
 
-def _list_push_tokens(notification: Notification) -> list[str]:
+def _find_devices(notification: Notification) -> dict[str, str]:
+    """Return the Android channel id for each push token that receives `notification`."""
     statement = select(LoginSession).where(LoginSession.user_id == notification.user_id)
-    return [
-        session.push_token
+    return {
+        session.push_token: compute_push_channel_id(session)
         for session in db.session.scalars(statement)
         if session.push_token and notification.kind not in session.user.muted_notification_kinds
-    ]
+    }
 
 
-def _send_push(notification: Notification, token: str) -> bool:
+def _send_push(notification: Notification, token: str, channel_id: str) -> bool:
     """Return whether the sender accepted the push."""
     data = {
         "id": str(notification.id),
         "userId": str(notification.user_id),
         "kind": notification.kind.value,
         "refId": notification.ref_id,
+        "channelId": channel_id,
     }
     try:
         get_services().push_sender.send(token, notification.title, notification.body, data)

@@ -1,3 +1,5 @@
+from hashlib import sha256
+
 from sqlalchemy import select
 
 from dev.outbox import FakePushSender
@@ -32,6 +34,21 @@ def test_notification_is_pushed_once(buyer, buyer_client, outbox):
     send_due_pushes()
 
     assert list_push_tokens(outbox) == ["device"]
+
+
+def test_push_names_the_channel_of_its_session(buyer, buyer_client, replace_services):
+    channel_ids = []
+
+    class RecordingPushSender:
+        def send(self, token, title, body, data):
+            channel_ids.append(data["channelId"])
+
+    buyer_client.patch("/me", {"pushToken": "device"})
+    replace_services(push_sender=RecordingPushSender())
+
+    notify_user(buyer)
+
+    assert channel_ids == [f"session-{sha256(buyer_client.token.encode()).hexdigest()[:16]}"]
 
 
 def test_muted_kind_is_not_pushed(buyer, buyer_client, outbox):

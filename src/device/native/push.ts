@@ -1,7 +1,7 @@
-import { t } from '@lingui/core/macro';
 import * as Notifications from 'expo-notifications';
 
 import type { PushPermission, PushService } from '../types';
+import { blockSessionChannels, createDefaultChannel, openSessionChannel } from './pushChannels';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -17,14 +17,6 @@ function toPushPermission(response: Notifications.NotificationPermissionsStatus)
   return response.canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Android needs a channel before it prompts or issues a token. The call does nothing on iOS. */
-async function createDefaultChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync('default', {
-    name: t`Alerts`,
-    importance: Notifications.AndroidImportance.HIGH,
-  });
-}
-
 function readPushData({ content, trigger }: Notifications.NotificationRequest) {
   // On iOS, `content.data` holds only the payload's `body` key, which is Expo's own convention.
   return content.data ?? (trigger as Notifications.PushNotificationTrigger | null)?.payload ?? {};
@@ -38,8 +30,9 @@ export const nativePush: PushService = {
     return toPushPermission(await Notifications.requestPermissionsAsync());
   },
 
-  async getToken() {
+  async getToken(sessionToken) {
     await createDefaultChannel();
+    await openSessionChannel(sessionToken);
     return String((await Notifications.getDevicePushTokenAsync()).data);
   },
 
@@ -55,8 +48,8 @@ export const nativePush: PushService = {
   },
 
   async unregister() {
-    // Android cannot unregister offline. Revoking the session then stops the pushes later.
     await Promise.allSettled([
+      blockSessionChannels(),
       Notifications.dismissAllNotificationsAsync(),
       Notifications.unregisterForNotificationsAsync(),
     ]);
