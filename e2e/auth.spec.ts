@@ -42,6 +42,7 @@ test('a buyer signs in by email, and is still signed in after a restart', async 
   const { user } = await createBuyer();
   const page = await openApp(null, '/sign-in');
 
+  await page.getByRole('tab', { name: 'Use email' }).click();
   await page.getByLabel('Email', { exact: true }).fill(` ${user.email?.toUpperCase()} `);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await pressButton(page, 'Sign in');
@@ -55,7 +56,6 @@ test('a buyer signs in by a texted code', async ({ openApp }) => {
   const { user } = await createBuyer();
   const page = await openApp(null, '/sign-in');
 
-  await page.getByRole('tab', { name: 'Use phone' }).click();
   await page.getByLabel('Mobile number').fill(user.phone);
   const code = await readNextCode(user.phone, () => pressButton(page, 'Text me a code'));
   await page.getByLabel('6-digit code').fill(code);
@@ -71,6 +71,7 @@ test('a deleted account cannot sign in again', async ({ openApp }) => {
   await pressButton(page, 'Delete my account');
   await pressButton(page, 'Delete for good');
   await pressButton(page, 'Sign in');
+  await page.getByRole('tab', { name: 'Use email' }).click();
   await page.getByLabel('Email', { exact: true }).fill(buyer.user.email ?? '');
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await pressButton(page, 'Sign in');

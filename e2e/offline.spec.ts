@@ -127,6 +127,7 @@ test('after an offline sign-out, the next buyer gets none of the first one’s d
 
   await page.getByRole('button', { name: 'Sign in' }).click();
   await setNetwork(page, 'online');
+  await page.getByRole('tab', { name: 'Use email' }).click();
   await page.getByRole('textbox', { name: 'Email' }).fill(nextBuyer.user.email!);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   const nextRegistration = page.waitForResponse((response) => isRegistration(response.request()));

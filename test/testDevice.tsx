@@ -5,18 +5,17 @@ import type { Device, PushPermission } from '@/device';
 
 type Listener<Value> = (value: Value) => void;
 
-export const TEST_API_URL = 'http://api.test';
-
-/** A phone whose capabilities are `jest.fn`s, plus controls for its network and push taps. */
+/** A phone whose capabilities are `jest.fn`s, plus controls for its network, links and taps. */
 export function createTestDevice() {
   const secureItems = new Map<string, string>();
   let isConnected = true;
   let networkListener: Listener<boolean> | undefined;
   let tapListener: Listener<Record<string, unknown>> | undefined;
   let launchTap: Record<string, unknown> | undefined;
+  let linkListener: Listener<string> | undefined;
 
   const device = {
-    apiUrl: TEST_API_URL,
+    apiUrl: 'http://api.test',
     secureStore: {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => void secureItems.set(key, value),
@@ -25,7 +24,7 @@ export function createTestDevice() {
     push: {
       getPermission: jest.fn(async (): Promise<PushPermission> => 'undetermined'),
       requestPermission: jest.fn(async (): Promise<PushPermission> => 'granted'),
-      getToken: jest.fn(async () => 'push-token'),
+      getToken: jest.fn(async (_sessionToken) => 'push-token'),
       unregister: jest.fn(async () => {}),
       subscribeToTaps(listener) {
         if (launchTap) listener(launchTap);
@@ -40,6 +39,10 @@ export function createTestDevice() {
       listener(isConnected);
       networkListener = listener;
       return () => (networkListener = undefined);
+    },
+    subscribeToLinks(listener) {
+      linkListener = listener;
+      return () => (linkListener = undefined);
     },
     loadModel: jest.fn<ReturnType<Device['loadModel']>, [number]>(async () => {
       throw new Error('ONNX Runtime is not available in Jest');
@@ -59,6 +62,10 @@ export function createTestDevice() {
     async setNetwork(state: 'online' | 'offline') {
       isConnected = state === 'online';
       await act(async () => networkListener?.(isConnected));
+    },
+    /** Reports a link to the running app. The router does not follow it. */
+    async receiveLink(path: string) {
+      await act(async () => linkListener?.(path));
     },
     /** Before the app renders, this is the tap that launches it. */
     async tapPush(data: Record<string, unknown>) {

@@ -7,6 +7,8 @@ import { createModelSession } from '@/device/modelSession';
 import { PreviewDatePicker } from './PreviewDatePicker';
 
 const ONNX_RUNTIME_URL = '/ort/ort.wasm.min.mjs';
+// Read before the router redirects.
+const LAUNCH_PATH = location.pathname + location.search;
 
 function downloadFile({ name, mimeType, content }: TextFile): void {
   const link = document.createElement('a');
@@ -57,6 +59,11 @@ export const previewDevice: Device = {
       window.removeEventListener('online', reportState);
       window.removeEventListener('offline', reportState);
     };
+  },
+
+  subscribeToLinks(listener) {
+    listener(LAUNCH_PATH);
+    return () => {};
   },
 
   async loadModel(assetModule) {

@@ -22,7 +22,6 @@ declareScreen({
   name: 'verify-wrong-code',
   path: '/sign-in',
   async interact(page) {
-    await page.getByRole('tab', { name: 'Use phone' }).click();
     await page.getByLabel('Mobile number').fill(createPhoneNumber());
     await pressButton(page, 'Text me a code');
     await page.getByLabel('6-digit code').fill('048 213');

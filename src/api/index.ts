@@ -1,4 +1,4 @@
-export { ApiError, hasErrorCode, hasErrorStatus, isTransientError } from './ApiError';
+export { ApiError, hasErrorCode, hasErrorStatus } from './ApiError';
 export { api, unwrapResponse } from './client';
 export { isOffline, useIsOffline } from './connectivity';
 export { applyErrorToForm, getErrorMessage, type ErrorMessages } from './errorMessages';

@@ -15,7 +15,7 @@ type Cursor = string | undefined;
 
 export type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
 
-export interface PagedQueryOptions<Result extends Page<unknown>> extends Omit<
+interface PagedQueryOptions<Result extends Page<unknown>> extends Omit<
   UseInfiniteQueryOptions<Result, Error, InfiniteData<Result, Cursor>, QueryKey, Cursor>,
   'queryFn' | 'initialPageParam' | 'getNextPageParam' | 'select'
 > {

@@ -13,7 +13,8 @@ export type PushPermission = 'granted' | 'denied' | 'undetermined';
 export interface PushService {
   getPermission(): Promise<PushPermission>;
   requestPermission(): Promise<PushPermission>;
-  getToken(): Promise<string>;
+  /** `sessionToken` names the Android channel on which the server sends that session's pushes. */
+  getToken(sessionToken: string): Promise<string>;
   /** Reports the `data` of each tapped push once, including the tap that launched the app. */
   subscribeToTaps(listener: (data: Record<string, unknown>) => void): Unsubscribe;
   /** Removes delivered pushes from the system's list, and stops new ones until `getToken`. */
@@ -71,6 +72,8 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
   /** Calls `listener` with the current state and after each change. */
   subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
+  /** Reports the path and query of each link that opens the app, including the one at launch. */
+  subscribeToLinks(listener: (path: string) => void): Unsubscribe;
   /** `assetModule` is an imported `.onnx` file. Rejects if the runtime cannot load. */
   loadModel(assetModule: number): Promise<ModelSession>;
   addCalendarEvent(event: CalendarEvent): Promise<CalendarResult>;

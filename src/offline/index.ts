@@ -1,4 +1,4 @@
-export { defineWrite, type Write } from './defineWrite';
+export { defineWrite } from './defineWrite';
 export { discardWrite } from './queueStore';
 export {
   describeRefusedWrite,
@@ -6,4 +6,4 @@ export {
   useRefusedWrites,
   useWrites,
 } from './selectors';
-export type { QueuedWrite, SubmitOutcome } from './types';
+export type { QueuedWrite } from './types';

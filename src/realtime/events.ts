@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { ServerEventName } from './staleKeys';
 
 /** `connected` follows every connection and reconnection; it is the moment to catch up. */
-export type RealtimeEventName = ServerEventName | 'connected';
+type RealtimeEventName = ServerEventName | 'connected';
 
 type Listener = (name: RealtimeEventName, payload: unknown) => void;
 

@@ -5,7 +5,7 @@ import type { ApiPaths } from '@/api/types';
 
 export type User = ApiPaths['/me']['get']['responses'][200]['content']['application/json'];
 
-export interface SessionState {
+interface SessionState {
   /** A signed-in user may still have `phoneVerified: false`. */
   status: 'restoring' | 'guest' | 'signedIn';
   user?: User;

@@ -4,5 +4,4 @@ export {
   defineDeviceValue,
   selectStorageAccount,
   useStoredValue,
-  type StoredValue,
 } from './storedValue';

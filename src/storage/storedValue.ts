@@ -3,7 +3,7 @@ import { createMMKV } from 'react-native-mmkv';
 
 export const mmkv = createMMKV({ id: 'dormer' });
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   get(): Value | undefined;
   set(value: Value): void;
   remove(): void;

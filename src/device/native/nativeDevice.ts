@@ -9,6 +9,7 @@ import { createModelSession } from '../modelSession';
 import type { Device } from '../types';
 import { getApiUrl } from './apiUrl';
 import { addCalendarEvent } from './calendar';
+import { subscribeToLinks } from './links';
 import { NativeDatePicker } from './NativeDatePicker';
 import { nativePush } from './push';
 
@@ -31,6 +32,7 @@ export const nativeDevice: Device = {
   push: nativePush,
   DatePicker: NativeDatePicker,
   addCalendarEvent,
+  subscribeToLinks,
 
   // `isConnected` is null while unknown, which counts as connected.
   subscribeToNetwork: (listener) =>

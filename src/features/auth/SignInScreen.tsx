@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { z } from 'zod';
 
@@ -15,15 +15,17 @@ import { SubmitBar } from './SubmitBar';
 import { useAccountForm } from './useAccountForm';
 
 export function SignInScreen() {
-  const [method, setMethod] = useState<'email' | 'phone'>('email');
+  const params = useLocalSearchParams<{ phone?: string; email?: string }>();
+  // Every account has a phone number; an email and a password are optional.
+  const [method, setMethod] = useState<'phone' | 'email'>(params.email ? 'email' : 'phone');
   const emailForm = useAccountForm({
     schema: z.object({ email: createEmailSchema(), password: createPasswordSchema() }),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: params.email ?? '', password: '' },
     send: (body) => completeSignIn(api.POST('/auth/login', { body })),
   });
   const phoneForm = useAccountForm({
     schema: z.object({ phone: createPhoneSchema() }),
-    defaultValues: { phone: '' },
+    defaultValues: { phone: params.phone ?? '' },
     send: async ({ phone }) => {
       await requestSignInCode(phone);
       router.push('/verify');
@@ -54,8 +56,8 @@ export function SignInScreen() {
         value={method}
         onChange={setMethod}
         options={[
-          { value: 'email', label: t`Use email` },
           { value: 'phone', label: t`Use phone` },
+          { value: 'email', label: t`Use email` },
         ]}
       />
       {method === 'email' ? (

@@ -1,12 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { api, hasErrorCode } from '@/api';
 import { formatPhone } from '@/lib';
-import { Button, Checkbox, FormScreen, SegmentedControl } from '@/ui';
+import { Button, Checkbox, Field, FormScreen, SegmentedControl } from '@/ui';
 
 import { EmailField, NameField, NewPasswordField, PhoneField } from './accountFields';
 import { completeSignIn } from './completeSignIn';
@@ -58,6 +60,7 @@ function LegalLinks() {
 
 export function SignUpScreen() {
   const params = useLocalSearchParams<{ role?: string; phone?: string }>();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useAccountForm({
     schema: createSignUpSchema(),
     defaultValues: {
@@ -69,6 +72,12 @@ export function SignUpScreen() {
       hasAcceptedTerms: false,
     },
     guardsInput: true,
+    onInvalid({ hasAcceptedTerms, ...textFieldErrors }) {
+      // An invalid text field takes focus and scrolls into view; the checkbox cannot.
+      if (hasAcceptedTerms && Object.keys(textFieldErrors).length === 0) {
+        scrollRef.current?.scrollToEnd();
+      }
+    },
     send: async ({ role, displayName, phone, email, password }) => {
       const body = { role, displayName, phone, email, password };
       await completeSignIn(api.POST('/auth/register', { body }));
@@ -77,13 +86,17 @@ export function SignUpScreen() {
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
 
-  // The checkbox cannot take focus and may be scrolled out of view, so the bar shows its error.
-  const errorMessage = form.errorMessage ?? form.formState.errors.hasAcceptedTerms?.message;
+  function openSignIn() {
+    const field = hasErrorCode(form.sendError, 'phone_taken') ? 'phone' : 'email';
+    form.allowLeave();
+    router.replace({ pathname: '/sign-in', params: { [field]: form.getValues(field) } });
+  }
 
   return (
     <FormScreen
       title={t`Create your account`}
-      footer={<SubmitBar form={{ ...form, errorMessage }} label={t`Create account`} />}
+      scrollRef={scrollRef}
+      footer={<SubmitBar form={form} label={t`Create account`} />}
     >
       <SegmentedControl
         className="mb-2"
@@ -102,15 +115,7 @@ export function SignUpScreen() {
       />
       <PhoneField control={control} name="phone" hint={t`We’ll text you a code to verify it.`} />
       {hasErrorCode(form.sendError, 'phone_taken', 'email_taken') && (
-        <Button
-          label={t`Sign in instead`}
-          variant="tinted"
-          className="mb-2"
-          onPress={() => {
-            form.allowLeave();
-            router.replace('/sign-in');
-          }}
-        />
+        <Button label={t`Sign in instead`} variant="tinted" className="mb-2" onPress={openSignIn} />
       )}
       <EmailField
         control={control}
@@ -129,12 +134,14 @@ export function SignUpScreen() {
         control={control}
         name="hasAcceptedTerms"
         render={({ field, fieldState }) => (
-          <Checkbox
-            hasError={fieldState.invalid}
-            label={t`I agree to the terms of use and privacy policy`}
-            value={field.value}
-            onChange={field.onChange}
-          />
+          <Field label={t`Terms`} hideLabel error={fieldState.error?.message}>
+            <Checkbox
+              hasError={fieldState.invalid}
+              label={t`I agree to the terms of use and privacy policy`}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Field>
         )}
       />
       <LegalLinks />

@@ -10,6 +10,8 @@ import { useSession } from '@/session';
 import { addAlpha, fadeDurationsMs, fixedColors } from '@/theme';
 import { Button, Notice, Text, Touchable } from '@/ui';
 
+import { useHasPendingLink } from './pendingLink';
+
 const { night } = fixedColors;
 const COMPACT_WINDOW_HEIGHT = 700;
 
@@ -41,6 +43,7 @@ export function WelcomeScreen() {
   const isFocused = useIsFocused();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const hasExpired = useSession((session) => session.hasExpired);
+  const hasPendingLink = useHasPendingLink();
 
   return (
     <ScrollView
@@ -71,6 +74,9 @@ export function WelcomeScreen() {
         </Text>
         {hasExpired && (
           <Notice message={t`You were signed out. Sign in again to pick up where you left off.`} />
+        )}
+        {hasPendingLink && !hasExpired && (
+          <Notice icon="link" message={t`Sign in or get started, and we’ll open your link.`} />
         )}
         <Button
           label={t`Find a home`}

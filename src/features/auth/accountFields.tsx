@@ -6,7 +6,7 @@ import { FormTextField, TextField, type TextFieldProps } from '@/ui';
 
 import { CODE_LENGTH, extractCode, MAX_NAME_LENGTH, MIN_PASSWORD_LENGTH } from './fieldSchemas';
 
-export interface AccountFieldProps<Values extends FieldValues, Output> extends Partial<
+interface AccountFieldProps<Values extends FieldValues, Output> extends Partial<
   Omit<TextFieldProps, 'value' | 'onChange'>
 > {
   control: Control<Values, unknown, Output>;

@@ -3,7 +3,7 @@ import { defineDeviceValue } from '@/storage';
 
 const CODE_LIFETIME_MS = 10 * 60_000;
 
-export type PendingCode = { phone: string; sentAt: number } & (
+type PendingCode = { phone: string; sentAt: number } & (
   { purpose: 'signIn' } | { purpose: 'passwordReset'; email: string }
 );
 

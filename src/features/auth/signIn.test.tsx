@@ -13,10 +13,14 @@ function waitForSignIn() {
   return waitFor(() => expect(useSession.getState().token).toBe(session.token));
 }
 
+async function openEmailSignIn() {
+  await renderRoute('/sign-in', null);
+  fireEvent.press(await screen.findByRole('tab', { name: 'Use email' }));
+}
+
 async function requestCode() {
   stubApi('post', '/auth/verification-codes');
   await renderRoute('/sign-in', null);
-  fireEvent.press(await screen.findByRole('tab', { name: 'Use phone' }));
   await fillFields({ 'Mobile number': '+1 312 555 0142' });
   await pressButton('Text me a code');
   await screen.findByText('Check your texts');
@@ -24,7 +28,7 @@ async function requestCode() {
 
 test('a password is sent exactly as typed', async () => {
   const requests = stubApi('post', '/auth/login', session);
-  await renderRoute('/sign-in', null);
+  await openEmailSignIn();
 
   await fillFields({ Email: 'ana@example.com', Password: ' Two Words ' });
   await pressButton('Sign in');
@@ -35,7 +39,7 @@ test('a password is sent exactly as typed', async () => {
 
 test('a wrong password is explained and the email is kept', async () => {
   stubApi('post', '/auth/login', createProblem(422, 'invalid_credentials'));
-  await renderRoute('/sign-in', null);
+  await openEmailSignIn();
 
   await fillFields({ Email: 'ana@example.com', Password: 'wrong' });
   await pressButton('Sign in');
@@ -64,7 +68,7 @@ test('a restart after the code has expired opens Welcome', async () => {
 test('signing in by email forgets a code that was requested before', async () => {
   storedPendingCode.set({ purpose: 'signIn', phone: '+13125550142', sentAt: Date.now() });
   stubApi('post', '/auth/login', session);
-  await renderRoute('/sign-in', null);
+  await openEmailSignIn();
 
   await fillFields({ Email: 'ana@example.com', Password: 'front-porch-swing' });
   await pressButton('Sign in');

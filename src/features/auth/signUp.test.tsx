@@ -62,14 +62,15 @@ describe('sign-up', () => {
     expect(await screen.findByText(/Add the email that you’ll use/)).toBeOnTheScreen();
   });
 
-  test('a number that has an account leads to sign-in', async () => {
+  test('a number that has an account is carried over to sign-in', async () => {
     stubApi('post', '/auth/register', createFieldProblem('phone', 'phone_taken'));
     await renderRoute('/sign-up', null);
 
     await submitSignUp();
     await pressButton('Sign in instead');
 
-    expect(await screen.findByText('Welcome back')).toBeOnTheScreen();
+    await screen.findByText('Welcome back');
+    expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue(/555.?0142/);
   });
 
   test('offline, the form asks for a connection and keeps its values', async () => {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
+import { useForm, type DefaultValues, type FieldErrors, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { applyErrorToForm, useApiMutation } from '@/api';
@@ -12,6 +12,7 @@ interface AccountFormOptions<Input extends FieldValues, Output> {
   defaultValues: DefaultValues<Input>;
   /** Asks before edited values are discarded by leaving the screen. */
   guardsInput?: boolean;
+  onInvalid?: (errors: FieldErrors<Input>) => void;
   /** Sends the parsed values and acts on the response. A rejection is shown in the form. */
   send: (values: Output) => Promise<unknown>;
 }
@@ -21,6 +22,7 @@ export function useAccountForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
   guardsInput = false,
+  onInvalid,
   send,
 }: AccountFormOptions<Input, Output>) {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
@@ -35,7 +37,7 @@ export function useAccountForm<Input extends FieldValues, Output>({
   return {
     ...form,
     allowLeave,
-    submit: () => void form.handleSubmit((values) => mutation.mutate(values))(),
+    submit: () => void form.handleSubmit((values) => mutation.mutate(values), onInvalid)(),
     isSending: mutation.isPending,
     sendError: mutation.error,
     /** The message of a failure that belongs to no field. */

@@ -1,5 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
-import { usePathname } from 'expo-router';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useSegments } from 'expo-router';
 import { useEffect } from 'react';
 import { z } from 'zod';
 
@@ -20,8 +20,8 @@ const pushDataSchema = z.object({
   refId: z.string(),
 });
 
-async function registerPushToken(): Promise<string> {
-  const pushToken = await getDevice().push.getToken();
+async function registerPushToken(sessionToken: string): Promise<string> {
+  const pushToken = await getDevice().push.getToken(sessionToken);
   await api.PATCH('/me', { body: { pushToken } });
   return pushToken;
 }
@@ -34,14 +34,15 @@ export function PushEffects() {
   // As a query, a failed registration is repeated on reconnecting and on returning to the app.
   useQuery({
     queryKey: ['push-registration', sessionToken],
-    queryFn: registerPushToken,
+    queryFn: sessionToken ? () => registerPushToken(sessionToken) : skipToken,
     enabled: usePushPermission() === 'granted',
     staleTime: REGISTRATION_INTERVAL_MS,
     meta: { persist: false },
   });
 
-  // On a cold start, the redirect from `/` would replace a screen that opened before it.
-  const hasLeftEntryScreen = usePathname() !== '/';
+  // After a cold start or a sign-in, the redirect from `/` would replace a screen opened before it.
+  const [group] = useSegments();
+  const hasLeftEntryScreen = group !== undefined && group !== '(guest)';
   useEffect(() => {
     if (!hasLeftEntryScreen) return;
     return getDevice().push.subscribeToTaps((data) => {

@@ -84,6 +84,16 @@ describe('a push that launches the app', () => {
   });
 });
 
+test('a push that was tapped while signed out opens after sign-in', async () => {
+  const user = createUser();
+  const app = await renderRoute('/sign-in', null);
+  await device.tapPush({ id: 'notification-1', userId: user.id, kind: 'message', refId: 'ref' });
+
+  await signInAs(user);
+
+  await waitFor(() => expect(app.getPathname()).toBe('/threads/ref'));
+});
+
 test.each([
   ['another account’s push', { userId: 'someone-else' }],
   ['an unknown kind', { kind: 'constructor' }],

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { PendingLinkEffects } from '@/features/auth/PendingLinkEffects';
 import { RootEffects } from '@/features/sync/RootEffects';
 import { useSession } from '@/session';
 
@@ -36,6 +37,7 @@ export function RootLayout() {
           <Stack.Screen name="(member)" />
         </Stack.Protected>
       </Stack>
+      <PendingLinkEffects />
       <RootEffects />
     </AppProviders>
   );
