@@ -74,8 +74,8 @@ module.exports = {
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: NIGHT_BLUE,
     },
-    // Libraries request these. Finding a ZIP code needs only the coarse location, and the system's
-    // photo picker and event editor need no permission.
+    // Libraries request these. Finding a ZIP code needs only the coarse location, the system's photo
+    // picker and event editor need no permission, and the app uses no biometrics or local alarms.
     blockedPermissions: [
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_CALENDAR',
@@ -83,6 +83,9 @@ module.exports = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
   },
   plugins: [

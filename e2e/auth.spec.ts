@@ -63,6 +63,18 @@ test('a buyer signs in by a texted code', async ({ openApp }) => {
   await expect(page).toHaveURL('/home');
 });
 
+test('a link opened while signed out opens after sign-in', async ({ openApp }) => {
+  const { user } = await createBuyer();
+  const page = await openApp(null, '/approval-letter');
+
+  await pressButton(page, 'Sign in');
+  await page.getByLabel('Mobile number').fill(user.phone);
+  const code = await readNextCode(user.phone, () => pressButton(page, 'Text me a code'));
+  await page.getByLabel('6-digit code').fill(code);
+
+  await expect(page).toHaveURL('/approval-letter');
+});
+
 test('a deleted account cannot sign in again', async ({ openApp }) => {
   const buyer = await createBuyer();
   const page = await openApp(buyer, '/account/delete');

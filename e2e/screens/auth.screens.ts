@@ -9,6 +9,7 @@ function pressButton(page: Page, name: string) {
 const guestScreen = { account: null, states: ['loaded'] } as const;
 
 declareScreen({ ...guestScreen, name: 'welcome', path: '/welcome' });
+declareScreen({ ...guestScreen, name: 'welcome-with-link', path: '/agent-link?code=DANA2345' });
 declareScreen({ ...guestScreen, name: 'sign-up', path: '/sign-up', states: ['loaded', 'offline'] });
 declareScreen({
   ...guestScreen,
@@ -16,7 +17,25 @@ declareScreen({
   path: '/sign-up?role=agent',
   interact: (page) => pressButton(page, 'Create account'),
 });
+declareScreen({
+  ...guestScreen,
+  name: 'sign-up-without-consent',
+  path: '/sign-up?phone=3125550142',
+  async interact(page) {
+    await page.getByLabel('Full name').fill('Ana Rivera');
+    await pressButton(page, 'Create account');
+  },
+});
 declareScreen({ ...guestScreen, name: 'sign-in', path: '/sign-in' });
+declareScreen({
+  ...guestScreen,
+  name: 'sign-in-wrong-password',
+  path: '/sign-in?email=nobody@example.com',
+  async interact(page) {
+    await page.getByLabel('Password', { exact: true }).fill('front-porch-swing');
+    await pressButton(page, 'Sign in');
+  },
+});
 declareScreen({
   ...guestScreen,
   name: 'verify-wrong-code',

@@ -32,8 +32,6 @@ async function expireSession() {
   await waitForPathname('/welcome');
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 describe('a link that arrives while signed out', () => {
   test('is announced on Welcome', async () => {
     await openLinkAsGuest(INVITATION_PATH);
@@ -80,8 +78,10 @@ describe('a link that arrives while signed out', () => {
   });
 
   test('is dropped after an hour', async () => {
-    await openLinkAsGuest(INVITATION_PATH);
-    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60 * 60_000);
+    await renderRoute('/welcome', null);
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - 60 * 60_000);
+    await device.receiveLink(INVITATION_PATH);
+    clock.mockRestore();
 
     await signInAs(createUser());
 
