@@ -75,7 +75,8 @@ export function GroupedRow({
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="muted" />,
 }: GroupedRowProps) {
-  const isStacked = useIsLargeText() || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
+  const isLargeText = useIsLargeText();
+  const isStacked = isLargeText || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
   const details = (
     <>
       {value ? (
@@ -88,7 +89,7 @@ export function GroupedRow({
   );
   const content = (
     <>
-      {icon && <Icon name={icon} color={destructive ? 'danger' : 'secondary'} />}
+      {icon && !isLargeText && <Icon name={icon} color={destructive ? 'danger' : 'secondary'} />}
       <View className="flex-1">
         <Text color={destructive ? 'danger' : 'primary'}>{title}</Text>
         {subtitle ? (

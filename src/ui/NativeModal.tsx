@@ -4,6 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ThemeScope, useTheme } from '@/theme';
 
+import { BodyTextScale } from './Text';
+
 /** iOS dismisses a modal after it unmounts, and refuses to present another until it has. */
 export const MODAL_DISMISSAL_MS = 80;
 
@@ -25,7 +27,9 @@ export function NativeModal({ onClose, animationType = 'none', children }: Nativ
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <ThemeScope scheme={scheme}>{children}</ThemeScope>
+        <ThemeScope scheme={scheme}>
+          <BodyTextScale>{children}</BodyTextScale>
+        </ThemeScope>
       </GestureHandlerRootView>
     </Modal>
   );

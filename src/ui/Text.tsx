@@ -34,6 +34,11 @@ export function BarTextScale({ children }: PropsWithChildren) {
   return <MaxScaleContext value={MAX_BAR_SCALE}>{children}</MaxScaleContext>;
 }
 
+/** Lifts that limit for a modal, whose React parent may be a bar. */
+export function BodyTextScale({ children }: PropsWithChildren) {
+  return <MaxScaleContext value={MAX_BODY_SCALE}>{children}</MaxScaleContext>;
+}
+
 /** A nested Text inherits whatever it does not set. */
 export function Text({ variant, color, weight, style, children, ...props }: TextProps) {
   const { colors } = useTheme();
