@@ -7,8 +7,14 @@ import { EmptyState, Screen, ScrollBody } from '@/ui';
 
 import { AppProviders } from './AppProviders';
 
+/** With tabs beneath this screen, replacing it would stack a second set of tabs. */
+function returnToStart(): void {
+  if (router.canDismiss()) router.dismissAll();
+  else router.replace('/');
+}
+
 function createStartAction() {
-  return { label: t`Back to Dormer`, onPress: () => router.replace('/') };
+  return { label: t`Back to Dormer`, onPress: returnToStart };
 }
 
 export function WrongRoleScreen() {

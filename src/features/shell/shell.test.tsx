@@ -1,8 +1,10 @@
-import { waitFor, within } from '@testing-library/react-native';
+import { act, waitFor, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 
 import { createPage, createProblem, createUser, renderRoute, stubApi } from '../../../test';
 import { createAgentProfile } from '../../../test/agentFactories';
+import { pressButton } from '../../../test/forms';
 import { createThreadPage } from '../../../test/messageFactories';
 
 function waitForPathname(pathname: string) {
@@ -66,6 +68,19 @@ test('an unknown link is explained', async () => {
 
   expect(await screen.findByText('We can’t find that page')).toBeOnTheScreen();
 });
+
+test.each(['/no-such-page', '/agent-status'])(
+  'leaving %s returns to the open tabs',
+  async (url) => {
+    await renderRoute('/profile');
+    await act(async () => router.push(url));
+
+    await pressButton('Back to Dormer');
+
+    await waitForPathname('/profile');
+    expect(router.canDismiss()).toBe(false);
+  },
+);
 
 test.each([
   ['buyer', '/profile', ['Home', 'Saved', 'Activity', 'Messages', 'Profile']],
