@@ -54,7 +54,7 @@ export function createCountedPage<Item>(items: Item[]) {
 }
 
 /** Answers Home's reads: every set has `matches`, and its area has the same homes. */
-export function stubHome(sets: PreferenceSet[], matches: MatchItem[] = []) {
+export function stubHomeScreen(sets: PreferenceSet[], matches: MatchItem[] = []) {
   const areaItems = matches.map(({ property, triageState }) => ({ property, triageState }));
   stubApi('get', '/preference-sets', createPage(sets));
   stubApi('get', '/preference-sets/{id}/discoveries', { worthALook: [], suggestions: [] });

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { renderRoute } from '../../../test';
 import { fillFields, pressButton } from '../../../test/forms';
-import { stubHome } from '../../../test/matchFactories';
+import { stubHomeScreen } from '../../../test/matchFactories';
 
 test('a typed ZIP opens the first set with that area', async () => {
-  stubHome([]);
+  stubHomeScreen([]);
   await renderRoute('/onboarding');
 
   await fillFields({ 'City or ZIP code': '60614' });

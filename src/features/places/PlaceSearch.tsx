@@ -10,6 +10,8 @@ import type { Place } from './types';
 
 interface PlaceSearchProps {
   onSelect: (place: Place, source: 'search' | 'location') => void;
+  /** Reports the text that has not been turned into a place yet. */
+  onTextChange?: (text: string) => void;
   label?: string;
   error?: string;
   autoFocus?: boolean;
@@ -50,6 +52,7 @@ function PlaceSuggestions({ query, onSelect }: { query: string; onSelect(place: 
 /** A city or ZIP field with inline suggestions. It clears itself after a selection. */
 export function PlaceSearch({
   onSelect,
+  onTextChange,
   label,
   error,
   autoFocus,
@@ -59,9 +62,14 @@ export function PlaceSearch({
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
 
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onTextChange?.(nextText);
+  }
+
   function selectSuggestion(place: Place | undefined): void {
     if (!place) return;
-    setText('');
+    changeText('');
     onSelect(place, 'search');
   }
 
@@ -72,7 +80,7 @@ export function PlaceSearch({
         hideLabel={false}
         placeholder={t`City, neighborhood or ZIP`}
         value={text}
-        onChange={setText}
+        onChange={changeText}
         onSubmitEditing={() => selectSuggestion(searchPlaces(text)[0])}
         error={error}
         autoFocus={autoFocus}

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { EmptyState, QueryView, Screen, ScrollBody } from '@/ui';
 
+import { EditorSkeleton } from './editor/EditorSkeleton';
 import { SetEditor } from './editor/SetEditor';
 import { usePreferenceSetsQuery } from './queries';
 
@@ -16,7 +17,7 @@ export function EditSetScreen() {
   return (
     <Screen title={t`Edit set`}>
       <ScrollBody>
-        <QueryView query={query}>
+        <QueryView query={query} skeleton={<EditorSkeleton />}>
           {() => (
             <EmptyState
               icon="albums-outline"

@@ -2,8 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { EmptyState, PlaceholderScreen, Screen } from '@/ui';
+import { EmptyState, PlaceholderScreen, Screen, ScrollBody } from '@/ui';
 
+import { EditorSkeleton } from './editor/EditorSkeleton';
 import { SetEditor } from './editor/SetEditor';
 import { EMPTY_SET_VALUES } from './editor/setForm';
 import { decodeArea, type AreaParams } from './openNewSet';
@@ -19,12 +20,14 @@ function NewSetForm({ setCount }: { setCount: number }) {
   if (initialSetCount >= MAX_SET_COUNT) {
     return (
       <Screen title={t`New set`}>
-        <EmptyState
-          icon="albums-outline"
-          title={t`You’ve reached the limit`}
-          message={t(setLimitMessage)}
-          action={{ label: t`Back to Home`, onPress: () => router.dismissTo('/home') }}
-        />
+        <ScrollBody>
+          <EmptyState
+            icon="albums-outline"
+            title={t`You’ve reached the limit`}
+            message={t(setLimitMessage)}
+            action={{ label: t`Back to Home`, onPress: () => router.dismissTo('/home') }}
+          />
+        </ScrollBody>
       </Screen>
     );
   }
@@ -46,5 +49,5 @@ export function NewSetScreen() {
   const query = usePreferenceSetsQuery();
 
   if (query.data) return <NewSetForm setCount={query.data.length} />;
-  return <PlaceholderScreen title={t`New set`} query={query} />;
+  return <PlaceholderScreen title={t`New set`} query={query} skeleton={<EditorSkeleton />} />;
 }

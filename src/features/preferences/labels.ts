@@ -29,14 +29,16 @@ export function describeCircle(radiusMi: number, areaLabel: string | null): stri
   return areaLabel ? t`${miles} mi around ${areaLabel}` : t`${miles} mi circle`;
 }
 
+/** Short enough to leave room for the criteria: "60614, 60647", or "60614 +3". */
 export function describeArea({
   zips,
   radiusMi,
   areaLabel,
 }: Pick<SetValues, 'zips' | 'radiusMi' | 'areaLabel'>): string {
   const circle = radiusMi === null ? [] : [describeCircle(radiusMi, areaLabel)];
-  const listed = [...circle, ...zips.slice(0, MAX_LISTED_ZIP_COUNT)].join(', ');
-  const remainingCount = zips.length - MAX_LISTED_ZIP_COUNT;
+  const listedCount = zips.length > MAX_LISTED_ZIP_COUNT ? 1 : zips.length;
+  const listed = [...circle, ...zips.slice(0, listedCount)].join(', ');
+  const remainingCount = zips.length - listedCount;
   return remainingCount > 0 ? t`${listed} +${remainingCount}` : listed;
 }
 

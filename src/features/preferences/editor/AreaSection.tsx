@@ -2,20 +2,21 @@ import { useLingui } from '@lingui/react/macro';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { CircleEditor, type SearchCircle } from '@/features/map';
-import { findNearestZip, findZipPlace, PlaceSearch } from '@/features/places';
+import { findNearestZip, findZipPlace, PlaceSearch, type Place } from '@/features/places';
 import { Button, Chip, ChipRow, Notice } from '@/ui';
 
 import { describeCircle } from '../labels';
 import { ListingAreaChips } from '../ListingAreaChips';
 import type { SetValues } from '../queries';
 import { EditorSection } from './EditorSection';
-import { addPlace, hasArea, NO_CIRCLE, type AreaValues } from './setForm';
+import { addPlace, hasArea, MAX_NAME_LENGTH, NO_CIRCLE, type AreaValues } from './setForm';
 
 const INITIAL_RADIUS_MI = 3;
 
 interface AreaSectionProps {
   form: UseFormReturn<SetValues>;
   hasNoListings: boolean;
+  onPlaceTextChange: (text: string) => void;
 }
 
 function RemovableChip({ label, onRemove }: { label: string; onRemove: () => void }) {
@@ -31,7 +32,7 @@ function RemovableChip({ label, onRemove }: { label: string; onRemove: () => voi
   );
 }
 
-export function AreaSection({ form, hasNoListings }: AreaSectionProps) {
+export function AreaSection({ form, hasNoListings, onPlaceTextChange }: AreaSectionProps) {
   const { t } = useLingui();
   const { control } = form;
   const { errors, isSubmitted } = useFormState({ control, name: 'zips' });
@@ -47,6 +48,12 @@ export function AreaSection({ form, hasNoListings }: AreaSectionProps) {
     form.setValue('radiusMi', next.radiusMi, { shouldDirty: true });
     form.setValue('areaLabel', next.areaLabel);
     form.setValue('zips', next.zips, { shouldDirty: true, shouldValidate: isSubmitted });
+  }
+
+  function selectPlace(place: Place): void {
+    setArea(addPlace(area, place));
+    if (form.getValues('name') !== '') return;
+    form.setValue('name', place.label.slice(0, MAX_NAME_LENGTH), { shouldValidate: isSubmitted });
   }
 
   function setCircle(circle: SearchCircle): void {
@@ -95,7 +102,8 @@ export function AreaSection({ form, hasNoListings }: AreaSectionProps) {
         label={hasArea(area) ? t`Add another city or ZIP` : undefined}
         error={errors.zips?.message}
         showsMyLocation={!hasArea(area)}
-        onSelect={(place) => setArea(addPlace(area, place))}
+        onTextChange={onPlaceTextChange}
+        onSelect={selectPlace}
       />
       {zips.length > 0 && radiusMi === null && (
         <Button

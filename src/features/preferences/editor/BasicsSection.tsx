@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { propertyTypeLabels } from '@/features/property/labels';
-import { FormChoiceField, FormMoneyField, FormMultiChoiceField } from '@/ui';
+import { FormChoiceField, FormMoneyField, FormMultiChoiceField, useIsLargeText } from '@/ui';
 
 import type { SetValues } from '../queries';
 import { EditorSection } from './EditorSection';
@@ -14,6 +14,8 @@ const BATH_COUNTS = [1, 1.5, 2, 3];
 
 export function BasicsSection({ control }: { control: Control<SetValues> }) {
   const { t } = useLingui();
+  const isStacked = useIsLargeText();
+  const priceWidth = isStacked ? '' : 'flex-1';
   const createMinimumOptions = (counts: number[]) => [
     { value: null, label: t`Any` },
     ...counts.map((count) => ({ value: count, label: t`${count}+` })),
@@ -26,20 +28,20 @@ export function BasicsSection({ control }: { control: Control<SetValues> }) {
   return (
     <EditorSection title={t`The basics`}>
       <View className="-mb-4">
-        <View className="flex-row gap-3">
+        <View className={isStacked ? '' : 'flex-row gap-3'}>
           <FormMoneyField
             control={control}
             name="priceMin"
             label={t`Min price`}
             placeholder={t`No min`}
-            className="flex-1"
+            className={priceWidth}
           />
           <FormMoneyField
             control={control}
             name="priceMax"
             label={t`Max price`}
             placeholder={t`No max`}
-            className="flex-1"
+            className={priceWidth}
           />
         </View>
         <FormChoiceField

@@ -4,7 +4,7 @@ import type { Schemas } from '@/api';
 
 import { createProblem, device, renderRoute, stubApi } from '../../../../test';
 import { fillFields, pressButton } from '../../../../test/forms';
-import { createPreferenceSet, stubHome } from '../../../../test/matchFactories';
+import { createPreferenceSet, stubHomeScreen } from '../../../../test/matchFactories';
 
 const SAVE_LABEL = 'Save and see matches';
 const set = createPreferenceSet();
@@ -15,7 +15,7 @@ function stubPreview(overrides: Partial<Schemas['Preview']> = {}) {
 }
 
 async function renderEditor(url = `/sets/${set.id}`) {
-  stubHome([set]);
+  stubHomeScreen([set]);
   const requests = stubApi('put', '/preference-sets/{id}', ({ body }) => body);
   await renderRoute(url);
   await screen.findByRole('button', { name: SAVE_LABEL });
@@ -60,6 +60,25 @@ test('a set without an area is refused', async () => {
   await pressButton(SAVE_LABEL);
 
   expect(await screen.findByText('Add a city or ZIP code')).toBeOnTheScreen();
+});
+
+test('a place that was typed but not chosen stops the save', async () => {
+  const requests = await renderEditor();
+
+  await fillFields({ 'Add another city or ZIP': '60647' });
+  await pressButton(SAVE_LABEL);
+
+  expect(await screen.findByText(/^Choose a place from the list/)).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+test('a set without a name is named after its first place', async () => {
+  await renderEditor('/sets/new');
+
+  await fillFields({ 'City or ZIP code': 'Evanston IL' });
+  await pressButton(/^Evanston, IL/);
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Evanston, IL');
 });
 
 test('a refusal by the server keeps what was typed', async () => {

@@ -2,25 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useRef } from 'react';
-import { Controller, useForm, type FieldErrors } from 'react-hook-form';
+import { useForm, type FieldErrors } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { applyErrorToForm, type Schemas } from '@/api';
-import { PushPermissionCard } from '@/features/notifications';
 import { useCurrentUser } from '@/session';
-import {
-  ActionBar,
-  Button,
-  confirmAction,
-  FormScreen,
-  GroupedList,
-  SwitchRow,
-  useDiscardGuard,
-} from '@/ui';
+import { ActionBar, Button, confirmAction, FormScreen, useDiscardGuard } from '@/ui';
 
 import type { PreferenceSet, SetValues } from '../queries';
 import { deleteSetWrite, errorMessages } from '../queuedWrites';
 import { createSet, updateSet } from '../saveSet';
+import { AlertsSection } from './AlertsSection';
 import { AreaSection } from './AreaSection';
 import { BasicsSection } from './BasicsSection';
 import { LearningSection } from './LearningSection';
@@ -56,6 +48,7 @@ export function SetEditor({ title, initialValues, set }: SetEditorProps) {
   const { errors, isDirty, isSubmitting } = form.formState;
   const { allowLeave } = useDiscardGuard(isDirty);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const placeText = useRef('');
   const preview = useDraftPreview(control, set?.id);
 
   function leaveEditor(): void {
@@ -79,6 +72,18 @@ export function SetEditor({ title, initialValues, set }: SetEditorProps) {
     }
   }
 
+  function changePlaceText(text: string): void {
+    placeText.current = text.trim();
+    form.clearErrors('zips');
+  }
+
+  function submitForm(): void {
+    if (placeText.current === '') return void form.handleSubmit(saveValues, showFirstError)();
+    // Saving would drop a place that was typed but not chosen.
+    form.setError('zips', { message: t`Choose a place from the list, or clear this field` });
+    scrollRef.current?.scrollTo({ y: 0 });
+  }
+
   async function confirmDeletion({ id, name }: PreferenceSet): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t`Delete “${name}”?`,
@@ -100,7 +105,7 @@ export function SetEditor({ title, initialValues, set }: SetEditorProps) {
         label={t`Save and see matches`}
         loading={isSubmitting}
         className="flex-1"
-        onPress={() => void form.handleSubmit(saveValues, showFirstError)()}
+        onPress={submitForm}
       />
     </ActionBar>
   );
@@ -110,29 +115,13 @@ export function SetEditor({ title, initialValues, set }: SetEditorProps) {
       <AreaSection
         form={form}
         hasNoListings={preview?.hasArea === true && preview.areaCount === 0}
+        onPlaceTextChange={changePlaceText}
       />
       <LifestyleSection control={control} preview={preview} />
       <BasicsSection control={control} />
       <MustHavesSection control={control} />
       <NameSection control={control} />
-      <Controller
-        control={control}
-        name="alertsOn"
-        render={({ field }) => (
-          <>
-            <GroupedList>
-              <SwitchRow
-                icon="notifications-outline"
-                title={t`Alert me about new matches`}
-                subtitle={t`At most once an hour`}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            </GroupedList>
-            {field.value && <PushPermissionCard />}
-          </>
-        )}
-      />
+      <AlertsSection control={control} />
       {set && (
         <>
           <LearningSection setId={set.id} />
