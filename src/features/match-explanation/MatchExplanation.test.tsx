@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { Schemas } from '@/api';
 
@@ -9,7 +10,7 @@ import {
   createExplanation,
   createMatch,
   createPreferenceSet,
-  stubHome,
+  stubHomeScreen,
 } from '../../../test/matchFactories';
 import { listTexts } from '../../../test/texts';
 
@@ -19,7 +20,7 @@ function createEvidence(label: string, status: Schemas['EvidenceStatus'], quote:
 
 async function openMatch(explanation: Partial<Schemas['MatchExplanation']>) {
   const match = createMatch('1 Oak St', { explanation: createExplanation(explanation) });
-  stubHome([createPreferenceSet()], [match]);
+  stubHomeScreen([createPreferenceSet()], [match]);
   await renderRoute('/home');
   await pressButton(/^1 Oak St/);
   await screen.findByText('Why it matches');
@@ -45,7 +46,7 @@ test('the score is split into its three parts', async () => {
 
 test('a home that fails a hard filter names the filter', async () => {
   const match = createMatch('1 Oak St', { score: 0 });
-  stubHome([createPreferenceSet()], [match]);
+  stubHomeScreen([createPreferenceSet()], [match]);
   stubApi('get', '/preference-sets/{id}/matches', createCountedPage([]));
   stubApi('get', '/preference-sets/{id}/matches/{propertyId}', {
     ...match,
@@ -58,4 +59,20 @@ test('a home that fails a hard filter names the filter', async () => {
   await pressButton(/^1 Oak St/);
 
   expect(await screen.findByText('This home is outside your price range.')).toBeOnTheScreen();
+});
+
+test('a home opened without a set is explained for the set that it matches', async () => {
+  const match = createMatch('1 Oak St');
+  const cabin = createPreferenceSet({ name: 'Cabin' });
+  stubHomeScreen([createPreferenceSet(), cabin]);
+  const requests = stubApi('get', '/preference-sets/{id}/matches', ({ params }) =>
+    createCountedPage(params.id === cabin.id ? [match] : []),
+  );
+  await renderRoute('/home');
+  await waitFor(() => expect(requests).toHaveLength(2));
+  await screen.findByText(/^No matches yet/);
+
+  await act(async () => router.push(`/properties/${match.property.id}`));
+
+  expect(await screen.findByText('For “Cabin”')).toBeOnTheScreen();
 });

@@ -8,7 +8,7 @@ import { ScoreBadge } from '@/features/property-card';
 import { Card, Divider, Notice, Section } from '@/ui';
 
 import { EvidenceList } from './EvidenceList';
-import { usePropertyMatch } from './queries';
+import { findListedMatch, usePropertyMatch } from './queries';
 import { ScoreParts } from './ScoreParts';
 
 const FILTER_LABELS = {
@@ -50,10 +50,14 @@ function SetMatch({ set, propertyId }: { set: PreferenceSet; propertyId: string 
   );
 }
 
-/** How a home fits the given set, or else the one that Home shows. For buyers only. */
+/** How a home fits the given set, or else a set that it matches, or else the active one. */
 export function MatchExplanation({ propertyId, setId }: { propertyId: string; setId?: string }) {
   const sets = usePreferenceSetsQuery().data;
   const activeSet = useActiveSet(sets);
-  const set = sets?.find(({ id }) => id === setId) ?? activeSet;
-  return set ? <SetMatch set={set} propertyId={propertyId} /> : null;
+  if (!sets || !activeSet) return null;
+  const set =
+    sets.find(({ id }) => id === setId) ??
+    [activeSet, ...sets].find(({ id }) => findListedMatch(id, propertyId)) ??
+    activeSet;
+  return <SetMatch set={set} propertyId={propertyId} />;
 }

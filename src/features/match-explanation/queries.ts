@@ -5,7 +5,7 @@ import { setKeys } from '@/features/preferences/queries';
 
 type Match = Schemas['PropertyMatch'];
 
-function findListedMatch(setId: string, propertyId: string): Match | undefined {
+export function findListedMatch(setId: string, propertyId: string): Match | undefined {
   const item = queryClient
     .getQueryData<PagedData<Schemas['MatchItem']>>(setKeys.getMatches(setId))
     ?.pages.flatMap((page) => page.items)

@@ -6,7 +6,7 @@ import type { Schemas } from '@/api';
 import { propertyTypeLabels } from '@/features/property/labels';
 import { formatPrice } from '@/lib';
 import { shadows } from '@/theme';
-import { Icon, Text, Touchable } from '@/ui';
+import { BarTextScale, Icon, Text, Touchable, useIsLargeText } from '@/ui';
 
 import { CoverPhoto } from './CoverPhoto';
 import { openProperty, type PropertyContext } from './openProperty';
@@ -45,6 +45,7 @@ export function PropertyCard({
   ...context
 }: PropertyCardProps) {
   const { t } = useLingui();
+  const isLargeText = useIsLargeText();
 
   return (
     <View className="rounded-xl bg-surface" style={shadows.card}>
@@ -54,13 +55,15 @@ export function PropertyCard({
         onPress={() => openProperty(property.id, context)}
       >
         <CoverPhoto property={property} className="aspect-[3/2] rounded-t-xl">
-          {score !== undefined && <ScoreBadge score={score} className="absolute left-3 top-3" />}
-          <View className="absolute inset-x-3 bottom-3 flex-row items-end gap-2">
-            <View className="flex-1">
-              <PropertyBadges property={property} />
+          <BarTextScale>
+            {score !== undefined && <ScoreBadge score={score} className="absolute left-3 top-3" />}
+            <View className="absolute inset-x-3 bottom-3 flex-row items-end gap-2">
+              <View className="flex-1">
+                <PropertyBadges property={property} />
+              </View>
+              {property.photoCount > 1 && <PhotoCounter count={property.photoCount} />}
             </View>
-            {property.photoCount > 1 && <PhotoCounter count={property.photoCount} />}
-          </View>
+          </BarTextScale>
         </CoverPhoto>
         <View className="gap-1.5 px-4 py-3.5">
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -72,13 +75,13 @@ export function PropertyCard({
             </Text>
           </View>
           <PropertyFacts property={property} />
-          <Text variant="subhead" color="secondary" numberOfLines={1}>
+          <Text variant="subhead" color="secondary" numberOfLines={isLargeText ? 3 : 1}>
             {[formatStreet(property), property.city].filter(Boolean).join(', ')}
           </Text>
           {reason ? (
             <View className="mt-1 flex-row gap-2 rounded-md bg-accent-tint px-3 py-2">
               <Icon name="checkmark-circle" size={17} color="accentText" />
-              <Text variant="footnote" numberOfLines={2} className="flex-1">
+              <Text variant="footnote" numberOfLines={isLargeText ? 5 : 2} className="flex-1">
                 {reason}
               </Text>
             </View>

@@ -8,7 +8,7 @@ import { setTriageState, useTriageState } from '@/features/triage';
 import { useCurrentUser } from '@/session';
 import { Button, EmptyState, navigateBack, PlaceholderScreen, Screen, ScrollBody } from '@/ui';
 
-import { PropertySkeleton } from './PropertySkeleton';
+import { PropertyLoadingScreen } from './PropertySkeleton';
 import { PropertyView } from './PropertyView';
 import { useCachedSummary, usePropertyQuery, type PropertySummary } from './queries';
 import { recordOpen } from './queuedWrites';
@@ -71,7 +71,8 @@ export function PropertyScreen() {
 
   // A malformed id in a link is a 422.
   if (hasErrorStatus(query.error, 404, 422)) return <RemovedListing property={undefined} />;
-  if (!property) return <PlaceholderScreen query={query} skeleton={<PropertySkeleton />} />;
+  if (!property)
+    return query.error ? <PlaceholderScreen query={query} /> : <PropertyLoadingScreen />;
   if (property.status === 'hidden' && role !== 'operator') {
     return <RemovedListing property={property} />;
   }

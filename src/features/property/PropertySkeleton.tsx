@@ -1,6 +1,13 @@
+import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Skeleton } from '@/ui';
+import { Card, IconButton, LoadingState, navigateBack, Skeleton } from '@/ui';
+
+import { CONTENT_OVERLAP } from './photos/ParallaxPhotos';
+import { usePhotoHeight } from './photos/usePhotoHeight';
+
+const KEY_FACT_COUNT = 4;
 
 /** The sections that a card's data does not cover. */
 export function SectionsSkeleton() {
@@ -15,14 +22,45 @@ export function SectionsSkeleton() {
   );
 }
 
-export function PropertySkeleton() {
+function PropertySkeleton() {
+  const photoHeight = usePhotoHeight(true);
   return (
-    <View className="gap-3">
-      <Skeleton className="aspect-[3/2] w-full rounded-xl" />
-      <Skeleton className="mt-2 h-9 w-1/2" />
-      <Skeleton className="h-5 w-3/4" />
-      <Skeleton className="mb-4 mt-2 h-24 w-full rounded-lg" />
-      <SectionsSkeleton />
+    <>
+      <Skeleton className="rounded-none" style={{ height: photoHeight }} />
+      <View
+        className="gap-3 rounded-t-2xl bg-page px-4 pt-5"
+        style={{ marginTop: -CONTENT_OVERLAP }}
+      >
+        <Skeleton className="h-5 w-36 rounded-full" />
+        <Skeleton className="h-9 w-1/2" />
+        <Skeleton className="h-5 w-3/5" />
+        <Skeleton className="-mt-1 h-4 w-2/5" />
+        <Card className="mb-5 mt-1 flex-row justify-around">
+          {Array.from({ length: KEY_FACT_COUNT }, (_, index) => (
+            <Skeleton key={index} className="h-14 w-11" />
+          ))}
+        </Card>
+        <SectionsSkeleton />
+      </View>
+    </>
+  );
+}
+
+/** Shown when no cached list has the home's card, as after a link or an alert. */
+export function PropertyLoadingScreen() {
+  const { t } = useLingui();
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 overflow-hidden bg-page">
+      <LoadingState skeleton={<PropertySkeleton />} />
+      <View className="absolute left-2" style={{ top: insets.top + 4 }}>
+        <IconButton
+          icon="chevron-back"
+          variant="overlay"
+          label={t`Back`}
+          onPress={() => navigateBack()}
+        />
+      </View>
     </View>
   );
 }

@@ -2,7 +2,6 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MatchExplanation } from '@/features/match-explanation';
 import { ShareHomeSheet } from '@/features/messages';
@@ -15,6 +14,7 @@ import { ActionBar, Button, Card, QueryView, useBottomClearance } from '@/ui';
 import { BuyerActionBar } from './BuyerActionBar';
 import { CollapsingHeader } from './CollapsingHeader';
 import { CONTENT_OVERLAP, ParallaxPhotos } from './photos/ParallaxPhotos';
+import { usePhotoHeight } from './photos/usePhotoHeight';
 import { SectionsSkeleton } from './PropertySkeleton';
 import type { PropertyDetail, PropertySummary, usePropertyQuery } from './queries';
 import { AboutSection } from './sections/AboutSection';
@@ -30,9 +30,6 @@ import { TrustNotices } from './sections/TrustNotices';
 import { ValueSection } from './sections/ValueSection';
 import { isOnMarket } from './status';
 
-const PHOTO_HEIGHT_RATIO = 0.8;
-const MAX_PHOTO_HEIGHT = 420;
-const MISSING_PHOTO_HEIGHT = 190;
 /** In points of unscaled text. A shorter window keeps the triage buttons in the content. */
 const MIN_HEIGHT_FOR_TWO_ACTION_ROWS = 680;
 
@@ -65,19 +62,15 @@ function LoadedSections({ detail }: { detail: PropertyDetail }) {
 export function PropertyView({ property, query, setId, buyerId }: PropertyViewProps) {
   const { t } = useLingui();
   const { role } = useCurrentUser();
-  const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const [isSharing, setIsSharing] = useState(false);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
 
   const detail = query.data;
   const isBuyer = role === 'buyer';
-  const photoHeight =
-    property.photoCount > 0
-      ? Math.min(width * PHOTO_HEIGHT_RATIO, MAX_PHOTO_HEIGHT) + insets.top / 2
-      : MISSING_PHOTO_HEIGHT + insets.top;
+  const photoHeight = usePhotoHeight(property.photoCount > 0);
   const fitsTwoActionRows = height / fontScale >= MIN_HEIGHT_FOR_TWO_ACTION_ROWS;
   const triageRow = <TriageRow property={property} setId={setId} />;
   const share = {

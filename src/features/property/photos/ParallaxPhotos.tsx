@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { addAlpha, useTheme } from '@/theme';
-import { Icon, Photo, Text } from '@/ui';
+import { BarTextScale, Icon, Photo, Text } from '@/ui';
 
 import { resolvePhotoUrl } from '../photoUrl';
 import { PhotoGallery } from './PhotoGallery';
@@ -46,9 +46,11 @@ function MissingPhotos() {
   return (
     <View className="flex-1 items-center justify-end gap-2 bg-night pb-14">
       <Icon name="home-outline" size={40} color="amber" />
-      <Text variant="subhead" weight="medium" color="white">
-        <Trans>No photos for this home</Trans>
-      </Text>
+      <BarTextScale>
+        <Text variant="subhead" weight="medium" color="white">
+          <Trans>No photos for this home</Trans>
+        </Text>
+      </BarTextScale>
     </View>
   );
 }
@@ -109,9 +111,11 @@ export function ParallaxPhotos({ photos, photoCount, height, scrollOffset }: Par
           )}
           <View className="absolute right-0 flex-row items-center gap-1 rounded-full bg-black/60 px-2.5 py-1">
             <Icon name="images-outline" size={13} color="white" />
-            <Text variant="caption" weight="medium" color="white">
-              {t`${position} / ${photoCount}`}
-            </Text>
+            <BarTextScale>
+              <Text variant="caption" weight="medium" color="white">
+                {t`${position} / ${photoCount}`}
+              </Text>
+            </BarTextScale>
           </View>
         </View>
       )}

@@ -31,11 +31,11 @@ function listKeyFacts({ beds, baths, sqft, yearBuilt, lotSqft, type }: PropertyS
         : { icon: 'bed-outline', value: formatNumber(beds), label },
     );
   }
-  if (baths !== null) {
+  if (baths) {
     const label = plural(baths, { one: 'Bath', other: 'Baths' });
     facts.push({ icon: 'water-outline', value: formatNumber(baths), label });
   }
-  if (sqft !== null) {
+  if (sqft) {
     facts.push({ icon: 'resize-outline', value: formatNumber(sqft), label: t`Sq ft` });
   }
   if (yearBuilt !== null) {

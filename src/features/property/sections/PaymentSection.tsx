@@ -40,11 +40,13 @@ function PaymentBreakdown({ amounts }: { amounts: Record<PaymentPart, number> })
       </View>
       <View className="gap-2">
         {parts.map(({ key, label, className }) => (
-          <View key={key} accessible className="flex-row items-center gap-2">
-            <View className={`h-2.5 w-2.5 rounded-full ${className}`} />
-            <Text variant="subhead" color="secondary" className="flex-1">
-              {t(label)}
-            </Text>
+          <View key={key} accessible className="flex-row flex-wrap justify-between gap-x-2">
+            <View className="max-w-full flex-row items-center gap-2">
+              <View className={`h-2.5 w-2.5 rounded-full ${className}`} />
+              <Text variant="subhead" color="secondary" className="shrink">
+                {t(label)}
+              </Text>
+            </View>
             <Text variant="subhead" weight="semibold">
               {formatPrice(amounts[key])}
             </Text>

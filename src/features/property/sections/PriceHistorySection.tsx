@@ -22,8 +22,8 @@ function describeEntry({ kind }: PriceEntry, change: number): string {
 function PriceRow({ entry, previous }: { entry: PriceEntry; previous: PriceEntry | undefined }) {
   const change = entry.kind === 'priceChange' && previous ? entry.price - previous.price : 0;
   return (
-    <View accessible className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <View>
         <Text variant="callout" weight="medium">
           {describeEntry(entry, change)}
         </Text>
