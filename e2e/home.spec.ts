@@ -97,13 +97,35 @@ test('check 4: a saved home is under Saved, and a dismissed one leaves Matched',
   await expect(findCard(page, saved?.address)).toBeVisible();
 });
 
-test('an order dragged in View first is stored', async ({ openApp }) => {
+async function createBuyerWithShortlist() {
   const buyer = await createBuyer();
   const ids = (await listMatches(buyer)).slice(0, 3).map(({ property }) => property.id);
   for (const propertyId of ids) {
     const params = { path: { propertyId } };
     await buyer.api.PUT('/triage/{propertyId}', { params, body: { state: 'viewFirst' } });
   }
+  return { buyer, ids };
+}
+
+test('a tap on a drag handle leaves its row in place', async ({ openApp }) => {
+  const { buyer } = await createBuyerWithShortlist();
+  const page = await openApp(buyer, '/saved');
+  const handle = page.getByTestId('drag-handle').first();
+  await handle.waitFor();
+  const restingBox = await handle.boundingBox();
+
+  await handle.tap();
+  await page
+    .getByRole('button', { name: /^Move / })
+    .last()
+    .tap();
+  await page.getByRole('button', { name: 'Move to top' }).waitFor();
+
+  expect(await handle.boundingBox()).toEqual(restingBox);
+});
+
+test('an order dragged in View first is stored', async ({ openApp }) => {
+  const { buyer, ids } = await createBuyerWithShortlist();
   const page = await openApp(buyer, '/saved');
   const handles = page.getByTestId('drag-handle');
   await handles.first().hover();

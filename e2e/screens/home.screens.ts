@@ -36,6 +36,12 @@ declareScreen({
   interact: (page) => page.getByRole('button', { name: /Switch set/ }).click(),
 });
 declareScreen({
+  ...homeScreen,
+  name: 'home-discoveries',
+  states: ['empty'],
+  dataRoutes: /\/matches$/,
+});
+declareScreen({
   name: 'onboarding',
   account: () => createAccount('buyer', 'Ana Rivera'),
   path: '/onboarding',
@@ -60,4 +66,17 @@ declareScreen({
     await page.getByRole('checkbox').first().click();
   },
 });
+declareScreen({
+  name: 'triage-menu',
+  account: 'buyer',
+  path: '/saved',
+  states: ['loaded', 'longest'],
+  interact: (page) =>
+    page
+      .getByRole('button', { name: /^Move / })
+      .nth(1)
+      .click(),
+});
+declareScreen({ name: 'not-found', account: 'buyer', path: '/no-such-page', states: ['loaded'] });
+declareScreen({ name: 'wrong-role', account: 'buyer', path: '/crm', states: ['loaded'] });
 declareScreen({ name: 'compare', account: 'buyer', path: getComparePath });

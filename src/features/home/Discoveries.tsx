@@ -5,7 +5,7 @@ import type { Schemas } from '@/api';
 import type { PreferenceSet } from '@/features/preferences/queries';
 import { PropertyTile } from '@/features/property-card';
 import { featureLabels } from '@/features/property/labels';
-import { GroupedList, GroupedRow, Section, Text } from '@/ui';
+import { BarTextScale, GroupedList, GroupedRow, Section, Text } from '@/ui';
 
 import { useDiscoveriesQuery } from './queries';
 import { applySetChange } from './setActions';
@@ -47,13 +47,14 @@ export function Discoveries({ set }: { set: PreferenceSet }) {
               return (
                 <GroupedRow
                   key={condition}
-                  icon="add-circle-outline"
                   title={title}
                   subtitle={condition}
                   trailing={
-                    <Text variant="subhead" weight="semibold" color="accentText">
-                      {t`Apply`}
-                    </Text>
+                    <BarTextScale>
+                      <Text variant="subhead" weight="semibold" color="accentText">
+                        {t`Apply`}
+                      </Text>
+                    </BarTextScale>
                   }
                   onPress={() => applySetChange(set, values)}
                 />

@@ -1,5 +1,5 @@
 import { shadows } from '@/theme';
-import { Icon, Text, Touchable, type IconName } from '@/ui';
+import { BarTextScale, Icon, Text, Touchable, type IconName } from '@/ui';
 
 interface FloatingButtonProps {
   icon: IconName;
@@ -16,9 +16,11 @@ export function FloatingButton({ icon, label, onPress }: FloatingButtonProps) {
       style={shadows.floating}
     >
       <Icon name={icon} size={17} color="surface" />
-      <Text variant="subhead" weight="semibold" color="surface">
-        {label}
-      </Text>
+      <BarTextScale>
+        <Text variant="subhead" weight="semibold" color="surface">
+          {label}
+        </Text>
+      </BarTextScale>
     </Touchable>
   );
 }

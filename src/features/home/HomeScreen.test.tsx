@@ -16,7 +16,7 @@ import {
   createExplanation,
   createMatch,
   createPreferenceSet,
-  stubHome,
+  stubHomeScreen,
 } from '../../../test/matchFactories';
 import { listTexts } from '../../../test/texts';
 
@@ -28,7 +28,7 @@ const matches = [
 ];
 
 async function renderHome(sets = [set], items = matches) {
-  const requests = stubHome(sets, items);
+  const requests = stubHomeScreen(sets, items);
   await renderRoute('/home');
   await waitFor(() => expect(requests.areaRequests).toHaveLength(sets.length));
   return requests;
@@ -156,7 +156,7 @@ test.each([
 });
 
 test('a suggestion edits the set in one tap', async () => {
-  stubHome([set], matches);
+  stubHomeScreen([set], matches);
   const suggestion = { priceMax: 465_000, bedsMin: null, bathsMin: null, removedMustHave: null };
   stubApi('get', '/preference-sets/{id}/discoveries', {
     worthALook: [],
@@ -179,4 +179,24 @@ test('new matches wait for a tap before the list changes', async () => {
   await pressButton('New matches');
 
   expect(await screen.findByText(/9 New St/)).toBeOnTheScreen();
+});
+
+test('new matches that arrive while All is shown are offered in Matched', async () => {
+  await renderHome();
+  await userEvent.press(screen.getByRole('tab', { name: 'All' }));
+
+  await emitSocketEvent('notification.new', { id: '1', kind: 'newMatch', refId: set.id });
+  await userEvent.press(screen.getByRole('tab', { name: 'Matched' }));
+
+  expect(screen.getByRole('button', { name: 'New matches' })).toBeOnTheScreen();
+});
+
+test('the set picker marks another set that has new matches', async () => {
+  const cabin = createPreferenceSet({ name: 'Cabin' });
+  await renderHome([set, cabin]);
+
+  await emitSocketEvent('notification.new', { id: '1', kind: 'newMatch', refId: cabin.id });
+  await pressButton(/Another set has new matches/);
+
+  expect(screen.getByRole('radio', { name: /^Cabin.*New matches$/ })).toBeOnTheScreen();
 });

@@ -1,13 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { invalidateQueryKeys } from '@/api';
 import { NotificationBell } from '@/features/notifications';
 import { usePreferenceSetsQuery } from '@/features/preferences';
-import { selectSet, useActiveSet } from '@/features/preferences/activeSet';
-import { setKeys, type PreferenceSet } from '@/features/preferences/queries';
+import { useActiveSet } from '@/features/preferences/activeSet';
+import type { PreferenceSet } from '@/features/preferences/queries';
 import { PropertyCardSkeletons } from '@/features/property-card';
 import { prefetchTriageLists } from '@/features/triage';
 import { EmptyState, IconButton, QueryView, Screen, ScrollBody, SegmentedControl } from '@/ui';
@@ -18,28 +17,19 @@ import { MatchedList } from './MatchedList';
 import { prefetchSetLists, type HomeMode } from './queries';
 import { openSetEditor } from './setActions';
 import { SetPicker } from './SetPicker';
-
-/** A new-match alert opens Home with its set, whose cached lists lack the new homes. */
-function useAlertedSet(): void {
-  const { setId } = useLocalSearchParams<{ setId?: string }>();
-  useEffect(() => {
-    if (!setId) return;
-    selectSet(setId);
-    void invalidateQueryKeys(setKeys.getSet(setId));
-    router.setParams({ setId: undefined });
-  }, [setId]);
-}
+import { useMatchAlerts } from './useMatchAlerts';
 
 function SetResults({ sets, set }: { sets: PreferenceSet[]; set: PreferenceSet }) {
   const { t } = useLingui();
   const [mode, setMode] = useState<HomeMode>('matched');
   const [isNarrowed, setIsNarrowed] = useState(false);
   const [showsMap, setShowsMap] = useState(false);
+  const { alertedSetIds, clearAlert } = useMatchAlerts();
 
   const header = (
     <View className="gap-2 px-4 pb-1 pt-1.5">
       <View className="flex-row items-center gap-2">
-        <SetPicker sets={sets} activeSet={set} />
+        <SetPicker sets={sets} activeSet={set} alertedSetIds={alertedSetIds} />
         <IconButton
           variant="surface"
           icon="options-outline"
@@ -69,8 +59,26 @@ function SetResults({ sets, set }: { sets: PreferenceSet[]; set: PreferenceSet }
   );
 
   function renderResults() {
-    if (showsMap) return <MapResults set={set} mode={mode} isNarrowed={isNarrowed} />;
-    if (mode === 'matched') return <MatchedList key={set.id} set={set} />;
+    if (showsMap) {
+      return (
+        <MapResults
+          set={set}
+          mode={mode}
+          isNarrowed={isNarrowed}
+          onClearNarrowing={() => setIsNarrowed(false)}
+        />
+      );
+    }
+    if (mode === 'matched') {
+      return (
+        <MatchedList
+          key={set.id}
+          set={set}
+          hasNewMatches={alertedSetIds.includes(set.id)}
+          onRefresh={() => clearAlert(set.id)}
+        />
+      );
+    }
     return (
       <AllList key={set.id} set={set} isNarrowed={isNarrowed} onNarrowedChange={setIsNarrowed} />
     );
@@ -84,7 +92,6 @@ export function HomeScreen() {
   const query = usePreferenceSetsQuery();
   const sets = query.data;
   const activeSet = useActiveSet(sets);
-  useAlertedSet();
 
   useEffect(prefetchTriageLists, []);
   useEffect(() => sets?.forEach((set) => prefetchSetLists(set.id)), [sets]);

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { PropertyCardSkeletons } from '@/features/property-card';
-import { Skeleton, Text } from '@/ui';
+import { BarTextScale, Skeleton, Text } from '@/ui';
 
 interface ListHeaderProps extends PropsWithChildren {
   title: string;
@@ -13,14 +13,16 @@ interface ListHeaderProps extends PropsWithChildren {
 export function ListHeader({ title, order, children }: ListHeaderProps) {
   return (
     <View className="-mt-1.5 mb-0.5 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
-      <Text variant="subhead" weight="semibold" aria-live="polite">
-        {title}
-      </Text>
-      {children ?? (
-        <Text variant="footnote" color="muted">
-          {order}
+      <BarTextScale>
+        <Text variant="subhead" weight="semibold" aria-live="polite">
+          {title}
         </Text>
-      )}
+        {children ?? (
+          <Text variant="footnote" color="muted">
+            {order}
+          </Text>
+        )}
+      </BarTextScale>
     </View>
   );
 }

@@ -1,11 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { invalidateQueryKeys, type Schemas } from '@/api';
 import { setKeys, type PreferenceSet } from '@/features/preferences/queries';
-import { useRealtimeEvent } from '@/realtime';
 import { PagedList } from '@/ui';
 
 import { Discoveries } from './Discoveries';
@@ -19,14 +18,17 @@ type Row = Schemas['MatchItem'] | 'discoveries';
 
 const CARD_COUNT_BEFORE_DISCOVERIES = 4;
 
-export function MatchedList({ set }: { set: PreferenceSet }) {
+interface MatchedListProps {
+  set: PreferenceSet;
+  /** Offers a refresh, since one that the buyer did not ask for would reorder the list. */
+  hasNewMatches: boolean;
+  onRefresh: () => void;
+}
+
+export function MatchedList({ set, hasNewMatches, onRefresh }: MatchedListProps) {
   const query = useMatchesQuery(set.id);
   const { items: matches, matchCount } = query;
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [hasNewMatches, setHasNewMatches] = useState(false);
-  useRealtimeEvent<Schemas['NotificationResponse']>('notification.new', ({ kind, refId }) => {
-    if (kind === 'newMatch' && refId === set.id) setHasNewMatches(true);
-  });
 
   const rows = useMemo((): Row[] => {
     if (matches.length === 0) return [];
@@ -46,7 +48,7 @@ export function MatchedList({ set }: { set: PreferenceSet }) {
   );
 
   function refreshSet(): void {
-    setHasNewMatches(false);
+    onRefresh();
     query.refresh();
     void invalidateQueryKeys([...setKeys.getSet(set.id), 'discoveries'], setKeys.list);
   }

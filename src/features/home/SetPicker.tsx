@@ -8,7 +8,19 @@ import { describeArea, describeCriteria, purposeIcons } from '@/features/prefere
 import { selectSet } from '@/features/preferences/activeSet';
 import { MAX_SET_COUNT, type PreferenceSet } from '@/features/preferences/queries';
 import { setLimitMessage } from '@/features/preferences/queuedWrites';
-import { Button, Icon, IconButton, IconCircle, Notice, Sheet, Text, Touchable } from '@/ui';
+import {
+  Badge,
+  Button,
+  Icon,
+  IconButton,
+  IconCircle,
+  Notice,
+  Sheet,
+  Text,
+  Touchable,
+  UnreadDot,
+  useIsLargeText,
+} from '@/ui';
 
 import { openSetEditor } from './setActions';
 
@@ -19,12 +31,14 @@ function summarizeSet(set: PreferenceSet, separator = ' · '): string {
 interface SetOptionProps {
   set: PreferenceSet;
   isActive: boolean;
+  hasNewMatches: boolean;
   onSelect: () => void;
   onEdit: () => void;
 }
 
-function SetOption({ set, isActive, onSelect, onEdit }: SetOptionProps) {
+function SetOption({ set, isActive, hasNewMatches, onSelect, onEdit }: SetOptionProps) {
   const { t } = useLingui();
+  const isLargeText = useIsLargeText();
   const { name } = set;
   const matchCount = plural(set.matchCount, { one: '# match', other: '# matches' });
   const border = isActive ? 'border-accent' : 'border-border';
@@ -33,20 +47,27 @@ function SetOption({ set, isActive, onSelect, onEdit }: SetOptionProps) {
       <Touchable
         feedback="row"
         accessibilityRole="radio"
-        accessibilityLabel={`${name}, ${matchCount}`}
+        accessibilityLabel={[name, matchCount, hasNewMatches && t`New matches`]
+          .filter(Boolean)
+          .join(', ')}
         aria-checked={isActive}
         onPress={onSelect}
         className="flex-1 flex-row items-center gap-3 p-3 pr-0"
       >
-        <IconCircle name={purposeIcons[set.purpose]} tone={isActive ? 'accent' : 'neutral'} />
+        {!isLargeText && (
+          <IconCircle name={purposeIcons[set.purpose]} tone={isActive ? 'accent' : 'neutral'} />
+        )}
         <View className="flex-1">
           <Text variant="bodyStrong">{name}</Text>
-          <Text variant="footnote" color="secondary" numberOfLines={3}>
+          <Text variant="footnote" color="secondary" numberOfLines={isLargeText ? undefined : 3}>
             {summarizeSet(set, '\n')}
           </Text>
           <Text variant="footnote" weight="medium" color="accentText">
             {matchCount}
           </Text>
+          {hasNewMatches && (
+            <Badge label={t`New matches`} tone="accent" className="mt-1 self-start" />
+          )}
         </View>
       </Touchable>
       <IconButton icon="create-outline" label={t`Edit ${name}`} onPress={onEdit} />
@@ -54,19 +75,23 @@ function SetOption({ set, isActive, onSelect, onEdit }: SetOptionProps) {
   );
 }
 
-/** Home's title: the active set. Pressing it lists every set. */
-export function SetPicker({
-  sets,
-  activeSet,
-}: {
+interface SetPickerProps {
   sets: PreferenceSet[];
   activeSet: PreferenceSet;
-}) {
+  /** The sets that have new matches. */
+  alertedSetIds: string[];
+}
+
+/** Home's title: the active set. Pressing it lists every set. */
+export function SetPicker({ sets, activeSet, alertedSetIds }: SetPickerProps) {
   const { t } = useLingui();
   const [isOpen, setIsOpen] = useState(false);
   const [showsLimit, setShowsLimit] = useState(false);
   const navigationAfterClose = useRef<() => void>(undefined);
   const { name } = activeSet;
+  const hasAlertInOtherSet = sets.some(
+    ({ id }) => id !== activeSet.id && alertedSetIds.includes(id),
+  );
 
   function closeSheet(navigate?: () => void): void {
     navigationAfterClose.current = navigate;
@@ -83,7 +108,11 @@ export function SetPicker({
     <>
       <Touchable
         feedback="row"
-        accessibilityLabel={t`${name}. Switch set`}
+        accessibilityLabel={
+          hasAlertInOtherSet
+            ? t`${name}. Switch set. Another set has new matches`
+            : t`${name}. Switch set`
+        }
         onPress={() => setIsOpen(true)}
         className="min-h-11 flex-1 justify-center"
       >
@@ -92,6 +121,7 @@ export function SetPicker({
             {name}
           </Text>
           <Icon name="chevron-down" size={19} color="accentText" />
+          {hasAlertInOtherSet && <UnreadDot />}
         </View>
         <Text variant="footnote" color="secondary" numberOfLines={1}>
           {summarizeSet(activeSet)}
@@ -115,6 +145,7 @@ export function SetPicker({
             key={set.id}
             set={set}
             isActive={set.id === activeSet.id}
+            hasNewMatches={alertedSetIds.includes(set.id)}
             onSelect={() => {
               selectSet(set.id);
               closeSheet();

@@ -28,7 +28,7 @@ const CLUSTERED_VIEW = {
   totalCount: 1200,
 };
 
-function createHome(overrides: Partial<Schemas['PropertySummary']> = {}): ListedHome {
+function createListedHome(overrides: Partial<Schemas['PropertySummary']> = {}): ListedHome {
   return { property: createProperty(overrides), score: 88, triageState: null };
 }
 
@@ -45,7 +45,13 @@ async function renderMap(props: Partial<ComponentProps<typeof HomeMap>>) {
         </AppProviders>
       ),
       index: () => (
-        <HomeMap preferenceSet={ZIP_SET} mode="matched" list={createList([])} {...props} />
+        <HomeMap
+          preferenceSet={ZIP_SET}
+          mode="matched"
+          list={createList([])}
+          emptyAction={{ label: 'Edit this set', onPress: jest.fn() }}
+          {...props}
+        />
       ),
       'properties/[propertyId]': () => null,
     },
@@ -66,7 +72,7 @@ beforeEach(() => startApp(createUser()));
 
 describe('Matched', () => {
   test('each match is a pin with its price and a spoken description', async () => {
-    await renderMap({ list: createList([createHome()]) });
+    await renderMap({ list: createList([createListedHome()]) });
 
     expect(getCanvasProps().pins).toMatchObject([
       { label: '$425K', accessibilityLabel: 'Home at $425,000, match score 88' },
@@ -74,21 +80,21 @@ describe('Matched', () => {
   });
 
   test('a home without coordinates has no pin', async () => {
-    await renderMap({ list: createList([createHome({ lat: null, lng: null })]) });
+    await renderMap({ list: createList([createListedHome({ lat: null, lng: null })]) });
 
     expect(getCanvasProps().pins).toEqual([]);
   });
 
   test('a saved home has priority for its price label', async () => {
-    const savedHome = { ...createHome(), triageState: 'saved' as const };
+    const savedHome = { ...createListedHome(), triageState: 'saved' as const };
 
-    await renderMap({ list: createList([createHome(), savedHome]) });
+    await renderMap({ list: createList([createListedHome(), savedHome]) });
 
     expect(getCanvasProps().pins[0]).toMatchObject({ id: savedHome.property.id, isSaved: true });
   });
 
   test('the card of the selected pin opens the home', async () => {
-    const home = createHome();
+    const home = createListedHome();
     await renderMap({ list: createList([home]) });
     await selectPin(home);
 
@@ -98,8 +104,10 @@ describe('Matched', () => {
   });
 
   test('homes at one position can be stepped through', async () => {
-    const firstUnit = createHome();
-    await renderMap({ list: createList([firstUnit, createHome({ address: '12 Elm St #2' })]) });
+    const firstUnit = createListedHome();
+    await renderMap({
+      list: createList([firstUnit, createListedHome({ address: '12 Elm St #2' })]),
+    });
     await selectPin(firstUnit);
 
     await userEvent.press(screen.getByText('1 of 2 in this building'));
@@ -108,9 +116,9 @@ describe('Matched', () => {
   });
 
   test('an unverified home does not widen the initial view', async () => {
-    const misplacedHome = createHome({ lat: 0, lng: 0, geoVerified: false });
+    const misplacedHome = createListedHome({ lat: 0, lng: 0, geoVerified: false });
 
-    await renderMap({ list: createList([createHome(), misplacedHome]) });
+    await renderMap({ list: createList([createListedHome(), misplacedHome]) });
 
     expect(getCanvasProps().focus).toMatchObject({ south: 41.92, east: -87.65 });
   });
@@ -130,6 +138,15 @@ describe('Matched', () => {
     await renderMap({ list });
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test('an empty map offers its next step', async () => {
+    const emptyAction = { label: 'Edit this set', onPress: jest.fn() };
+    await renderMap({ emptyAction });
+
+    await userEvent.press(screen.getByRole('button', { name: 'Edit this set' }));
+
+    expect(emptyAction.onPress).toHaveBeenCalled();
   });
 
   test('a failed list can be retried', async () => {
@@ -163,12 +180,40 @@ describe('All', () => {
     expect(requests).toHaveLength(1);
   });
 
+  test('saving the selected home marks its pin, also offline', async () => {
+    const home = createListedHome();
+    const pin = {
+      propertyId: home.property.id,
+      lat: 41.92,
+      lng: -87.65,
+      price: 425_000,
+      triageState: null,
+    };
+    stubApi('get', '/preference-sets/{id}/map', { ...EMPTY_VIEW, pins: [pin], totalCount: 1 });
+    await renderMap({ mode: 'all', list: createList([home]) });
+    await screen.findByText('1 home');
+    await device.setNetwork('offline');
+    await selectPin(home);
+
+    await userEvent.press(screen.getByRole('button', { name: 'Save for later' }));
+
+    await waitFor(() => expect(getCanvasProps().pins).toMatchObject([{ isSaved: true }]));
+  });
+
   test('an area without homes says so', async () => {
     stubApi('get', '/preference-sets/{id}/map', EMPTY_VIEW);
 
     await renderMap({ mode: 'all' });
 
     expect(await screen.findByText('No listings in this area')).toBeOnTheScreen();
+  });
+
+  test('a narrowed area without homes blames the filters', async () => {
+    stubApi('get', '/preference-sets/{id}/map', EMPTY_VIEW);
+
+    await renderMap({ mode: 'all', narrowed: true });
+
+    expect(await screen.findByText('No homes fit this set’s price and size')).toBeOnTheScreen();
   });
 
   test('a server error offers a retry', async () => {
@@ -182,7 +227,7 @@ describe('All', () => {
   test('offline, the cached list supplies the pins', async () => {
     await device.setNetwork('offline');
 
-    await renderMap({ mode: 'all', list: createList([createHome()]) });
+    await renderMap({ mode: 'all', list: createList([createListedHome()]) });
 
     expect(await screen.findByText('1 home on this phone')).toBeOnTheScreen();
     expect(getCanvasProps().pins).toHaveLength(1);

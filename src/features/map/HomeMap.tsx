@@ -1,20 +1,15 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { hasErrorCode } from '@/api';
 import { SCREEN_MARGIN } from '@/theme';
-import { useBottomClearance } from '@/ui';
+import { BarTextScale, Button, useBottomClearance } from '@/ui';
 import type { QueryState } from '@/ui/QueryView';
 
-import {
-  createCluster,
-  createListPins,
-  createPins,
-  listPinsInBuilding,
-  type ListedHome,
-} from './homePins';
+import { createClusters } from './clusters';
+import { createListPins, createPins, listPinsInBuilding, type ListedHome } from './homePins';
 import { MapAttribution } from './MapAttribution';
 import { CountPill, MapErrorMessage, MapMessage } from './MapStatus';
 import { MapView } from './MapView';
@@ -30,15 +25,24 @@ interface HomeMapProps {
   narrowed?: boolean;
   /** The homes of Home's list: all of Matched, or the loaded pages of All. */
   list: QueryState<ListedHome[]>;
+  /** The next step when there are no homes to show. */
+  emptyAction: { label: string; onPress: () => void };
 }
 
 const COUNT_PILL_HEIGHT = 48;
 /** Keeps the attribution visible below a card. */
 const ATTRIBUTION_CLEARANCE = 14;
 
-export function HomeMap({ preferenceSet, mode, narrowed = false, list }: HomeMapProps) {
+export function HomeMap({
+  preferenceSet,
+  mode,
+  narrowed = false,
+  list,
+  emptyAction,
+}: HomeMapProps) {
   const { t } = useLingui();
   const bottomClearance = useBottomClearance();
+  const { width: mapWidth } = useWindowDimensions();
   const [viewport, setViewport] = useState<Bounds | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [cardHeight, setCardHeight] = useState(0);
@@ -68,6 +72,13 @@ export function HomeMap({ preferenceSet, mode, narrowed = false, list }: HomeMap
     return plural(homeCount, { 0: 'No homes here', one: '# home', other: '# homes' });
   }
 
+  function describeEmptyMap(): string {
+    if (isMatched) {
+      return preferenceSet.alertsOn ? t`No matches yet — we’ll notify you` : t`No matches yet`;
+    }
+    return narrowed ? t`No homes fit this set’s price and size` : t`No listings in this area`;
+  }
+
   function renderCard(): ReactNode {
     if (selectedPin) {
       return (
@@ -83,15 +94,10 @@ export function HomeMap({ preferenceSet, mode, narrowed = false, list }: HomeMap
     if (hasFailed)
       return <MapErrorMessage error={error} hasPins={pins.length > 0} onRetry={refetch} />;
     if (!isEmpty) return null;
-    const noMatchesTitle = preferenceSet.alertsOn
-      ? t`No matches yet — we’ll notify you`
-      : t`No matches yet`;
     return (
-      <MapMessage
-        icon={isMatched ? 'notifications-outline' : 'map-outline'}
-        title={isMatched ? noMatchesTitle : t`No listings in this area`}
-        message={isMatched ? t`Tap All to see every home here.` : t`Try a wider area in this set.`}
-      />
+      <MapMessage icon={isMatched ? 'sparkles-outline' : 'map-outline'} title={describeEmptyMap()}>
+        <Button {...emptyAction} variant="tinted" size="small" />
+      </MapMessage>
     );
   }
 
@@ -103,12 +109,12 @@ export function HomeMap({ preferenceSet, mode, narrowed = false, list }: HomeMap
         insets={{ top: COUNT_PILL_HEIGHT, bottom: cardBottom + (selectedPin ? cardHeight : 0) }}
         circle={findSearchCircle(preferenceSet)}
         pins={pins}
-        clusters={view?.clusters.map(createCluster)}
+        clusters={view && viewport ? createClusters(view.clusters, viewport, mapWidth) : []}
         selectedPinId={selectedPin?.id ?? null}
         onPinSelect={async (pinId) => setSelectedId(pinId)}
         onViewportChange={async (bounds) => setViewport(bounds)}
       />
-      {!isEmpty && !hasFailed && <CountPill label={describeCount()} />}
+      <BarTextScale>{!isEmpty && !hasFailed && <CountPill label={describeCount()} />}</BarTextScale>
       <MapAttribution bottom={bottomClearance - SCREEN_MARGIN} />
       <View
         pointerEvents="box-none"
@@ -116,7 +122,7 @@ export function HomeMap({ preferenceSet, mode, narrowed = false, list }: HomeMap
         style={{ bottom: cardBottom }}
         onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
       >
-        {renderCard()}
+        <BarTextScale>{renderCard()}</BarTextScale>
       </View>
     </View>
   );

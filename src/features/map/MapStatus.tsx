@@ -28,7 +28,7 @@ export function CountPill({ label }: { label: string | null }) {
 interface MapMessageProps extends PropsWithChildren {
   icon: IconName;
   title: string;
-  message: string;
+  message?: string;
   tone?: Tone;
 }
 
@@ -41,9 +41,11 @@ export function MapMessage({ icon, title, message, tone, children }: MapMessageP
           <Text variant="callout" weight="semibold">
             {title}
           </Text>
-          <Text variant="footnote" color="secondary">
-            {message}
-          </Text>
+          {message ? (
+            <Text variant="footnote" color="secondary">
+              {message}
+            </Text>
+          ) : null}
         </View>
       </View>
       {children}

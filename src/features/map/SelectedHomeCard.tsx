@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { usePropertyQuery } from '@/features/property/queries';
 import { PropertyRow, PropertyRowSkeletons } from '@/features/property-card';
+import { SaveButton } from '@/features/triage';
 import { shadows } from '@/theme';
 import { Chip, IconButton, SkeletonPulse } from '@/ui';
 
@@ -51,13 +52,15 @@ export function SelectedHomeCard({
             score={listedHome?.score}
             setId={setId}
             trailing={
-              <IconButton
-                icon="close"
-                label={t`Close preview`}
-                color="muted"
-                className="self-start"
-                onPress={() => onSelect(null)}
-              />
+              <View className="justify-between self-stretch py-1">
+                <IconButton
+                  icon="close"
+                  label={t`Close preview`}
+                  color="muted"
+                  onPress={() => onSelect(null)}
+                />
+                <SaveButton property={property} setId={setId} />
+              </View>
             }
           />
         ) : (

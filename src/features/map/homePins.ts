@@ -1,9 +1,9 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 
 import type { Schemas } from '@/api';
-import { formatCompactPrice, formatNumber, formatPrice } from '@/lib';
+import { formatCompactPrice, formatPrice } from '@/lib';
 
-import type { MapCluster, MapPin } from './types';
+import type { MapPin } from './types';
 
 export interface ListedHome {
   property: Schemas['PropertySummary'];
@@ -47,16 +47,6 @@ export function createListPins(homes: ListedHome[]): MapPin[] {
       lat === null || lng === null ? [] : { propertyId: id, lat, lng, price, score, triageState },
     ),
   );
-}
-
-export function createCluster({ lat, lng, count, ...bounds }: Schemas['MapCluster']): MapCluster {
-  return {
-    lat,
-    lng,
-    bounds,
-    label: formatNumber(count),
-    accessibilityLabel: plural(count, { one: 'Zoom in to # home', other: 'Zoom in to # homes' }),
-  };
 }
 
 /** Returns `pin` and the pins that no zoom level separates from it. */

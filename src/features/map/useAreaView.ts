@@ -1,8 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
 
-import { api, queryClient, unwrapResponse } from '@/api';
+import { api, unwrapResponse } from '@/api';
 
 import type { Bounds } from './types';
 
@@ -40,14 +38,6 @@ export function useAreaView({ setId, narrowed, viewport, enabled }: AreaViewOpti
     meta: { persist: false },
     gcTime: VIEWPORT_CACHE_MS,
   });
-
-  // A home may have been saved or dismissed on its detail screen.
-  useFocusEffect(
-    useCallback(() => {
-      const queryKey = ['preference-sets', setId, 'map'];
-      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-    }, [setId]),
-  );
 
   const { data, error, refetch } = isClustered ? viewportQuery : areaQuery;
   return { data, error, refetch, isAreaEmpty: areaQuery.data?.totalCount === 0 };

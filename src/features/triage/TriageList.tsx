@@ -28,17 +28,23 @@ const EMPTY_TEXTS = {
   },
 };
 
-export function TriageList({
-  state,
-  selection,
-}: {
+interface TriageListProps {
   state: TriageState;
   selection: Selection | null;
-}) {
+  onOpenMenu: () => void;
+}
+
+export function TriageList({ state, selection, onOpenMenu }: TriageListProps) {
   const { t } = useLingui();
   const query = useTriageListQuery(state);
   const [menuItem, setMenuItem] = useState<Schemas['TriageItem']>();
-  const rowProps = { selection, onOpenMenu: setMenuItem };
+
+  function openMenu(item: Schemas['TriageItem']): void {
+    setMenuItem(item);
+    onOpenMenu();
+  }
+
+  const rowProps = { selection, onOpenMenu: openMenu };
 
   return (
     <>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { formatStreet, PropertyRow } from '@/features/property-card';
-import { Icon, IconButton } from '@/ui';
+import { CountBadge, Icon, IconButton } from '@/ui';
 import type { TouchableProps } from '@/ui/Touchable';
 
 /** The homes chosen for comparison; null outside selection mode. */
@@ -17,10 +17,19 @@ interface TriageRowProps extends Omit<TouchableProps, 'children'> {
   item: Schemas['TriageItem'];
   selection: Selection | null;
   onOpenMenu(item: Schemas['TriageItem']): void;
+  /** The home's position in View first, from 1. */
+  position?: number;
   dragHandle?: ReactNode;
 }
 
-export function TriageRow({ item, selection, onOpenMenu, dragHandle, ...props }: TriageRowProps) {
+export function TriageRow({
+  item,
+  selection,
+  onOpenMenu,
+  position,
+  dragHandle,
+  ...props
+}: TriageRowProps) {
   const { t } = useLingui();
   const { property } = item;
   const street = formatStreet(property);
@@ -31,11 +40,12 @@ export function TriageRow({ item, selection, onOpenMenu, dragHandle, ...props }:
       <View>
         <PropertyRow
           property={property}
+          caption={property.city ?? undefined}
           accessibilityRole="checkbox"
           aria-checked={isSelected}
           onPress={() => selection.toggleProperty(property.id)}
         />
-        <View className="pointer-events-none absolute right-2.5 top-2.5">
+        <View className="pointer-events-none absolute right-2.5 top-2.5 rounded-full bg-surface">
           <Icon
             name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
             size={26}
@@ -46,20 +56,26 @@ export function TriageRow({ item, selection, onOpenMenu, dragHandle, ...props }:
     );
   }
   return (
-    <PropertyRow
-      property={property}
-      {...props}
-      trailing={
-        <View className="justify-between self-stretch py-1">
-          <IconButton
-            icon="ellipsis-horizontal"
-            color="secondary"
-            label={t`Move ${street}`}
-            onPress={() => onOpenMenu(item)}
-          />
-          {dragHandle}
-        </View>
-      }
-    />
+    <View>
+      <PropertyRow
+        property={property}
+        caption={property.city ?? undefined}
+        {...props}
+        trailing={
+          <View className="justify-between self-stretch py-1">
+            <IconButton
+              icon="ellipsis-horizontal"
+              color="secondary"
+              label={t`Move ${street}`}
+              onPress={() => onOpenMenu(item)}
+            />
+            {dragHandle}
+          </View>
+        }
+      />
+      {position !== undefined && (
+        <CountBadge count={position} className="absolute left-1.5 top-1.5" />
+      )}
+    </View>
   );
 }

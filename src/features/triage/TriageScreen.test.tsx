@@ -84,6 +84,16 @@ test('a home moved offline is in its new list', async () => {
   expect(listAddresses()).toEqual(['1 Oak St']);
 });
 
+test('moving the first home to View first leaves Saved open', async () => {
+  await renderBoard({ saved: [oak, elm] });
+  await device.setNetwork('offline');
+
+  await pressButton('Move 1 Oak St');
+  await pressButton('View first');
+
+  expect(await screen.findByRole('tab', { name: 'Saved · 1' })).toBeSelected();
+});
+
 test('two chosen homes are compared side by side', async () => {
   await renderBoard({ viewFirst: [oak, elm, ash] });
 

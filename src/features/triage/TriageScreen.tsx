@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/features/compare/limits';
 import {
+  BarTextScale,
   Button,
+  Card,
   Screen,
   SegmentedControl,
   showToast,
@@ -22,10 +23,11 @@ function SelectionBar({ propertyIds }: { propertyIds: string[] }) {
   const { t } = useLingui();
   const selectedCount = propertyIds.length;
   const isComplete = selectedCount >= MIN_COMPARED_COUNT;
+  const prompt = selectedCount === 0 ? t`Choose two or three homes` : t`Choose another home`;
   return (
-    <View className="mx-4 mt-2 flex-row items-center gap-3 rounded-lg bg-accent-tint p-2 pl-4">
+    <Card padded={false} className="mx-4 mb-1 mt-2 flex-row items-center gap-3 p-2 pl-4">
       <Text variant="subhead" weight="medium" aria-live="polite" className="flex-1">
-        {isComplete ? t`${selectedCount} homes chosen` : t`Choose two or three homes`}
+        {isComplete ? t`${selectedCount} homes chosen` : prompt}
       </Text>
       <Button
         label={t`Compare`}
@@ -33,7 +35,7 @@ function SelectionBar({ propertyIds }: { propertyIds: string[] }) {
         disabled={!isComplete}
         onPress={() => router.push({ pathname: '/compare', params: { ids: propertyIds.join() } })}
       />
-    </View>
+    </Card>
   );
 }
 
@@ -76,11 +78,13 @@ export function TriageScreen() {
         value={state}
         onChange={setChosenState}
       />
-      {selectedIds && <SelectionBar propertyIds={selectedIds} />}
+      <BarTextScale>{selectedIds && <SelectionBar propertyIds={selectedIds} />}</BarTextScale>
       <TriageList
         key={state}
         state={state}
         selection={selectedIds && { propertyIds: selectedIds, toggleProperty }}
+        // Moving a home changes the counts, which must not switch the list.
+        onOpenMenu={() => setChosenState(state)}
       />
     </Screen>
   );

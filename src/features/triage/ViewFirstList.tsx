@@ -1,7 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import * as Haptics from 'expo-haptics';
-import type { ComponentProps } from 'react';
+import { useMemo, type ComponentProps } from 'react';
 import { Pressable, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import ReorderableList, { useReorderableDrag } from 'react-native-reorderable-list';
 
 import type { Schemas } from '@/api';
@@ -22,9 +24,10 @@ interface DraggableRowProps extends RowProps {
   items: Schemas['TriageItem'][];
   item: Schemas['TriageItem'];
   index: number;
+  isTouchActive: SharedValue<boolean>;
 }
 
-function DraggableRow({ items, index, ...props }: DraggableRowProps) {
+function DraggableRow({ items, index, isTouchActive, ...props }: DraggableRowProps) {
   const { t } = useLingui();
   const beginDrag = useReorderableDrag();
   const moveActions = [
@@ -33,6 +36,8 @@ function DraggableRow({ items, index, ...props }: DraggableRowProps) {
   ];
 
   function startDrag(): void {
+    // The press of a quick tap arrives after its release, and nothing would end that drag.
+    if (!isTouchActive.get()) return;
     void Haptics.selectionAsync();
     beginDrag();
   }
@@ -41,6 +46,7 @@ function DraggableRow({ items, index, ...props }: DraggableRowProps) {
     <View className="pb-3">
       <TriageRow
         {...props}
+        position={index + 1}
         onLongPress={startDrag}
         accessibilityActions={moveActions}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
@@ -64,14 +70,30 @@ function DraggableRow({ items, index, ...props }: DraggableRowProps) {
 export function ViewFirstList({ items, onEndReached, ...rowProps }: ViewFirstListProps) {
   const { t } = useLingui();
   const paddingBottom = useBottomClearance();
+  const isTouchActive = useSharedValue(false);
+  const panGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .onTouchesDown(() => isTouchActive.set(true))
+        .onTouchesUp(() => isTouchActive.set(false))
+        .onTouchesCancelled(() => isTouchActive.set(false)),
+    [isTouchActive],
+  );
 
   return (
     <ReorderableList
       testID="view-first-list"
       data={items}
+      panGesture={panGesture}
       keyExtractor={(item) => item.property.id}
       renderItem={({ item, index }) => (
-        <DraggableRow items={items} item={item} index={index} {...rowProps} />
+        <DraggableRow
+          items={items}
+          item={item}
+          index={index}
+          isTouchActive={isTouchActive}
+          {...rowProps}
+        />
       )}
       onReorder={({ from, to }) => moveViewFirstItem(items, from, to)}
       onEndReached={onEndReached}

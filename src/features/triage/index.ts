@@ -1,4 +1,4 @@
 export { setTriageState } from './actions';
-export { triageLabels } from './labels';
 export { prefetchTriageLists, useTriageState } from './queries';
+export { SaveButton } from './SaveButton';
 export { TriageButtons } from './TriageButtons';

@@ -61,9 +61,23 @@ function moveOnBoard(change: TriageChange): void {
   }
 }
 
+function updateMapPins({ property, state }: TriageChange): void {
+  queryClient.setQueriesData<Schemas['MapView']>(
+    { queryKey: ['preference-sets'], predicate: ({ queryKey }) => queryKey.includes('map') },
+    (view) =>
+      view && {
+        ...view,
+        pins: view.pins.map((pin) =>
+          pin.propertyId === property.id ? { ...pin, triageState: state } : pin,
+        ),
+      },
+  );
+}
+
 export function applyTriageChange(change: TriageChange): void {
   const { property, state } = change;
   moveOnBoard(change);
+  updateMapPins(change);
   queryClient.setQueryData(triageKeys.getProperty(property.id), { state, rank: null });
   // Other items keep their identity, so that only this home's card renders again.
   updatePagedItems<Schemas['AreaItem']>(['preference-sets'], (items) =>

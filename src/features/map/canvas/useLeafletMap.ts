@@ -10,6 +10,7 @@ export function useLeafletMap(isInteractive: boolean) {
 
   const attachContainer = useCallback(
     (container: HTMLDivElement) => {
+      const isAnimated = !matchMedia('(prefers-reduced-motion: reduce)').matches;
       const createdMap = L.map(container, {
         center: [39, -96],
         zoom: 3,
@@ -22,6 +23,8 @@ export function useLeafletMap(isInteractive: boolean) {
         zoomControl: false,
         trackResize: false,
         keyboard: isInteractive,
+        zoomAnimation: isAnimated,
+        inertia: isAnimated,
       });
       let isZooming = false;
       createdMap.on('zoomanim zoomend', ({ type }) => (isZooming = type === 'zoomanim'));
