@@ -29,7 +29,7 @@ export function findLayoutProblems(page: Page): Promise<string[]> {
         const range = new Range();
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
-        const lineTops = new Set([...range.getClientRects()].map((box) => Math.round(box.top)));
+        const lineTops = new Set(Array.from(range.getClientRects(), (box) => Math.round(box.top)));
         if (lineTops.size > 1) return [`split word: ${word}`];
         const { left, right } = range.getBoundingClientRect();
         const isOutside = (left < 0 || right > innerWidth) && !scrollsSideways(node.parentElement);
@@ -37,12 +37,14 @@ export function findLayoutProblems(page: Page): Promise<string[]> {
       });
     }
 
-    const textProblems = [...document.querySelectorAll('body [dir=auto], body [dir=auto] span')]
+    const textProblems = Array.from(
+      document.querySelectorAll('body [dir=auto], body [dir=auto] span'),
+    )
       .filter(isShown)
-      .flatMap((element) => [...element.childNodes])
+      .flatMap((element) => Array.from(element.childNodes))
       .filter((node) => node.nodeType === Node.TEXT_NODE)
       .flatMap(findTextProblems);
-    const targetProblems = [...document.querySelectorAll<HTMLElement>(CONTROLS)]
+    const targetProblems = Array.from(document.querySelectorAll<HTMLElement>(CONTROLS))
       .filter(isShown)
       .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < MIN_TARGET_SIZE)
       .map((control) => `small target: ${control.ariaLabel ?? control.textContent}`);

@@ -26,7 +26,11 @@ export function Discoveries({ set }: { set: PreferenceSet }) {
   return (
     <View>
       {worthALook.length > 0 && (
-        <Section title={t`Worth a look`} subtitle={t`One must-have short`} className="pb-4 pt-2">
+        <Section
+          title={t`Worth a look`}
+          subtitle={t`Each misses just one of your must-haves`}
+          className="pb-4 pt-2"
+        >
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}

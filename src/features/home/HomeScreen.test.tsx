@@ -200,3 +200,15 @@ test('the set picker marks another set that has new matches', async () => {
 
   expect(screen.getByRole('radio', { name: /^Cabin.*New matches$/ })).toBeOnTheScreen();
 });
+
+test('a set with more matches than it keeps says that these are the top ones', async () => {
+  stubHomeScreen([set]);
+  stubApi('get', '/preference-sets/{id}/matches', {
+    ...createCountedPage(matches),
+    totalCount: 100,
+  });
+
+  await renderRoute('/home');
+
+  expect(await screen.findByText('Top 100 matches')).toBeOnTheScreen();
+});

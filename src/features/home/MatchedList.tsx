@@ -27,7 +27,7 @@ interface MatchedListProps {
 
 export function MatchedList({ set, hasNewMatches, onRefresh }: MatchedListProps) {
   const query = useMatchesQuery(set.id);
-  const { items: matches, matchCount } = query;
+  const { items: matches, matchCount, isTruncated } = query;
   const listRef = useRef<FlashListRef<Row>>(null);
 
   const rows = useMemo((): Row[] => {
@@ -71,7 +71,11 @@ export function MatchedList({ set, hasNewMatches, onRefresh }: MatchedListProps)
         ListHeaderComponent={
           matchCount > 0 ? (
             <ListHeader
-              title={plural(matchCount, { one: '# match', other: '# matches' })}
+              title={
+                isTruncated
+                  ? t`Top ${matchCount} matches`
+                  : plural(matchCount, { one: '# match', other: '# matches' })
+              }
               order={t`Best fit first`}
             />
           ) : null

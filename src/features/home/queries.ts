@@ -53,7 +53,13 @@ export function useMatchesQuery(setId: string) {
     [query.items],
   );
   const dismissedCount = query.items.length - items.length;
-  return { ...query, items, matchCount: (query.data?.pages[0]?.totalCount ?? 0) - dismissedCount };
+  const totalCount = query.data?.pages[0]?.totalCount ?? 0;
+  return {
+    ...query,
+    items,
+    matchCount: totalCount - dismissedCount,
+    isTruncated: totalCount >= MAX_MATCH_COUNT,
+  };
 }
 
 export function useAreaQuery(setId: string, narrowed: boolean) {

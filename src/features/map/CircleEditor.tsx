@@ -27,9 +27,10 @@ export function CircleEditor({ value, onChange }: CircleEditorProps) {
       <View className="h-60 overflow-hidden rounded-xl">
         <MapView isStatic focus={computeCircleBounds(value)} circle={value} />
         <Pressable aria-hidden className="flex-1" onPress={() => setIsEditing(true)} />
-        <View className="absolute right-2.5 top-2.5 rounded-full" style={shadows.thumb}>
+        <View className="absolute right-2.5 top-2.5 rounded-md" style={shadows.thumb}>
           <Button
-            label={t`Adjust on map`}
+            label={t`Adjust`}
+            accessibilityLabel={t`Adjust on map`}
             icon="move"
             variant="light"
             size="small"
