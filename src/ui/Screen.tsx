@@ -134,7 +134,6 @@ export function ActionBar({ caption, error, children }: ActionBarProps) {
       style={[shadows.bar, { paddingBottom: insets.bottom + 12 }]}
     >
       <BarTextScale>
-        {' '}
         {message ? (
           <Text variant="footnote" color={error ? 'danger' : 'muted'} className="text-center">
             {message}
