@@ -87,6 +87,7 @@ VARIANTS = {
     "whole numbers as floats": format_csv(ROW | {"Beds": "3.0", "Price": "450000.0"}),
     "ZIP+4": format_csv(ROW | {"ZIP": "02134-1307"}),
     "ZIP without its zero": format_csv(ROW | {"ZIP": "2134"}),
+    "ZIP with a thousands separator": format_csv(ROW | {"ZIP": "2,134"}),
     "padded cells": format_csv({name: f" {value} " for name, value in ROW.items()}),
     "full address": format_csv(ROW | {"Address": "12 Brighton Ave, #3, Allston, MA 02134"}),
     "separate unit": format_csv(ROW | {"Address": "12 Brighton Ave", "Unit": "3"}),

@@ -8,6 +8,8 @@ from dormer.listings.files.row import SourceRow
 from dormer.listings.files.values import parse_decimal
 
 # Five digits with any +4 suffix, or fewer where a spreadsheet dropped leading zeros.
+# A ZIP that a spreadsheet formatted with a thousands separator: `92,648`.
+GROUPED_ZIP_PATTERN = re.compile(r"^(\d{1,2})[,. ](\d{3})$", re.A)
 ZIP_PATTERN = re.compile(r"(\d{5})(?:[-\s]?\d{4}|-\d{0,3}|\.0+)?|(\d{3,4})(?:-?\d{4}|\.0+)?", re.A)
 UNIT_PATTERN = re.compile(r"(#|apt\b|unit\b|ste\b|suite\b|lot\b)", re.IGNORECASE)
 STREET_COLUMNS = (
@@ -25,7 +27,7 @@ def parse_zip(row: SourceRow) -> str:
     text = row.get_text("PostalCode").removeprefix("'")
     if not text and "Latitude" in row.cells:
         return ""
-    match = ZIP_PATTERN.fullmatch(text)
+    match = ZIP_PATTERN.fullmatch(GROUPED_ZIP_PATTERN.sub(r"\1\2", text))
     if match is None:
         raise row.build_error("PostalCode", "is not a US ZIP code")
     if match[1]:
