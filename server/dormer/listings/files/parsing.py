@@ -5,7 +5,7 @@ import os
 import threading
 from collections import deque
 from collections.abc import Iterable, Iterator
-from concurrent.futures import Future, ProcessPoolExecutor
+from concurrent.futures import ProcessPoolExecutor
 from itertools import islice
 
 from dormer.listings.feed import FeedRow
@@ -24,7 +24,6 @@ def parse_rows(rows: Iterable[ReaderRow], process_count: int = 0) -> Iterator[Fe
     """Keep the order of `rows`, and only a few chunks in memory."""
     iterator = iter(rows)
     if process_count:
-        yield from parse_chunk(islice(iterator, SERIAL_ROW_COUNT))
         yield from _parse_in_processes(iterator, process_count)
     else:
         yield from map(_parse_if_needed, iterator)
@@ -39,14 +38,19 @@ def _parse_if_needed(row: ReaderRow) -> FeedRow:
 
 
 def _parse_in_processes(rows: Iterator[ReaderRow], process_count: int) -> Iterator[FeedRow]:
+    first_rows = list(islice(rows, SERIAL_ROW_COUNT))
     # A forked process would share the parent's database connection.
     context = multiprocessing.get_context("spawn")
     with ProcessPoolExecutor(process_count, context, _exit_with_parent) as executor:
-        futures: deque[Future[list[FeedRow]]] = deque()
-        while chunk := list(islice(rows, CHUNK_SIZE)):
+        chunks = iter(lambda: list(islice(rows, CHUNK_SIZE)), [])
+        # The processes start with their first chunks, while this one parses `first_rows`.
+        futures = deque(
+            executor.submit(parse_chunk, chunk) for chunk in islice(chunks, 2 * process_count)
+        )
+        yield from map(_parse_if_needed, first_rows)
+        for chunk in chunks:
             futures.append(executor.submit(parse_chunk, chunk))
-            if len(futures) > 2 * process_count:
-                yield from futures.popleft().result()
+            yield from futures.popleft().result()
         for future in futures:
             yield from future.result()
 
