@@ -9,10 +9,12 @@ from dev.sample_listings.homes import create_home
 from dev.sample_listings.locations import Location, load_locations
 from dev.sample_listings.photos import cycle_covers
 from dev.sample_listings.records import build_record
+from dormer.core.database import db
 from dormer.core.services import get_now
 from dormer.listings.enums import PropertyStatus
 from dormer.listings.feed import ListingBatch, ListingRecord
 from dormer.listings.polling import import_new_batches
+from dormer.listings.review import review_stale_zips
 from dormer.listings.tasks import process_imported_listings
 
 FEED_NAME = "sample"
@@ -30,6 +32,9 @@ class SampleListingFeed:
 def seed_sample_listings() -> None:
     import_new_batches(SampleListingFeed())
     process_imported_listings()
+    # The first screen lists the cities, which the workers would count only after matching.
+    while review_stale_zips():
+        db.session.commit()
 
 
 def count_homes(location: Location) -> int:

@@ -19,14 +19,24 @@ def encode_new_listings() -> int:
     return len(encode_listings(Property.fit_model_version.is_(None)))
 
 
+def _build_outdated_condition() -> ColumnElement[bool]:
+    version = get_services().fit_scorer.model_version
+    # `!=` cannot use the index.
+    return or_(Property.fit_model_version < version, Property.fit_model_version > version)
+
+
+def has_outdated_listings() -> bool:
+    versions = select(Property.fit_model_version).where(_build_outdated_condition())
+    # The index order keeps the planner from scanning the table.
+    return db.session.scalar(versions.order_by(Property.fit_model_version).limit(1)) is not None
+
+
 def encode_outdated_listings() -> int:
     """Encode one batch again and queue it for matching. Return how many are now current."""
     version = get_services().fit_scorer.model_version
-    # `!=` cannot use the index.
-    is_outdated = or_(Property.fit_model_version < version, Property.fit_model_version > version)
     current_ids = [
         property_id
-        for property_id, new_version in encode_listings(is_outdated).items()
+        for property_id, new_version in encode_listings(_build_outdated_condition()).items()
         if new_version == version
     ]
     if current_ids:

@@ -10,7 +10,7 @@ from dormer.fit.fallback import FallbackFitScorer
 from dormer.fit.scorer import NEUTRAL_VECTOR
 from dormer.listings import tasks
 from dormer.listings.files.file_feed import DirectoryListingFeed
-from dormer.listings.models import ImportedBatch, ListingChange
+from dormer.listings.models import ImportedBatch, ListingChange, ZipStatistics
 from tests.fit.fake_scorer import FailingFitScorer
 from tests.listings.factories import ListingRecordFactory, PropertyFactory
 from tests.listings.queries import get_listing, get_statuses
@@ -92,3 +92,13 @@ def test_import_completes_with_neutral_vectors_when_the_model_fails(import_rows,
     import_rows(ListingRecordFactory(source_id="A", description="A private pool."))
 
     assert get_listing("A").fit_vector == NEUTRAL_VECTOR
+
+
+def test_review_waits_until_changed_listings_are_matched(app):
+    db.session.add(ZipStatistics(zip="60614", is_stale=True))
+    db.session.add(ListingChange(property_id=PropertyFactory().id))
+    db.session.commit()
+
+    tasks.process_pending_listings.delay()
+
+    assert db.session.scalar(select(ZipStatistics.is_stale))
