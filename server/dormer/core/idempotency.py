@@ -7,7 +7,7 @@ from uuid import UUID
 
 from celery.schedules import crontab
 from flask import request
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dormer.core.database import Base, CreationTime, UserId, db
@@ -31,6 +31,12 @@ class IdempotencyRecord(Base):
     created_at: Mapped[CreationTime] = mapped_column(index=True)
 
 
+_select_record = select(IdempotencyRecord.request_hash, IdempotencyRecord.response_body).where(
+    IdempotencyRecord.user_id == bindparam("user_id"), IdempotencyRecord.key == bindparam("key")
+)
+_insert_record = insert(IdempotencyRecord)
+
+
 def run_once(user_id: UUID, key: str, run_write: Callable[[], str]) -> str:
     """Return the response body of `run_write`, or the stored one if `key` was already used."""
     if len(key) > MAX_KEY_LENGTH or not (key.isascii() and key.isprintable()):
@@ -43,17 +49,18 @@ def run_once(user_id: UUID, key: str, run_write: Callable[[], str]) -> str:
 
     # A concurrent retry waits here until the first request commits or rolls back.
     acquire_transaction_lock(f"idempotency:{user_id}:{key}")
-    record = db.session.get(IdempotencyRecord, (user_id, key))
+    record_key = {"user_id": user_id, "key": key}
+    record = db.session.connection().execute(_select_record, record_key).one_or_none()
     if record is None:
-        record = IdempotencyRecord(
-            user_id=user_id, key=key, request_hash=request_hash, response_body=run_write()
-        )
-        db.session.add(record)
-    elif record.request_hash != request_hash:
+        response_body = run_write()
+        values = {"request_hash": request_hash, "response_body": response_body}
+        db.session.connection().execute(_insert_record, record_key | values)
+        return response_body
+    if record.request_hash != request_hash:
         raise InvalidInputError(
             "idempotency_key_reused", f"Idempotency-Key {key} was used for a different request"
         )
-    return record.response_body
+    return str(record.response_body)
 
 
 def delete_responses_about(subject_id: UUID, *, user_id: UUID) -> None:

@@ -9,4 +9,4 @@ _acquire_lock = select(
 
 def acquire_transaction_lock(name: str) -> None:
     """Wait until no other transaction holds `name`, then hold it until this one ends."""
-    db.session.execute(_acquire_lock, {"name": name})
+    db.session.connection().execute(_acquire_lock, {"name": name})

@@ -114,4 +114,8 @@ def register_routers(app: OpenAPI, routers: Iterable[Router]) -> None:
     @app.before_request
     def run_guard() -> None:
         if request.endpoint in guards and request.method != "OPTIONS":
+            if request.method == "GET":
+                # A read takes no lock and each of its statements has its own snapshot anyway, so
+                # BEGIN and COMMIT would only be two more round trips.
+                db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
             g.caller_id = guards[request.endpoint]()

@@ -5,6 +5,7 @@ from dormer.geo.distance import (
     BoundingBox,
     compute_bounding_box,
     compute_distance_mi,
+    compute_inscribed_box,
 )
 from dormer.geo.nearby import NearbyPlace, NearbyPlaceKind, list_nearby_places
 from dormer.geo.zips import (
@@ -24,6 +25,7 @@ __all__ = [
     "ZipArea",
     "compute_bounding_box",
     "compute_distance_mi",
+    "compute_inscribed_box",
     "find_zip",
     "is_geo_verified",
     "list_nearby_places",

@@ -34,3 +34,12 @@ def compute_bounding_box(lat: float, lng: float, radius_mi: float) -> BoundingBo
         math.asin(math.sin(math.radians(lat_delta)) / math.cos(math.radians(lat)))
     )
     return BoundingBox(lat - lat_delta, lng - lng_delta, lat + lat_delta, lng + lng_delta)
+
+
+def compute_inscribed_box(lat: float, lng: float, radius_mi: float) -> BoundingBox:
+    """Return a box that the circle contains."""
+    # Slightly less than the half side of the inscribed square, which is radius / sqrt(2).
+    lat_delta = 0.7 * radius_mi / MILES_PER_DEGREE
+    # A degree of longitude is longest at the edge that faces the equator.
+    lng_delta = lat_delta / math.cos(math.radians(max(abs(lat) - lat_delta, 0)))
+    return BoundingBox(lat - lat_delta, lng - lng_delta, lat + lat_delta, lng + lng_delta)

@@ -4,10 +4,10 @@ from collections import defaultdict
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select, union_all, update
+from sqlalchemy import desc, exists, func, null, select, union_all, update
 
 from dormer.core.database import db
-from dormer.core.pagination import PageQuery, fetch_page
+from dormer.core.pagination import KeysetStatement, PageQuery
 from dormer.core.services import get_now
 from dormer.listings.changes import build_change_insert, build_stale_zip_insert
 from dormer.listings.enums import ModerationAction, PropertyStatus, SuspicionReason
@@ -19,40 +19,48 @@ from dormer.listings.summaries import OPEN_REPORT_COUNT, SUMMARY_COLUMNS, build_
 MAX_REPORTS_PER_ITEM = 10
 
 _open_entries = union_all(
-    select(Report.property_id, Report.at).where(Report.closed_at.is_(None)),
-    select(Suspicion.property_id, Suspicion.at).where(Suspicion.closed_at.is_(None)),
+    select(Report.property_id, Report.at, Report.id.label("report_id")).where(
+        Report.closed_at.is_(None)
+    ),
+    select(Suspicion.property_id, Suspicion.at, null()).where(Suspicion.closed_at.is_(None)),
 ).subquery()
+_is_hidden = Property.hidden_at.is_not(None)
 _open_listings = (
-    select(_open_entries.c.property_id, func.max(_open_entries.c.at).label("at"))
+    select(
+        _open_entries.c.property_id,
+        func.count(_open_entries.c.report_id).label("report_count"),
+        func.max(_open_entries.c.at).label("at"),
+    )
+    .where(~exists().where(Property.id == _open_entries.c.property_id, _is_hidden))
     .group_by(_open_entries.c.property_id)
+    # In the queue's order already, so that only one page of listings is read.
+    .order_by(desc("report_count"), desc("at"), _open_entries.c.property_id.desc())
     .subquery()
+)
+_select_open_listings = KeysetStatement(
+    select(*SUMMARY_COLUMNS, _open_listings.c.report_count, _open_listings.c.at).join_from(
+        _open_listings, Property, Property.id == _open_listings.c.property_id
+    ),
+    [_open_listings.c.report_count, _open_listings.c.at, _open_listings.c.property_id],
+)
+_select_hidden_listings = KeysetStatement(
+    select(
+        *SUMMARY_COLUMNS,
+        OPEN_REPORT_COUNT.label("report_count"),
+        Property.hidden_at.label("at"),
+    ).where(_is_hidden),
+    [Property.hidden_at, Property.id],
 )
 
 
 def count_moderation_queue() -> int:
-    return db.session.execute(
-        select(func.count())
-        .join_from(_open_listings, Property, Property.id == _open_listings.c.property_id)
-        .where(Property.hidden_at.is_(None))
-    ).scalar_one()
+    return db.session.execute(select(func.count()).select_from(_open_listings)).scalar_one()
 
 
 def list_moderation_queue(query: PageQuery, *, hidden: bool = False) -> ModerationPage:
     """List the listings that await a decision, most reported first, or else the hidden ones."""
-    statement = select(*SUMMARY_COLUMNS, OPEN_REPORT_COUNT.label("report_count"))
-    if hidden:
-        statement = statement.add_columns(Property.hidden_at.label("at"))
-        statement = statement.where(Property.hidden_at.is_not(None))
-        rows, cursor = fetch_page(statement, query, [Property.hidden_at, Property.id])
-    else:
-        statement = (
-            statement.add_columns(_open_listings.c.at)
-            .join_from(_open_listings, Property, Property.id == _open_listings.c.property_id)
-            .where(Property.hidden_at.is_(None))
-        )
-        sort_keys = (OPEN_REPORT_COUNT, _open_listings.c.at, Property.id)
-        rows, cursor = fetch_page(statement, query, sort_keys)
-
+    statement = _select_hidden_listings if hidden else _select_open_listings
+    rows, cursor = statement.fetch_page(db.session(), query)
     property_ids = [row.id for row in rows]
     reports = load_open_reports(property_ids)
     suspicions = load_open_suspicions(property_ids)

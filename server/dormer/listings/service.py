@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from dormer.accounts.models import Role, User
 from dormer.core.database import db
@@ -23,6 +23,30 @@ HIDDEN_LISTING_VALUES: dict[str, object] = {
     "schools": [],
 }
 
+_is_reported_by_viewer = exists().where(
+    Report.property_id == Property.id,
+    Report.buyer_id == bindparam("viewer_id"),
+    Report.closed_at.is_(None),
+)
+_select_detail = (
+    select(
+        *SUMMARY_COLUMNS,
+        Property.photos.label("all_photos"),
+        Property.description,
+        Property.is_address_withheld,
+        Property.tax_annual,
+        Property.schools,
+        Property.feed_prices,
+        Property.observed_prices,
+        Property.updated_at,
+        OPEN_REPORT_COUNT.label("report_count"),
+        _is_reported_by_viewer.label("reported_by_me"),
+        ZipStatistics.median_price_per_sqft,
+    )
+    .outerjoin_from(Property, ZipStatistics, ZipStatistics.zip == Property.zip)
+    .where(Property.id == bindparam("property_id"))
+)
+
 
 def build_not_found_error(property_id: UUID) -> NotFoundError:
     return NotFoundError("property_not_found", f"No property has the id {property_id}")
@@ -36,27 +60,8 @@ def get_property(property_id: UUID) -> Property:
 
 
 def get_property_detail(property_id: UUID, viewer: User) -> PropertyDetail:
-    reported_by_viewer = exists().where(
-        Report.property_id == Property.id, Report.buyer_id == viewer.id, Report.closed_at.is_(None)
-    )
-    row = db.session.execute(
-        select(
-            *SUMMARY_COLUMNS,
-            Property.photos.label("all_photos"),
-            Property.description,
-            Property.is_address_withheld,
-            Property.tax_annual,
-            Property.schools,
-            Property.feed_prices,
-            Property.observed_prices,
-            Property.updated_at,
-            OPEN_REPORT_COUNT.label("report_count"),
-            reported_by_viewer.label("reported_by_me"),
-            ZipStatistics.median_price_per_sqft,
-        )
-        .outerjoin_from(Property, ZipStatistics, ZipStatistics.zip == Property.zip)
-        .where(Property.id == property_id)
-    ).one_or_none()
+    parameters = {"property_id": property_id, "viewer_id": viewer.id}
+    row = db.session.connection().execute(_select_detail, parameters).one_or_none()
     if row is None:
         raise build_not_found_error(property_id)
 

@@ -4,8 +4,9 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, ScalarSelect, SQLColumnExpression, func, select
+from sqlalchemy import Row, ScalarSelect, SQLColumnExpression, any_, func, select
 
+from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
 from dormer.listings.enums import PropertyStatus
 from dormer.listings.features import decode_features
@@ -50,11 +51,15 @@ SUMMARY_COLUMNS: tuple[SQLColumnExpression[Any], ...] = (
     Property.geo_verified,
     (OPEN_REPORT_COUNT >= INACCURATE_REPORT_COUNT).label("flagged_inaccurate"),
 )
+_select_summaries = select(*SUMMARY_COLUMNS).where(Property.id == any_(ID_ARRAY))
+_SUMMARY_NAMES = _select_summaries.selected_columns.keys()
 
 
 def build_summary(row: Row[*tuple[Any, ...]], *, is_for_operator: bool = False) -> PropertySummary:
-    """Build a card from a row that holds `SUMMARY_COLUMNS`, and any others under other names."""
-    summary = PropertySummary(**row._asdict(), features=decode_features(row.feature_mask))
+    """Build a card from a row that starts with `SUMMARY_COLUMNS`."""
+    values = dict(zip(_SUMMARY_NAMES, row, strict=False))
+    values["features"] = decode_features(row.feature_mask)
+    summary = PropertySummary.model_validate(values)
     if summary.status is PropertyStatus.HIDDEN and not is_for_operator:
         summary.photos, summary.photo_count = [], 0
     return summary
@@ -63,5 +68,5 @@ def build_summary(row: Row[*tuple[Any, ...]], *, is_for_operator: bool = False) 
 def load_summaries(property_ids: Collection[UUID]) -> dict[UUID, PropertySummary]:
     if not property_ids:
         return {}
-    rows = db.session.execute(select(*SUMMARY_COLUMNS).where(Property.id.in_(property_ids)))
+    rows = db.session.connection().execute(_select_summaries, {"ids": list(property_ids)})
     return {row.id: build_summary(row) for row in rows}

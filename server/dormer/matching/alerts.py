@@ -9,11 +9,11 @@ from uuid import UUID
 from sqlalchemy import DateTime, Row, any_, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
+from dormer.core.bulk_rows import ID_ARRAY, bind_rows, configure_batch_planning
 from dormer.core.database import db
 from dormer.core.services import get_now
 from dormer.listings.addresses import format_address
 from dormer.listings.models import Property
-from dormer.matching.bulk_rows import ID_ARRAY, bind_rows, configure_batch_planning
 from dormer.matching.match_store import MATCH_KEYS, MatchKey
 from dormer.matching.models import Match, MatchAlert, MatchState
 from dormer.matching.visibility import select_visible_matches

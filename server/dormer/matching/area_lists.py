@@ -7,12 +7,12 @@ from uuid import UUID
 import numpy as np
 from sqlalchemy import Boolean, DateTime, Uuid, any_, bindparam, func, or_, select, tuple_
 
+from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
 from dormer.core.pagination import decode_cursor, encode_cursor
 from dormer.listings.models import Property
 from dormer.listings.summaries import SUMMARY_COLUMNS, build_summary
 from dormer.matching import packed_columns
-from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.matching.filters import PASSES_FACT_FILTERS, Criteria, bind_area, select_area_listings
 from dormer.matching.schemas import AreaItem, AreaPage, AreaQuery
 from dormer.matching.score import select_top_indexes

@@ -6,17 +6,17 @@ from uuid import UUID
 from sqlalchemy import any_, delete, func, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 
-from dormer.core.database import db
-from dormer.core.services import get_now
-from dormer.listings.models import ListingChange, Property
-from dormer.matching.alerts import queue_alerts
-from dormer.matching.batch_scoring import list_qualifying_pairs
-from dormer.matching.bulk_rows import (
+from dormer.core.bulk_rows import (
     ID_ARRAY,
     bind_rows,
     configure_batch_planning,
     declare_row_source,
 )
+from dormer.core.database import db
+from dormer.core.services import get_now
+from dormer.listings.models import ListingChange, Property
+from dormer.matching.alerts import queue_alerts
+from dormer.matching.batch_scoring import list_qualifying_pairs
 from dormer.matching.listing_updates import ClaimedChange, notify_listing_updates
 from dormer.matching.match_store import (
     BATCH_LOCK_KEY,

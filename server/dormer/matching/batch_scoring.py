@@ -8,10 +8,10 @@ import numpy as np
 from sqlalchemy import Row, Text, any_, cast, exists, func, select, true, union
 from sqlalchemy.dialects.postgresql import array
 
+from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
 from dormer.core.services import get_services
 from dormer.listings.models import Property
-from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.matching.candidates import LISTING_VECTOR, ScoreParts, get_current_vector
 from dormer.matching.filters import IS_MATCHABLE, SET_PASSES_FILTERS
 from dormer.matching.learning import TRAIT_COUNT, build_trait_matrix, compute_learned_weights

@@ -7,8 +7,9 @@ from uuid import UUID
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, any_, bindparam, select
 
+from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
 from dormer.listings.features import FEATURE_BITS
 from dormer.listings.models import Property
@@ -22,7 +23,7 @@ from dormer.matching.candidates import (
     score_candidates,
     select_candidates,
 )
-from dormer.matching.explanations import MatchExplainer, select_explained_homes
+from dormer.matching.explanations import SELECT_EXPLAINED_HOMES, MatchExplainer
 from dormer.matching.filters import IS_CANDIDATE, bind_criteria
 from dormer.matching.models import Match, MatchState
 from dormer.matching.schemas import Discoveries, MatchItem, Suggestion
@@ -53,6 +54,7 @@ _select_fewer_beds = select_candidates(
 _select_fewer_baths = select_candidates(
     IS_CANDIDATE, IS_NOT_DISMISSED, Property.baths < bindparam("old_limit")
 )
+_select_homes = SELECT_EXPLAINED_HOMES.where(Property.id == any_(ID_ARRAY))
 
 
 class DiscoveryFinder:
@@ -94,10 +96,8 @@ class DiscoveryFinder:
         scores = np.where(is_near_miss, parts.scores, -1)
         indexes = rank_candidates(candidates, scores, WORTH_A_LOOK_COUNT)
         homes = list_scored_homes(candidates, parts, indexes[is_near_miss[indexes]])
-        statement = select_explained_homes(self._set.buyer_id).where(
-            Property.id.in_([home.property_id for home in homes])
-        )
-        rows = {row.id: row for row in db.session.execute(statement)}
+        parameters = {"buyer_id": self._set.buyer_id, "ids": [home.property_id for home in homes]}
+        rows = {row.id: row for row in db.session.connection().execute(_select_homes, parameters)}
         return [self._explainer.build_item(rows[home.property_id], home) for home in homes]
 
     def _list_admitted_prices(

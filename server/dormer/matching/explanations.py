@@ -3,12 +3,11 @@
 import math
 from base64 import b64encode
 from typing import Any
-from uuid import UUID
 
-from sqlalchemy import Row, Select, select
+from sqlalchemy import Row, bindparam, select
 
 from dormer.core.services import get_services
-from dormer.fit.explanation import explain_fit
+from dormer.fit.explanation import Evidence, EvidenceStatus, explain_fit
 from dormer.fit.scorer import NEUTRAL_VECTOR, list_preferences
 from dormer.listings.enums import PropertyStatus
 from dormer.listings.models import Property
@@ -17,7 +16,7 @@ from dormer.listings.summaries import SUMMARY_COLUMNS, build_summary
 from dormer.matching.candidates import ScoredHome, get_current_vector
 from dormer.matching.models import Match, MatchState
 from dormer.matching.reasons import list_reasons
-from dormer.matching.schemas import MatchExplanation, MatchItem, Tendency
+from dormer.matching.schemas import LifestyleEvidence, MatchExplanation, MatchItem, Tendency
 from dormer.matching.tendencies import list_tendencies
 from dormer.preferences.models import PreferenceSet
 from dormer.triage.models import Triage, is_triage_of
@@ -37,15 +36,20 @@ STORED_SCORE_COLUMNS = (
     Match.learned_weight,
     Match.is_lifted,
 )
-
-
-def select_explained_homes(buyer_id: UUID) -> Select[*tuple[Any, ...]]:
-    return select(*EXPLAINED_COLUMNS).outerjoin_from(Property, Triage, is_triage_of(buyer_id))
+SELECT_EXPLAINED_HOMES = select(*EXPLAINED_COLUMNS).outerjoin_from(
+    Property, Triage, is_triage_of(bindparam("buyer_id"))
+)
 
 
 def read_stored_score(row: Row[*tuple[Any, ...]]) -> ScoredHome:
     return ScoredHome(
         row.id, row.score, row.must_have_share, row.fit, row.learned_weight, row.is_lifted
+    )
+
+
+def _convert_evidence(evidence: Evidence) -> LifestyleEvidence:
+    return LifestyleEvidence(
+        **vars(evidence.preference), status=evidence.status, quote=evidence.quote
     )
 
 
@@ -58,6 +62,13 @@ class MatchExplainer:
         self._model_version = get_services().fit_scorer.model_version
         self.preference_vector = get_current_vector(state, self._model_version)
         self._preferences = list_preferences(self.preference_vector)
+        # Most preferences are not mentioned in most homes, so the items share these.
+        self._unmentioned_evidence = {
+            preference.key: _convert_evidence(
+                Evidence(preference, EvidenceStatus.NOT_MENTIONED, None)
+            )
+            for preference in self._preferences
+        }
         self._liked_tendencies = [
             tendency for tendency in list_tendencies(state) if tendency.direction == "saves"
         ]
@@ -76,9 +87,10 @@ class MatchExplainer:
             learned_weight=home.learned_weight,
             must_haves_met=[item for item in self._must_haves if item in summary.features],
             must_haves_missed=[item for item in self._must_haves if item not in summary.features],
-            # Validating dicts takes half the time of constructing each model.
             lifestyle=[
-                {**vars(item.preference), "status": item.status, "quote": item.quote}
+                self._unmentioned_evidence[item.preference.key]
+                if item.status is EvidenceStatus.NOT_MENTIONED
+                else _convert_evidence(item)
                 for item in fit.evidence
             ],
             lifted_by=self._find_tendency(summary) if home.is_lifted else None,

@@ -25,14 +25,16 @@ from sqlalchemy import (
     union_all,
 )
 
+from dormer.core.bulk_rows import declare_array
 from dormer.geo import (
     MILES_PER_DEGREE,
+    BoundingBox,
     compute_bounding_box,
+    compute_inscribed_box,
     list_zips_centered_in_circle,
     list_zips_touching_circle,
 )
 from dormer.listings.models import IS_ACTIVE, Property
-from dormer.matching.bulk_rows import declare_array
 from dormer.matching.schemas import HardFilter
 from dormer.preferences.models import PreferenceSet
 from dormer.preferences.schemas import SearchCriteria
@@ -97,7 +99,20 @@ def _build_minimum_condition(
     return or_(func.coalesce(minimum, 0) == 0, value >= minimum)
 
 
+def _build_box_condition(name: str) -> ColumnElement[bool]:
+    return and_(
+        Property.lat.between(bindparam(f"{name}_south"), bindparam(f"{name}_north")),
+        Property.lng.between(bindparam(f"{name}_west"), bindparam(f"{name}_east")),
+    )
+
+
+def _bind_box(name: str, box: BoundingBox | None) -> dict[str, object]:
+    return {f"{name}_{side}": box and getattr(box, side) for side in BoundingBox._fields}
+
+
 _bound_conditions = build_filter_conditions(BOUND_CRITERIA)
+# The box inside the circle spares most homes the distance, which costs as much as reading them.
+_is_in_area = or_(_build_box_condition("inner"), _bound_conditions[HardFilter.AREA])
 _is_in_searched_zip = Property.zip == any_(declare_array("searched_zips", Text()))
 
 SET_PASSES_FILTERS = and_(*build_filter_conditions(SET_COLUMNS).values())
@@ -106,7 +121,7 @@ PASSES_FACT_FILTERS = and_(
 )
 IS_MATCHABLE = and_(IS_ACTIVE, Property.geo_verified)
 # Searching by ZIP reads only the area's part of the covering index, whatever the table's size.
-IS_CANDIDATE = and_(IS_MATCHABLE, _is_in_searched_zip, *_bound_conditions.values())
+IS_CANDIDATE = and_(IS_MATCHABLE, _is_in_searched_zip, PASSES_FACT_FILTERS, _is_in_area)
 
 
 def select_area_listings(
@@ -123,12 +138,11 @@ def select_area_listings(
     return union_all(
         listings.where(
             _is_in_searched_zip,
-            or_(_bound_conditions[HardFilter.AREA], and_(is_unverified, is_zip_in_circle)),
+            or_(_is_in_area, and_(is_unverified, is_zip_in_circle)),
         ),
         listings.where(
             is_unverified,
-            Property.lat.between(bindparam("circle_south"), bindparam("circle_north")),
-            Property.lng.between(bindparam("circle_west"), bindparam("circle_east")),
+            _build_box_condition("outer"),
             _build_circle_condition(BOUND_CRITERIA),
             ~_is_in_searched_zip,
         ),
@@ -149,18 +163,19 @@ def list_searched_zips(criteria: Criteria) -> list[str]:
 
 def bind_criteria(criteria: Criteria) -> dict[str, object]:
     """Return the parameters of IS_CANDIDATE."""
-    parameters = {name: getattr(criteria, name) for name in CRITERIA_NAMES}
-    return parameters | {"searched_zips": list_searched_zips(criteria)}
+    circle = get_circle(criteria)
+    return {
+        **{name: getattr(criteria, name) for name in CRITERIA_NAMES},
+        **_bind_box("inner", circle and compute_inscribed_box(*circle)),
+        "searched_zips": list_searched_zips(criteria),
+    }
 
 
 def bind_area(criteria: Criteria) -> dict[str, object]:
     """Return the parameters of select_area_listings and PASSES_FACT_FILTERS."""
     circle = get_circle(criteria)
-    south, west, north, east = compute_bounding_box(*circle) if circle else (None,) * 4
-    return bind_criteria(criteria) | {
+    return {
+        **bind_criteria(criteria),
+        **_bind_box("outer", circle and compute_bounding_box(*circle)),
         "centered_zips": _list_centered_zips(*circle) if circle else [],
-        "circle_south": south,
-        "circle_west": west,
-        "circle_north": north,
-        "circle_east": east,
     }

@@ -6,12 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import any_, select
 
+from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
 from dormer.deals.listing_updates import notify_deal_participants
 from dormer.listings.addresses import format_address
 from dormer.listings.enums import PropertyStatus
 from dormer.listings.models import Property
-from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.notifications.models import NotificationKind
 from dormer.notifications.service import NewNotification, create_notifications
 from dormer.triage.models import Triage, TriageState

@@ -6,11 +6,11 @@ from uuid import UUID
 import numpy as np
 from sqlalchemy import and_, any_, bindparam, func, select
 
+from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
 from dormer.listings.models import Property
 from dormer.matching import packed_columns
 from dormer.matching.area_lists import PASSES_NARROWING, bind_narrowed_area
-from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.matching.filters import select_area_listings
 from dormer.matching.map_grid import compute_bounds, group_points
 from dormer.matching.schemas import MapBounds, MapCluster, MapPin, MapQuery, MapView

@@ -6,12 +6,12 @@ from uuid import UUID
 import numpy as np
 from sqlalchemy import and_, any_, bindparam, func
 
+from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
-from dormer.core.pagination import PageQuery, fetch_page
+from dormer.core.pagination import KeysetStatement, PageQuery
 from dormer.listings.enums import PropertyStatus
 from dormer.listings.models import Property
 from dormer.listings.service import build_not_found_error
-from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.matching.candidates import (
     ScoredHome,
     list_scored_homes,
@@ -21,10 +21,10 @@ from dormer.matching.candidates import (
 )
 from dormer.matching.explanations import (
     EXPLAINED_COLUMNS,
+    SELECT_EXPLAINED_HOMES,
     STORED_SCORE_COLUMNS,
     MatchExplainer,
     read_stored_score,
-    select_explained_homes,
 )
 from dormer.matching.filters import SET_COLUMNS, build_filter_conditions
 from dormer.matching.match_store import MATCH_ORDER
@@ -35,8 +35,11 @@ from dormer.preferences.lookup import get_set_with_state
 from dormer.preferences.models import PreferenceSet
 from dormer.triage.models import TriageState
 
-_select_matches = select_visible_matches(
-    *EXPLAINED_COLUMNS, *STORED_SCORE_COLUMNS, func.count().over().label("remaining_count")
+_select_matches = KeysetStatement(
+    select_visible_matches(
+        *EXPLAINED_COLUMNS, *STORED_SCORE_COLUMNS, func.count().over().label("remaining_count")
+    ).where(Match.set_id == bindparam("set_id")),
+    MATCH_ORDER,
 )
 _count_matches = (
     select_visible_matches(Match.set_id, func.count())
@@ -48,6 +51,14 @@ _filter_columns = {
     name: condition.label(f"passes_{name}")
     for name, condition in build_filter_conditions(SET_COLUMNS).items()
 }
+_select_home_with_match = (
+    SELECT_EXPLAINED_HOMES.add_columns(*STORED_SCORE_COLUMNS, *_filter_columns.values())
+    .join_from(Property, PreferenceSet, PreferenceSet.id == bindparam("set_id"))
+    .outerjoin_from(
+        Property, Match, and_(Match.set_id == PreferenceSet.id, Match.property_id == Property.id)
+    )
+    .where(Property.id == bindparam("property_id"))
+)
 
 
 def count_matches(set_ids: Collection[UUID]) -> dict[UUID, int]:
@@ -57,7 +68,7 @@ def count_matches(set_ids: Collection[UUID]) -> dict[UUID, int]:
 
 def list_matches(buyer_id: UUID, set_id: UUID, query: PageQuery) -> MatchPage:
     explainer = MatchExplainer(*get_set_with_state(buyer_id, set_id))
-    rows, cursor = fetch_page(_select_matches.where(Match.set_id == set_id), query, MATCH_ORDER)
+    rows, cursor = _select_matches.fetch_page(db.session.connection(), query, set_id=set_id)
     remaining_count = rows[0].remaining_count if rows else 0
     return MatchPage(
         items=[explainer.build_item(row, read_stored_score(row)) for row in rows],
@@ -69,15 +80,8 @@ def list_matches(buyer_id: UUID, set_id: UUID, query: PageQuery) -> MatchPage:
 def get_property_match(buyer_id: UUID, set_id: UUID, property_id: UUID) -> PropertyMatch:
     """Explain any home against the set, also one that is not a match."""
     preference_set, state = get_set_with_state(buyer_id, set_id)
-    row = db.session.execute(
-        select_explained_homes(buyer_id)
-        .add_columns(*STORED_SCORE_COLUMNS, *_filter_columns.values())
-        .join_from(Property, PreferenceSet, PreferenceSet.id == set_id)
-        .outerjoin_from(
-            Property, Match, and_(Match.set_id == set_id, Match.property_id == Property.id)
-        )
-        .where(Property.id == property_id)
-    ).one_or_none()
+    parameters = {"buyer_id": buyer_id, "set_id": set_id, "property_id": property_id}
+    row = db.session.connection().execute(_select_home_with_match, parameters).one_or_none()
     if row is None:
         raise build_not_found_error(property_id)
 

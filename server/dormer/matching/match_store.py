@@ -5,11 +5,11 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, delete, func, select, tuple_
+from sqlalchemy import all_, any_, bindparam, delete, func, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 
+from dormer.core.bulk_rows import ID_ARRAY, bind_rows, declare_row_source
 from dormer.core.database import db
-from dormer.matching.bulk_rows import ID_ARRAY, bind_rows, declare_row_source
 from dormer.matching.models import Match, MatchState, RematchRequest
 
 # Keys of PostgreSQL advisory locks.
@@ -45,6 +45,18 @@ _upsert = _insert.on_conflict_do_update(
     where=tuple_(*(getattr(Match, name) for name in _value_names))
     != tuple_(*(_insert.excluded[name] for name in _value_names)),
 )
+_delete_others = delete(Match).where(
+    Match.set_id == bindparam("own_set_id"), Match.property_id != all_(ID_ARRAY)
+)
+_replace = _upsert.add_cte(_delete_others.cte())
+
+
+def replace_matches(set_id: UUID, rows: Sequence[MatchRow]) -> None:
+    parameters = {"own_set_id": set_id, "ids": [row.property_id for row in rows]}
+    if rows:
+        db.session.connection().execute(_replace, parameters | bind_rows(rows))
+    else:
+        db.session.connection().execute(_delete_others, parameters)
 
 
 def upsert_matches(rows: Sequence[MatchRow]) -> None:

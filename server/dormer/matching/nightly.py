@@ -9,9 +9,9 @@ from uuid import UUID
 
 from sqlalchemy import any_, or_, select
 
+from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
 from dormer.core.services import get_services
-from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.matching.filters import list_searched_zips
 from dormer.matching.models import MatchState, ZipChange
 from dormer.preferences.models import PreferenceSet

@@ -5,13 +5,12 @@ from uuid import UUID
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import all_, bindparam, delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 
 from dormer.core.database import db
 from dormer.core.services import get_now, get_services
 from dormer.listings.models import ListingChange, Property
 from dormer.matching.alerts import queue_alerts
-from dormer.matching.bulk_rows import ID_ARRAY
 from dormer.matching.candidates import (
     IS_NOT_DISMISSED,
     Candidates,
@@ -30,7 +29,7 @@ from dormer.matching.match_store import (
     MatchKey,
     MatchRow,
     add_rematch_requests,
-    upsert_matches,
+    replace_matches,
 )
 from dormer.matching.models import Interaction, Match, MatchState, RematchRequest
 from dormer.matching.packed_columns import decode_times
@@ -53,9 +52,6 @@ _select_interactions = (
     select(Interaction.property_id, Interaction.kind, Property.feature_mask, Property.price)
     .join(Property)
     .where(Interaction.set_id == bindparam("set_id"))
-)
-_delete_other_matches = delete(Match).where(
-    Match.set_id == bindparam("own_set_id"), Match.property_id != all_(ID_ARRAY)
 )
 # A locked request belongs to a worker that is waiting for this set's state.
 _delete_requests = delete(RematchRequest).where(
@@ -81,7 +77,7 @@ def match_saved_set(preference_set: PreferenceSet) -> int:
     if state.fit_model_version != get_services().fit_scorer.model_version:
         # The model failed, so the set scores as neutral until one more try in the background.
         add_rematch_requests([preference_set.id])
-    return len(_replace_matches(preference_set, state))
+    return len(_rematch_set(preference_set, state))
 
 
 def refresh_matches(set_id: UUID) -> None:
@@ -95,7 +91,7 @@ def refresh_matches(set_id: UUID) -> None:
         _encode_note(preference_set, state)
 
     old_ids = set(db.session.scalars(select(Match.property_id).where(Match.set_id == set_id)))
-    rows = _replace_matches(preference_set, state)
+    rows = _rematch_set(preference_set, state)
     added_ids = [row.property_id for row in rows if row.property_id not in old_ids]
     if added_ids and preference_set.alerts_on:
         # The batch that is about to see these listings will find them matched, and not alert.
@@ -154,7 +150,7 @@ def _find_lifted(
     return has_gained & (is_new_at_top | (unlearned_scores[indexes] < MIN_MATCH_SCORE))
 
 
-def _replace_matches(preference_set: PreferenceSet, state: MatchState) -> list[MatchRow]:
+def _rematch_set(preference_set: PreferenceSet, state: MatchState) -> list[MatchRow]:
     state.revision += 1
     state.matched_at = get_now()
     rated_homes = _load_rated_homes(preference_set.id)
@@ -191,9 +187,5 @@ def _replace_matches(preference_set: PreferenceSet, state: MatchState) -> list[M
     state.cutoff_listed_at = rows[-1].listed_at if is_full else None
     db.session.add(state)
     db.session.flush()
-    db.session.connection().execute(
-        _delete_other_matches,
-        {"own_set_id": preference_set.id, "ids": [row.property_id for row in rows]},
-    )
-    upsert_matches(rows)
+    replace_matches(preference_set.id, rows)
     return rows

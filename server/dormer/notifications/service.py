@@ -19,6 +19,9 @@ from dormer.notifications.schemas import (
 )
 from dormer.notifications.tasks import send_due_pushes
 
+# With RETURNING, SQLAlchemy sends many rows in one statement rather than one statement for each.
+_insert_notifications = insert(Notification).returning(Notification.id)
+
 
 @dataclass(frozen=True, kw_only=True)
 class NewNotification:
@@ -55,7 +58,7 @@ def create_notifications(notifications: Sequence[NewNotification]) -> None:
         }
         for notification in notifications
     ]
-    db.session.execute(insert(Notification).execution_options(render_nulls=True), rows)
+    db.session.connection().execute(_insert_notifications, rows)
     for row in rows:
         payload = NotificationResponse.model_validate(row)
         emit_after_commit(payload.user_id, "notification.new", payload)

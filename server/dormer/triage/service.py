@@ -5,13 +5,13 @@ from sqlalchemy import func, select, update
 
 from dormer.agents.activity import record_client_activity
 from dormer.agents.models import ActivityKind
+from dormer.core.bulk_rows import bind_rows, declare_row_source
 from dormer.core.database import db
 from dormer.core.locks import acquire_transaction_lock
 from dormer.core.pagination import fetch_page
 from dormer.core.services import get_now
 from dormer.listings.service import build_not_found_error
 from dormer.listings.summaries import load_summaries
-from dormer.matching.bulk_rows import bind_rows, declare_row_source
 from dormer.matching.enums import InteractionKind
 from dormer.matching.interactions import (
     delete_interactions,

@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from dormer.geo import compute_bounding_box, compute_distance_mi
+from dormer.geo import compute_bounding_box, compute_distance_mi, compute_inscribed_box
 
 
 def test_distance_between_ohare_and_jfk_matches_the_published_738_miles():
@@ -43,3 +43,12 @@ def test_bounding_box_around_a_pole_spans_every_longitude():
     box = compute_bounding_box(90, 0, 5)
 
     assert (box.west, box.north, box.east) == (-180, 90, 180)
+
+
+@settings(derandomize=True)
+@given(lat=st.floats(-89, 89), radius_mi=st.floats(1, 50))
+def test_corners_of_the_inscribed_box_are_inside_the_circle(lat, radius_mi):
+    box = compute_inscribed_box(lat, -90, radius_mi)
+
+    assert compute_distance_mi(lat, -90, box.south, box.west) < radius_mi
+    assert compute_distance_mi(lat, -90, box.north, box.east) < radius_mi
