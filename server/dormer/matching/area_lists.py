@@ -1,6 +1,5 @@
 """Reads All: every active listing in a set's area."""
 
-from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
@@ -24,7 +23,6 @@ PASSES_NARROWING = or_(~bindparam("is_narrowed", type_=Boolean), PASSES_FACT_FIL
 _listings = select_area_listings(
     Property.id, Property.listed_at, condition=PASSES_NARROWING
 ).subquery()
-_count_listings = select(func.count()).select_from(_listings)
 # One scan gives both the page and the count. Sorting and counting in SQL take one each.
 _select_keys = select(
     packed_columns.pack_column(func.uuid_send(_listings.c.id)),
@@ -46,10 +44,6 @@ _select_items = (
 
 def bind_narrowed_area(criteria: Criteria, is_narrowed: bool) -> dict[str, object]:
     return bind_area(criteria) | {"is_narrowed": is_narrowed}
-
-
-def count_area_listings(parameters: Mapping[str, object]) -> int:
-    return db.session.connection().execute(_count_listings, parameters).scalar_one()
 
 
 def list_area_listings(buyer_id: UUID, set_id: UUID, query: AreaQuery) -> AreaPage:

@@ -1,6 +1,6 @@
 """Loads the homes that pass a set's hard filters, and scores them."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from typing import Any, NamedTuple
@@ -8,7 +8,17 @@ from uuid import UUID
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import Boolean, ColumnElement, Row, Select, bindparam, case, func, select
+from sqlalchemy import (
+    Boolean,
+    ColumnElement,
+    Row,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    case,
+    func,
+    select,
+)
 
 from dormer.core.services import get_services
 from dormer.fit.scorer import NEUTRAL_FIT, NEUTRAL_VECTOR, VECTOR_SIZE
@@ -26,6 +36,13 @@ from dormer.triage.models import Triage, TriageState
 # A listing that is not encoded yet, or by a model of another size, scores as neutral.
 LISTING_VECTOR = case(
     (func.length(Property.fit_vector) == VECTOR_SIZE, Property.fit_vector), else_=NEUTRAL_VECTOR
+)
+CANDIDATE_COLUMNS: tuple[SQLColumnExpression[Any], ...] = (
+    Property.id,
+    Property.listed_at,
+    Property.feature_mask,
+    Property.price,
+    LISTING_VECTOR.label("vector"),
 )
 IS_NOT_DISMISSED = Property.id.not_in(
     select(Triage.property_id).where(
@@ -71,25 +88,28 @@ class ScoredHome(NamedTuple):
     is_lifted: bool = False
 
 
-def select_candidates(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
-    """Return a statement for load_candidates."""
+def pack_candidates(
+    columns: Sequence[SQLColumnExpression[Any]], *conditions: ColumnElement[bool]
+) -> list[ColumnElement[bytes]]:
+    """Return the aggregates for unpack_candidates. `columns` correspond to CANDIDATE_COLUMNS."""
+    property_id, listed_at, feature_mask, price, vector = columns
     pack_column = packed_columns.pack_column
-    return select(
-        pack_column(func.uuid_send(Property.id)),
-        pack_column(func.timestamptz_send(Property.listed_at)),
-        pack_column(func.int8send(Property.feature_mask)),
-        pack_column(func.int4send(Property.price)),
-        pack_column(LISTING_VECTOR).filter(bindparam("needs_vectors", type_=Boolean)),
-    ).where(*conditions)
+    return [
+        pack_column(func.uuid_send(property_id)).filter(*conditions),
+        pack_column(func.timestamptz_send(listed_at)).filter(*conditions),
+        pack_column(func.int8send(feature_mask)).filter(*conditions),
+        pack_column(func.int4send(price)).filter(*conditions),
+        pack_column(vector).filter(*conditions, bindparam("needs_vectors", type_=Boolean)),
+    ]
 
 
-def load_candidates(
-    statement: Select[*tuple[Any, ...]], parameters: Mapping[str, object], preference_vector: bytes
-) -> Candidates:
+def bind_preference_vector(preference_vector: bytes) -> dict[str, object]:
     """Load vectors, which are most of the bytes, only if `preference_vector` gives them weight."""
-    ids, listed_times, feature_masks, prices, vectors = packed_columns.fetch_packed_columns(
-        statement, {**parameters, "needs_vectors": preference_vector != NEUTRAL_VECTOR}
-    )
+    return {"needs_vectors": preference_vector != NEUTRAL_VECTOR}
+
+
+def unpack_candidates(values: Sequence[bytes]) -> Candidates:
+    ids, listed_times, feature_masks, prices, vectors = values
     return Candidates(
         ids=packed_columns.unpack_ids(ids),
         listed_times=packed_columns.unpack_integers(listed_times, 8),
@@ -97,6 +117,18 @@ def load_candidates(
         prices=packed_columns.unpack_integers(prices, 4),
         vectors=vectors,
     )
+
+
+def select_candidates(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    """Return a statement for load_candidates."""
+    return select(*pack_candidates(CANDIDATE_COLUMNS)).where(*conditions)
+
+
+def load_candidates(
+    statement: Select[*tuple[Any, ...]], parameters: Mapping[str, object], preference_vector: bytes
+) -> Candidates:
+    parameters = {**parameters, **bind_preference_vector(preference_vector)}
+    return unpack_candidates(packed_columns.fetch_packed_columns(statement, parameters))
 
 
 def get_current_vector(state: MatchState | Row[*tuple[Any, ...]], model_version: str) -> bytes:

@@ -39,7 +39,7 @@ from dormer.preferences.models import PreferenceSet
 # Learning has lifted a home if it put the home among this many first matches.
 LIFTED_TOP_COUNT = 10
 
-SELECT_CANDIDATES = select_candidates(IS_CANDIDATE, IS_NOT_DISMISSED)
+_select_candidates = select_candidates(IS_CANDIDATE, IS_NOT_DISMISSED)
 
 _acquire_rematch_lock = select(func.pg_advisory_xact_lock_shared(REMATCH_LOCK_KEY))
 _select_locked_state = (
@@ -155,7 +155,7 @@ def _rematch_set(preference_set: PreferenceSet, state: MatchState) -> list[Match
     state.matched_at = get_now()
     rated_homes = _load_rated_homes(preference_set.id)
     parameters = bind_criteria(preference_set) | {"buyer_id": preference_set.buyer_id}
-    candidates = load_candidates(SELECT_CANDIDATES, parameters, state.preference_vector)
+    candidates = load_candidates(_select_candidates, parameters, state.preference_vector)
     _update_learning(state, list(rated_homes.values()), candidates)
 
     parts = score_candidates(
