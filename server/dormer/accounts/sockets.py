@@ -7,19 +7,25 @@ from typing import cast
 from flask import Flask, request
 from flask_socketio import ConnectionRefusedError as SocketRefusedError
 from flask_socketio import join_room
-from sqlalchemy import Uuid, any_, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Uuid, exists, func, select, type_coerce
 from sqlalchemy.exc import SQLAlchemyError
 
 from dormer.accounts.models import LoginSession
 from dormer.accounts.sessions import find_session
 from dormer.accounts.socket_registry import close_sockets, session_ids_by_socket_id
+from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
 from dormer.core.events import get_user_room, socketio
 
 logger = logging.getLogger(__name__)
 
 REVOCATION_CHECK_INTERVAL_SECONDS = 1
+
+_connected = func.unnest(ID_ARRAY).table_valued("id").render_derived()
+# Returns few rows, however many sockets are open: the check runs between requests.
+_select_revoked_ids = select(type_coerce(_connected.c.id, Uuid)).where(
+    ~exists().where(LoginSession.id == _connected.c.id)
+)
 
 
 def _get_socket_id() -> str:
@@ -43,11 +49,11 @@ def unregister_socket(_reason: str) -> None:
 
 
 def close_revoked_sockets() -> None:
-    session_ids = set(session_ids_by_socket_id.copy().values())
-    if session_ids:
-        is_connected = LoginSession.id == any_(literal(list(session_ids), ARRAY(Uuid)))
-        existing_ids = set(db.session.scalars(select(LoginSession.id).where(is_connected)))
-        close_sockets(session_ids - existing_ids)
+    session_ids = list(session_ids_by_socket_id.values())
+    if not session_ids:
+        return
+    if revoked_ids := set(db.session.scalars(_select_revoked_ids, {"ids": session_ids})):
+        close_sockets(revoked_ids)
 
 
 def watch_revoked_sessions(app: Flask) -> None:
