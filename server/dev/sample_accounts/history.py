@@ -6,9 +6,9 @@ from uuid import UUID
 from dev.sample_accounts.people import SampleBuyer, SampleEvent
 from dormer.accounts.models import User
 from dormer.agents.access import require_client
+from dormer.agents.badges import clear_badge
 from dormer.agents.links import link_agent
 from dormer.agents.models import AgentLink, ClientBadge, LinkSource
-from dormer.agents.pipeline import clear_badge
 from dormer.agents.profiles import get_profile
 from dormer.agents.schemas import AgentLinkRequest
 from dormer.core.pagination import PageQuery

@@ -18,18 +18,25 @@ GRANTS_ACCESS = and_(
 )
 
 _select_link = select(AgentLink).where(AgentLink.buyer_id == bindparam("buyer_id"), GRANTS_ACCESS)
-_select_locked_link = _select_link.with_for_update(key_share=True).execution_options(
-    populate_existing=True
-)
+_lock_link = _select_link.with_only_columns(AgentLink.id).with_for_update(key_share=True)
+_reload_link = _select_link.execution_options(populate_existing=True)
 
 
 def find_active_link(buyer_id: UUID, *, lock: bool = False) -> AgentLink | None:
     """Return the link through which an agent may see `buyer_id`, if there is one.
 
-    Pass `lock=True` before writing anything for that agent. Unlinking then waits for this
-    transaction, and removes what it wrote.
+    Pass `lock=True` before writing anything for that agent. Unlinking or pausing then waits for
+    this transaction, and removes what it wrote.
     """
-    return db.session.scalar(_select_locked_link if lock else _select_link, {"buyer_id": buyer_id})
+    parameters = {"buyer_id": buyer_id}
+    if not lock:
+        return db.session.scalar(_select_link, parameters)
+    link_id = db.session.scalar(_lock_link, parameters)
+    if link_id is None:
+        return None
+    # A statement that waited for the lock still sees the agent's status from before the wait.
+    link = db.session.scalar(_reload_link, parameters)
+    return link if link and link.id == link_id else None
 
 
 def build_not_found_error(buyer_id: UUID) -> NotFoundError:

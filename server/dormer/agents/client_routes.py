@@ -1,7 +1,7 @@
 """An agent's view of their clients."""
 
 from dormer.accounts.guards import get_current_user
-from dormer.agents import pipeline
+from dormer.agents import badges, pipeline
 from dormer.agents.access import require_approved_agent, require_client
 from dormer.agents.models import AgentLink
 from dormer.agents.schemas import (
@@ -49,7 +49,8 @@ def get_client(path: ClientPath) -> Client:
 
 @router.delete("/clients/<buyerId>/badges/<badge>", guard=require_approved_agent)
 def clear_client_badge(path: ClientBadgePath) -> None:
-    pipeline.clear_badge(_require_link(path, lock=True), path.badge)
+    """Remove the badge, and mark the notifications that it stands for as read."""
+    badges.clear_badge(_require_link(path, lock=True), path.badge)
 
 
 @router.get("/clients/<buyerId>/activity", guard=require_approved_agent)

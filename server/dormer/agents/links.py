@@ -100,6 +100,9 @@ def link_agent(buyer: User, request: AgentLinkRequest) -> AgentLinkResponse:
         .returning(AgentLink.id)
     )
     if link_id:
+        # A status change in progress cannot see the new link, so wait for its outcome.
+        profile = select(AgentProfile.user_id).where(AgentProfile.user_id == agent.user_id)
+        db.session.execute(profile.with_for_update(read=True, key_share=True))
         _announce_lead(buyer)
     current_link = describe_current_link(buyer.id)
     if current_link.agent_id != agent.user_id:

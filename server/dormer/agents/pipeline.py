@@ -123,10 +123,6 @@ def describe_client(link: AgentLink) -> Client:
     return Client.model_validate(row)
 
 
-def clear_badge(link: AgentLink, badge: ClientBadge) -> None:
-    link.badges = [other_badge for other_badge in link.badges if other_badge != badge]
-
-
 def list_activity(link: AgentLink, query: PageQuery) -> ClientActivityPage:
     statement = select(ClientActivity).where(ClientActivity.link_id == link.id)
     rows, cursor = fetch_page(statement, query, [ClientActivity.sequence])

@@ -14,7 +14,6 @@ from dormer.agents.links import (
 )
 from dormer.agents.models import AgentLink, ClientActivity, LinkState
 from dormer.core.database import db
-from dormer.core.idempotency import IdempotencyRecord
 from dormer.core.services import get_now
 from dormer.deals.schemas import UnlinkEffects
 from dormer.deals.unlinking import close_link_deals, preview_unlink
@@ -65,12 +64,5 @@ def _end_link(link: AgentLink) -> None:
     # These quote the agent's messages, and open a thread that has ended.
     db.session.execute(
         delete(Notification).filter_by(user_id=link.buyer_id, ref_id=format_thread_id(link))
-    )
-    # A stored response would be returned to a repeated request without an access check.
-    db.session.execute(
-        delete(IdempotencyRecord).where(
-            IdempotencyRecord.user_id == link.agent_id,
-            IdempotencyRecord.response_body.contains(str(link.buyer_id)),
-        )
     )
     emit_link_event(link, has_access=False)

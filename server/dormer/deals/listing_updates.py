@@ -70,11 +70,14 @@ def _lock_agent_ids(property_ids: Collection[UUID]) -> dict[tuple[UUID, UUID], U
     """Return the agent who may see each open deal, by buyer id and property id."""
     agent_ids: dict[tuple[UUID, UUID], UUID] = {}
     for model in (Showing, Offer):
-        rows = db.session.execute(
+        statement = (
             select(model.buyer_id, model.property_id, AgentLink.agent_id)
             .join(AgentLink, and_(AgentLink.id == model.link_id, GRANTS_ACCESS))
             .where(model.property_id.in_(property_ids), model.state.in_(model.OPEN_STATES))
             .with_for_update(of=AgentLink, read=True)
         )
+        # Only a second run sees an agent who was paused while the first waited for the lock.
+        is_locked = db.session.execute(statement).first() is not None
+        rows = db.session.execute(statement).all() if is_locked else []
         agent_ids |= {(row.buyer_id, row.property_id): row.agent_id for row in rows}
     return agent_ids

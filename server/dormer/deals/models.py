@@ -16,6 +16,8 @@ class Deal(Base):
 
     __abstract__ = True
     OPEN_STATES: ClassVar[tuple[StrEnum, ...]]
+    # The state in which the buyer waits for the agent's first answer.
+    UNANSWERED_STATE: ClassVar[StrEnum]
 
     id: Mapped[PrimaryKey]
     buyer_id: Mapped[UserId] = mapped_column(index=True)

@@ -6,7 +6,8 @@ from sqlalchemy import or_, select
 
 from dormer.accounts.models import Role, User
 from dormer.agents.access import GRANTS_ACCESS, require_client
-from dormer.agents.models import AgentLink
+from dormer.agents.badges import clear_badge
+from dormer.agents.models import AgentLink, ClientBadge
 from dormer.core.database import db
 from dormer.core.errors import ConflictError, InvalidInputError
 from dormer.core.services import get_now
@@ -36,6 +37,7 @@ def review_letter(agent: User, letter_id: UUID, request: LetterTransitionRequest
         )
     letter.review_state = request.state
     letter.reviewed_at = get_now()
+    clear_badge(link, ClientBadge.LETTER)
     title = f"{agent.display_name} {request.state} your approval letter"
     body = letter.reject_reason or "It can back your offers."
     notify_counterpart(link, Role.AGENT, NotificationKind.LETTER, letter.buyer_id, title, body)

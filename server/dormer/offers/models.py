@@ -57,6 +57,7 @@ class Contingency(StrEnum):
 class Offer(Deal):
     __tablename__ = "offers"
     OPEN_STATES = (OfferState.DRAFT, OfferState.SUBMITTED, OfferState.REVIEWING, OfferState.SENT)
+    UNANSWERED_STATE = OfferState.SUBMITTED
 
     state: Mapped[OfferState]
     price: Mapped[int]

@@ -6,7 +6,8 @@ from sqlalchemy import select
 from dormer.accounts.models import Role, User
 from dormer.agents.access import find_active_link
 from dormer.agents.activity import record_client_activity
-from dormer.agents.models import ActivityKind, AgentLink
+from dormer.agents.badges import remove_badge_if_answered
+from dormer.agents.models import ActivityKind, AgentLink, ClientBadge
 from dormer.core.database import db
 from dormer.core.rate_limits import enforce_rate_limit
 from dormer.core.services import get_now
@@ -80,6 +81,8 @@ def transition_offer(actor: User, offer_id: UUID, request: OfferTransitionReques
         check_submission(offer, get_property(offer.property_id), actor, link)
         _share_draft(offer, link, actor)
     offer.set_state(request.state, actor.role)
+    if link and actor.role == Role.AGENT:
+        remove_badge_if_answered(link, ClientBadge.OFFERS, Offer)
     # The agent never saw a draft that was last saved before the link began.
     shared_link = link if offer.link_id else None
     if shared_link:

@@ -30,6 +30,7 @@ SHOWING_TRANSITIONS = TransitionTable(
 class Showing(Deal):
     __tablename__ = "showings"
     OPEN_STATES = (ShowingState.REQUESTED, ShowingState.CONFIRMED)
+    UNANSWERED_STATE = ShowingState.REQUESTED
 
     state: Mapped[ShowingState]
     slots: Mapped[list[datetime]] = mapped_column(ARRAY(DateTime(timezone=True)))

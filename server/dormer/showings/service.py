@@ -5,7 +5,8 @@ from sqlalchemy import select
 from dormer.accounts.models import Role, User
 from dormer.agents.access import find_active_link
 from dormer.agents.activity import record_client_activity
-from dormer.agents.models import ActivityKind, AgentLink
+from dormer.agents.badges import remove_badge_if_answered
+from dormer.agents.models import ActivityKind, AgentLink, ClientBadge
 from dormer.core.database import db
 from dormer.core.rate_limits import enforce_rate_limit
 from dormer.crm.events import queue_crm_event
@@ -70,6 +71,8 @@ def transition_showing(
     showing.set_state(request.state, actor.role)
     if request.state == ShowingState.CANCELLED:
         record_client_activity(actor.id, ActivityKind.SHOWING_CANCELLED, showing.property_id)
+    if link and actor.role == Role.AGENT:
+        remove_badge_if_answered(link, ClientBadge.SHOWINGS, Showing)
     _announce_state(showing, get_property(showing.property_id), link, actor)
     return get_showing(actor, showing.id)
 
