@@ -10,7 +10,7 @@ import {
 
 const ALERT_TIMEOUT_MS = 10_000;
 
-test('acceptance 5: the agent is alerted to a new max price and sees it in the change log', async ({
+test('check 5: the agent is alerted to a new max price and sees it in the change log', async ({
   openApp,
 }) => {
   const [buyer, agent] = await Promise.all([createBuyer('Ana Rivera'), createAgent()]);
@@ -37,9 +37,7 @@ test('acceptance 5: the agent is alerted to a new max price and sees it in the c
   await expect(agentPage.getByText('Ana Rivera changed their preferences').first()).toBeVisible();
 });
 
-test('acceptance 10: after unlinking, the agent loses the client everywhere', async ({
-  openApp,
-}) => {
+test('check 10: after unlinking, the agent loses the client everywhere', async ({ openApp }) => {
   const { buyer, agent } = await createLinkedPair();
   const agentPage = await openApp(agent, '/pipeline');
   const buyerPage = await openApp(buyer, '/agent-link');

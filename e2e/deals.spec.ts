@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -17,32 +16,8 @@ import {
   startUnreachableCrm,
   uploadLetter,
 } from './support/deals';
-import { createPortraitPhoto, measureImage } from './support/letterPhoto';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-function findText(page: Page, text: string) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-async function chooseDate(page: Page, label: string, date: string) {
-  await pressButton(page, label);
-  await page.locator('input[type=date]').fill(date);
-}
-
-async function fillLetter(page: Page) {
-  const buffer = await createPortraitPhoto(page);
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose photo');
-  await (await fileChooser).setFiles({ name: 'letter.jpg', mimeType: 'image/jpeg', buffer });
-  await expect(page.getByRole('button', { name: 'Open the letter' })).toBeVisible();
-  await page.getByLabel('Lender').fill('Lakeshore Bank');
-  await page.getByLabel('Approved amount').fill('$500k');
-  await chooseDate(page, 'Valid through', getDateAhead(60));
-  await pressButton(page, 'Save letter');
-}
+import { createPortraitPhoto, fillLetter, measureImage } from './support/letterPhoto';
+import { chooseDate, findText, pressButton } from './support/locators';
 
 test('check 6: the buyer sees the second slot once the agent confirms it', async ({ openApp }) => {
   const { buyer, agent } = await createLinkedPair();
@@ -89,7 +64,7 @@ test('check 7: a financed offer is blocked until a letter covers it', async ({ o
   await pressButton(page, 'Submit to agent');
   await expect(findText(page, 'Add an approval letter')).toBeVisible();
   await pressButton(page, 'Add letter');
-  await fillLetter(page);
+  await fillLetter(page, await createPortraitPhoto(page));
   await expect(findText(page, 'Covers this offer')).toBeVisible();
   await pressButton(page, 'Submit to agent');
 
@@ -103,7 +78,7 @@ test('a large portrait photo reaches the agent upright and within the limit', as
   const { buyer, agent } = await createLinkedPair();
   const page = await openApp(buyer, '/approval-letter');
 
-  await fillLetter(page);
+  await fillLetter(page, await createPortraitPhoto(page));
   await expect(findText(page, 'Uploaded')).toBeVisible();
 
   const params = { path: { buyerId: buyer.user.id } };

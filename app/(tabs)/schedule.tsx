@@ -1,1 +1,1 @@
-export { ScheduleScreen as default } from '@/features/showings/ScheduleScreen';
+export { ScheduleScreen as default } from '@/features/schedule/ScheduleScreen';

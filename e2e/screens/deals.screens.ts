@@ -39,7 +39,7 @@ function findClientPath(tab: string) {
             ({ state, buyerId }) =>
               state === 'confirmed' && !offers.some((offer) => offer.buyerId === buyerId),
           )
-        : offers.at(-1);
+        : (tab === 'showings' ? showings : offers).at(-1);
     return `/clients/${deal!.buyerId}?tab=${tab}`;
   };
 }
@@ -56,9 +56,18 @@ async function createAgentWithFailedDelivery() {
   return agent;
 }
 
+async function createBuyerWithAcceptedOffer() {
+  const { buyer, agent } = await createLinkedPair();
+  const params = { path: { offerId: (await startOffer(buyer)).id } };
+  await buyer.api.POST('/offers/{offerId}/transitions', { params, body: { state: 'submitted' } });
+  await agent.api.POST('/offers/{offerId}/transitions', { params, body: { state: 'accepted' } });
+  return buyer;
+}
+
 declareScreen({ name: 'activity-showings', account: 'buyer', path: '/activity?tab=showings' });
 declareScreen({ name: 'activity-offers', account: 'buyer', path: '/activity?tab=offers' });
 declareScreen({ name: 'schedule', account: 'agent', path: '/schedule' });
+declareScreen({ name: 'schedule-offers', account: 'agent', path: '/schedule?tab=offers' });
 
 declareScreen({
   name: 'showing-request',
@@ -100,6 +109,13 @@ declareScreen({
   account: 'agent',
   path: findDealPath('/offers', 'submitted'),
   states: ['loaded', 'longest'],
+});
+
+declareScreen({
+  name: 'offer-accepted',
+  account: createBuyerWithAcceptedOffer,
+  path: findDealPath('/offers', 'accepted'),
+  states: ['loaded'],
 });
 
 const letterStates = { dataRoutes: /approval-letter/, rewriteEmpty: () => ({ letter: null }) };

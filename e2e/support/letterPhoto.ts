@@ -1,4 +1,7 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { getDateAhead } from './deals';
+import { chooseDate, pressButton } from './locators';
 
 /** A JPEG APP1 segment whose only Exif tag is Orientation 6: rotate 90 degrees clockwise. */
 const PORTRAIT_SEGMENT = Buffer.from(
@@ -46,4 +49,16 @@ export function measureImage(page: Page, imageData: string) {
     const [red = 255] = context.getImageData(image.width / 2, 20, 1, 1).data;
     return { height: image.height, aspectRatio: image.width / image.height, hasDarkTop: red < 50 };
   }, `data:image/jpeg;base64,${imageData}`);
+}
+
+/** Fills in and saves the letter form: $500,000, valid for 60 days. */
+export async function fillLetter(page: Page, photo: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose photo');
+  await (await fileChooser).setFiles({ name: 'letter.jpg', mimeType: 'image/jpeg', buffer: photo });
+  await expect(page.getByRole('button', { name: 'Open the letter' })).toBeVisible();
+  await page.getByLabel('Lender').fill('Lakeshore Bank');
+  await page.getByLabel('Approved amount').fill('$500k');
+  await chooseDate(page, 'Valid through', getDateAhead(60));
+  await pressButton(page, 'Save letter');
 }

@@ -19,6 +19,7 @@ from dormer.messages.schemas import (
     ConductReportRequest,
     ConductReportResponse,
     Participant,
+    ReportedUser,
 )
 from dormer.messages.threads import get_counterpart_id, require_thread_link
 
@@ -68,7 +69,7 @@ def list_open_reports(query: PageQuery) -> ConductReportPage:
         ConductReportResponse(
             id=row.ConductReport.id,
             reporter=Participant.model_validate(row.reporter),
-            reported_user=Participant.model_validate(row.reported_user),
+            reported_user=ReportedUser.model_validate(row.reported_user),
             message_text=row.text,
             reason=row.ConductReport.reason,
             note=row.ConductReport.note,

@@ -96,10 +96,17 @@ class ThreadEvent(ResponseModel):
     thread_id: str
 
 
+class ReportedUser(Participant):
+    """With the details by which the operator contacts them."""
+
+    phone: str
+    email: str | None
+
+
 class ConductReportResponse(ResponseModel):
     id: UUID
     reporter: Participant
-    reported_user: Participant
+    reported_user: ReportedUser
     message_text: str | None
     reason: ConductReason
     note: str

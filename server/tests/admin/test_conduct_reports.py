@@ -26,3 +26,10 @@ def test_resolution_is_recorded_with_its_note(operator_client, report_id):
 
     [action] = operator_client.get("/admin/actions").json["items"]
     assert (action["subjectName"], action["note"]) == ("Colin Brandt", "Warned")
+
+
+def test_report_has_the_phone_of_the_reported_user_only(operator_client, report_id):
+    [report] = operator_client.get("/admin/conduct-reports").json["items"]
+
+    assert report["reportedUser"]["phone"].startswith("+1")
+    assert "phone" not in report["reporter"]

@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPage, device, emitSocketEvent, renderRoute, stubApi } from '../../../test';
-import { createHome, createOffer, createShowing } from '../../../test/dealFactories';
+import { createHome, createLetter, createOffer, createShowing } from '../../../test/dealFactories';
 
 test('a request says whose turn it is', async () => {
   stubApi('get', '/showings', createPage([createShowing()]));
@@ -49,4 +49,14 @@ test('a listed showing opens offline', async () => {
   await userEvent.press(card);
 
   expect(await screen.findByText('Bring the keys')).toBeOnTheScreen();
+});
+
+test('the Offers tab shows the state of the approval letter', async () => {
+  stubApi('get', '/approval-letter/summary', { letter: createLetter({ state: 'verified' }) });
+
+  await renderRoute('/activity?tab=offers');
+
+  expect(
+    await screen.findByRole('button', { name: /Approval letter.*Verified/ }),
+  ).toBeOnTheScreen();
 });

@@ -1,17 +1,16 @@
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
 
+import { appendCount } from '@/features/deals/counts';
+import { LetterRow } from '@/features/letters/LetterRow';
 import { OfferList } from '@/features/offers/OfferList';
 import { useOffersQuery } from '@/features/offers/queries';
 import { isOfferOpen } from '@/features/offers/status';
 import { useShowingsQuery } from '@/features/showings/queries';
 import { ShowingList } from '@/features/showings/ShowingList';
 import { isShowingOpen } from '@/features/showings/status';
-import { Button, EmptyState, Screen, SegmentedControl } from '@/ui';
-
-function appendCount(label: string, count: number): string {
-  return count > 0 ? `${label} · ${count}` : label;
-}
+import { EmptyState, GroupedList, Screen, SegmentedControl } from '@/ui';
 
 export function ActivityScreen() {
   const { t } = useLingui();
@@ -24,20 +23,7 @@ export function ActivityScreen() {
   const browseAction = { label: t`Browse homes`, onPress: () => router.navigate('/home') };
 
   return (
-    <Screen
-      title={t`Activity`}
-      actions={
-        <Button
-          label={t`Letter`}
-          accessibilityLabel={t`Approval letter`}
-          icon="document-text-outline"
-          variant="secondary"
-          size="small"
-          className="mr-1"
-          onPress={() => router.push('/approval-letter')}
-        />
-      }
-    >
+    <Screen title={t`Activity`}>
       <SegmentedControl
         className="mx-4 mb-2 mt-1"
         value={tab}
@@ -52,6 +38,13 @@ export function ActivityScreen() {
       />
       {tab === 'offers' ? (
         <OfferList
+          header={
+            <View className="pb-5">
+              <GroupedList>
+                <LetterRow />
+              </GroupedList>
+            </View>
+          }
           empty={
             <EmptyState
               icon="pricetag-outline"

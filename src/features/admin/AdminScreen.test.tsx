@@ -93,7 +93,13 @@ test('a reported message is closed with a note', async () => {
   const report = {
     id: 'report-1',
     reporter: { id: 'buyer-1', role: 'buyer', displayName: 'Ana Rivera' },
-    reportedUser: { id: 'agent-1', role: 'agent', displayName: 'Theo Marsh' },
+    reportedUser: {
+      id: 'agent-1',
+      role: 'agent',
+      displayName: 'Theo Marsh',
+      phone: agent.phone,
+      email: null,
+    },
     messageText: 'Wire me the deposit',
     reason: 'scam',
     note: '',

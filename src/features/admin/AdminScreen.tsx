@@ -2,6 +2,7 @@ import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { appendCount } from '@/features/deals/counts';
 import { PillTabs, Screen } from '@/ui';
 
 import { AgentsTab } from './AgentsTab';
@@ -32,7 +33,7 @@ export function AdminScreen() {
       <PillTabs
         options={TABS.map(({ name, label }) => ({
           value: name,
-          label: [t(label), counts?.[name]].filter(Boolean).join(' · '),
+          label: appendCount(t(label), counts?.[name]),
         }))}
         value={tab.name}
         onChange={(name) => router.setParams({ tab: name, agentName: undefined })}

@@ -4,18 +4,19 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
+import { ReasonSheet, type ReasonRequest } from '@/features/reason-sheet/ReasonSheet';
 import { EmptyState, PagedList, SearchField, SegmentedControl, useSearchText } from '@/ui';
 
 import { AgentReviewCard } from './AgentReviewCard';
-import { NoteSheet, type NoteRequest } from './NoteSheet';
 import { useAgentsQuery } from './queries';
+import { ReviewCardSkeletons } from './ReviewCardSkeletons';
 
 export function AgentsTab() {
   const { t } = useLingui();
   const { agentName } = useLocalSearchParams<{ agentName?: string }>();
   const [status, setStatus] = useState<Schemas['AgentStatus']>(agentName ? 'approved' : 'pending');
   const { searchText, setSearchText, search } = useSearchText(agentName);
-  const [noteRequest, setNoteRequest] = useState<NoteRequest | null>(null);
+  const [reasonRequest, setReasonRequest] = useState<ReasonRequest | null>(null);
   const isSearchable = status !== 'pending';
   const agentsQuery = useAgentsQuery(status, isSearchable ? search : '');
 
@@ -42,17 +43,23 @@ export function AgentsTab() {
       <PagedList
         key={status}
         query={agentsQuery}
+        skeleton={<ReviewCardSkeletons />}
         keyExtractor={(agent) => agent.userId}
         // The key keeps one agent's pending action from showing on a recycled card.
         renderItem={({ item }) => (
-          <AgentReviewCard key={item.userId} agent={item} onRequestNote={setNoteRequest} />
+          <AgentReviewCard key={item.userId} agent={item} onRequestReason={setReasonRequest} />
         )}
         empty={
           isSearchable ? (
             <EmptyState
               icon="people-outline"
               tone="neutral"
-              title={search ? t`No agent matches “${search}”` : t`No agents here`}
+              title={search ? t`No agent matches “${search}”` : t`No agents here yet`}
+              message={
+                search
+                  ? t`Try part of the name, or look under the other status.`
+                  : t`Agents appear here once you decide on their license.`
+              }
             />
           ) : (
             <EmptyState
@@ -64,7 +71,9 @@ export function AgentsTab() {
           )
         }
       />
-      {noteRequest && <NoteSheet request={noteRequest} onClosed={() => setNoteRequest(null)} />}
+      {reasonRequest && (
+        <ReasonSheet request={reasonRequest} onClosed={() => setReasonRequest(null)} />
+      )}
     </>
   );
 }

@@ -73,7 +73,7 @@ export function ListingReviewCard({ item }: { item: Schemas['ModerationItem'] })
             key={id}
             icon="flag"
             title={t(reportReasonLabels[reason])}
-            detail={[note && `“${note}”`, formatRelativeTime(at)].filter(Boolean).join(' · ')}
+            detail={[formatRelativeTime(at), note && `“${note}”`].filter(Boolean).join(' · ')}
           />
         ))}
         {earlierCount > 0 && (
@@ -81,15 +81,15 @@ export function ListingReviewCard({ item }: { item: Schemas['ModerationItem'] })
             {plural(earlierCount, { one: 'And # earlier report', other: 'And # earlier reports' })}
           </Text>
         )}
-        <View className="flex-row gap-2 pt-1">
+        <View className="flex-row flex-wrap gap-2 pt-1">
           {actions.map((action) => (
             <Button
               key={action}
               label={t(actionTexts[action].label)}
-              variant={action === 'hide' ? 'danger' : 'secondary'}
+              variant={action === 'hide' ? 'secondary' : 'tinted'}
               size="small"
               loading={isPending && variables === action}
-              className="flex-1"
+              className="grow"
               onPress={() => applyAction(action)}
             />
           ))}

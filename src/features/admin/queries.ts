@@ -14,6 +14,8 @@ import { showErrorToast } from '@/ui';
 
 export type AdminAgent = Schemas['AdminAgent'];
 
+export const MAX_NOTE_LENGTH = 300;
+
 export const errorMessages: ErrorMessages = {
   license_changed: msg`This agent just changed their license. Check the new one.`,
 };

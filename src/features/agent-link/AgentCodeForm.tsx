@@ -10,9 +10,14 @@ import { errorMessages, useCodeLookupMutation } from './queries';
 
 const AGENT_CODE_LENGTH = 8;
 
-export function AgentCodeForm({ onFound }: { onFound: (candidate: LinkCandidate) => void }) {
+interface AgentCodeFormProps {
+  initialCode?: string;
+  onFound: (candidate: LinkCandidate) => void;
+}
+
+export function AgentCodeForm({ initialCode = '', onFound }: AgentCodeFormProps) {
   const { t } = useLingui();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialCode);
   const [error, setError] = useState<string>();
   const lookUpCode = useCodeLookupMutation();
 

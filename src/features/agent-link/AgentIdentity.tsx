@@ -1,9 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Avatar, Badge, Icon, Text } from '@/ui';
 
 import type { AgentSummary } from './queries';
+
+/** In a narrower window, a long name has no room beside the avatar and would break mid-word. */
+const MIN_ROW_WIDTH = 360;
 
 interface AgentIdentityProps {
   agent: AgentSummary;
@@ -13,17 +16,19 @@ interface AgentIdentityProps {
 export function AgentIdentity({ agent, isVerified = true }: AgentIdentityProps) {
   const { t } = useLingui();
   const { licenseState, licenseNo } = agent;
+  const { width, fontScale } = useWindowDimensions();
+  const isRow = width / fontScale >= MIN_ROW_WIDTH;
   return (
-    <View className="flex-row items-center gap-3.5">
-      <Avatar name={agent.displayName} size={64} />
-      <View className="flex-1 gap-0.5">
+    <View className={isRow ? 'flex-row items-center gap-3.5' : 'gap-2'}>
+      <Avatar name={agent.displayName} size={isRow ? 64 : 44} />
+      <View className={`gap-0.5 ${isRow ? 'flex-1' : ''}`}>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="title3" numberOfLines={2} className="shrink">
+          <Text variant="title3" className="shrink">
             {agent.displayName}
           </Text>
           {agent.premium && <Badge label={t`Premium`} tone="warning" icon="star" />}
         </View>
-        <Text variant="subhead" color="secondary" numberOfLines={2}>
+        <Text variant="subhead" color="secondary">
           {agent.brokerage}
         </Text>
         {isVerified && (

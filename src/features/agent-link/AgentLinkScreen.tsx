@@ -11,10 +11,13 @@ import { LinkedAgent } from './LinkedAgent';
 import { PremiumAgents } from './PremiumAgents';
 import { useAgentLinkQuery } from './queries';
 
-/** With `returnTo=back`, linking returns to the form that the screen was pushed over. */
+/**
+ * With `returnTo=back`, linking returns to the form that the screen was pushed over. `code` comes
+ * from an agent's invitation link, and fills the code field.
+ */
 export function AgentLinkScreen() {
   const { t } = useLingui();
-  const { returnTo } = useLocalSearchParams<{ returnTo?: string }>();
+  const { returnTo, code } = useLocalSearchParams<{ returnTo?: string; code?: string }>();
   const linkQuery = useAgentLinkQuery();
   const [candidate, setCandidate] = useState<LinkCandidate | null>(null);
 
@@ -34,7 +37,7 @@ export function AgentLinkScreen() {
               <Text color="secondary">
                 {t`An agent books your showings, takes your offers to the seller and answers your questions here in Dormer.`}
               </Text>
-              <AgentCodeForm onFound={setCandidate} />
+              <AgentCodeForm key={code} initialCode={code} onFound={setCandidate} />
               <PremiumAgents onChoose={setCandidate} />
             </View>
           )

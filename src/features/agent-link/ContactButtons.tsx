@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { Linking } from 'react-native';
 
-import { formatPhone } from '@/lib';
-import { IconButton, showToast } from '@/ui';
+import { IconButton } from '@/ui';
+
+import { openDialer, openMailComposer } from './contact';
 
 interface ContactButtonsProps {
   name: string;
@@ -10,15 +10,8 @@ interface ContactButtonsProps {
   email: string | null;
 }
 
-/** Opens the dialer or the mail app. A device without one is shown the number or address. */
 export function ContactButtons({ name, phone, email }: ContactButtonsProps) {
   const { t } = useLingui();
-
-  function openContact(url: string, contact: string) {
-    Linking.openURL(url).catch(() =>
-      showToast({ message: t`You can reach ${name} at ${contact}`, tone: 'neutral' }),
-    );
-  }
 
   return (
     <>
@@ -26,16 +19,14 @@ export function ContactButtons({ name, phone, email }: ContactButtonsProps) {
         icon="call-outline"
         label={t`Call ${name}`}
         variant="surface"
-        onPress={() => openContact(`tel:${phone}`, formatPhone(phone))}
+        onPress={() => openDialer(name, phone)}
       />
       {email ? (
         <IconButton
           icon="mail-outline"
           label={t`Email ${name}`}
           variant="surface"
-          onPress={() =>
-            openContact(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`, email)
-          }
+          onPress={() => openMailComposer(name, email)}
         />
       ) : null}
     </>

@@ -30,11 +30,11 @@ export function LinkedAgent({ link }: { link: AgentLink }) {
       <Card className="gap-4">
         <AgentIdentity agent={agent} isVerified={!isPaused} />
         {!isPaused && (
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row flex-wrap items-center gap-2">
             <Button
               label={t`Message`}
               icon="chatbubble-outline"
-              className="flex-1"
+              className="grow"
               onPress={() => openThread()}
             />
             <ContactButtons name={agent.displayName} phone={agent.phone} email={agent.email} />

@@ -10,13 +10,13 @@ function describeEffects(effects: Schemas['UnlinkEffects']): string[] {
   return [
     openShowingCount > 0 &&
       plural(openShowingCount, {
-        one: '# open showing is canceled.',
-        other: '# open showings are canceled.',
+        one: '# open showing will be canceled.',
+        other: '# open showings will be canceled.',
       }),
     openOfferCount > 0 &&
       plural(openOfferCount, {
-        one: '# submitted offer is withdrawn.',
-        other: '# submitted offers are withdrawn.',
+        one: '# submitted offer will be withdrawn.',
+        other: '# submitted offers will be withdrawn.',
       }),
     effects.resetsLetterVerification && t`Your approval letter will need verifying again.`,
     t`Your conversation ends, and they lose access to your sets, saved homes and letter.`,

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { setStringAsync } from 'expo-clipboard';
+import { createURL } from 'expo-linking';
 import { View } from 'react-native';
 
 import { getDevice } from '@/device';
@@ -18,9 +19,10 @@ export function AgentCodeCard() {
     showToast({ message: t`Code copied` });
   }
 
-  function shareCode() {
+  function shareCode(code: string) {
+    const url = createURL('agent-link', { queryParams: { code } });
     void getDevice().shareText(
-      t`Let’s find your home together on Dormer. In the app, open Profile, then Your agent, and enter my code: ${agentCode}`,
+      t`Let’s find your home together on Dormer. Once you have the app, open ${url} or enter my code under Profile, Your agent: ${code}`,
     );
   }
 
@@ -41,13 +43,13 @@ export function AgentCodeCard() {
           {agentCode}
         </Text>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={t`Copy`}
           icon="copy-outline"
           variant="translucent"
           size="small"
-          className="flex-1"
+          className="grow"
           onPress={() => copyCode(agentCode)}
         />
         <Button
@@ -55,8 +57,8 @@ export function AgentCodeCard() {
           icon="share-outline"
           variant="light"
           size="small"
-          className="flex-1"
-          onPress={shareCode}
+          className="grow"
+          onPress={() => shareCode(agentCode)}
         />
       </View>
     </View>

@@ -1,84 +1,29 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useLingui } from '@lingui/react/macro';
-import { router } from 'expo-router';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { applyErrorToForm } from '@/api';
 import { IconIntro } from '@/features/auth/FormIntro';
 import {
   ActionBar,
   Button,
-  confirmAction,
   FormScreen,
   FormTextField,
-  navigateBack,
   Notice,
   PlaceholderScreen,
-  showToast,
-  useDiscardGuard,
+  useIsLargeText,
 } from '@/ui';
 
 import { AccountButton } from './AccountButton';
-import {
-  createProfileSchema,
-  errorMessages,
-  MAX_BROKERAGE_LENGTH,
-  MAX_LICENSE_NO_LENGTH,
-  type ProfileValues,
-} from './profileForm';
-import { useAgentProfileQuery, useSaveAgentProfileMutation, type AgentProfile } from './queries';
+import { MAX_BROKERAGE_LENGTH, MAX_LICENSE_NO_LENGTH } from './profileForm';
+import { useAgentProfileQuery, type AgentProfile } from './queries';
 import { ServiceAreaField } from './ServiceAreaField';
-
-function changesApprovedLicense(profile: AgentProfile | null, values: ProfileValues): boolean {
-  return (
-    profile?.status === 'approved' &&
-    (profile.licenseNo !== values.licenseNo || profile.licenseState !== values.licenseState)
-  );
-}
-
-function useProfileForm(profile: AgentProfile | null) {
-  const { t } = useLingui();
-  const saveProfile = useSaveAgentProfileMutation();
-  const form = useForm<ProfileValues>({
-    resolver: zodResolver(createProfileSchema()),
-    defaultValues: {
-      licenseNo: profile?.licenseNo ?? '',
-      licenseState: profile?.licenseState ?? '',
-      brokerage: profile?.brokerage ?? '',
-      serviceZips: profile?.serviceZips ?? [],
-    },
-  });
-  const { allowLeave } = useDiscardGuard(form.formState.isDirty);
-
-  function confirmLicenseChange() {
-    return confirmAction({
-      title: t`Change your license?`,
-      message: t`We check every new license. Until it’s approved, you can’t see or message your clients. They stay linked to you.`,
-      confirmLabel: t`Send for review`,
-    });
-  }
-
-  const submit = form.handleSubmit(async (values) => {
-    if (changesApprovedLicense(profile, values) && !(await confirmLicenseChange())) return;
-    try {
-      const { status } = await saveProfile.mutateAsync(values);
-      allowLeave();
-      if (status !== 'approved') return router.dismissTo('/agent-status');
-      showToast({ message: t`Details saved` });
-      navigateBack('/settings');
-    } catch (error) {
-      applyErrorToForm(error, form, errorMessages);
-    }
-  });
-
-  return { form, submit, isSaving: saveProfile.isPending };
-}
+import { useProfileForm } from './useProfileForm';
 
 function ProfileForm({ profile }: { profile: AgentProfile | null }) {
   const { t } = useLingui();
   const { form, submit, isSaving } = useProfileForm(profile);
   const { control } = form;
+  const isLargeText = useIsLargeText();
   const isReviewRequest = !profile || profile.status === 'rejected';
 
   return (
@@ -112,7 +57,7 @@ function ProfileForm({ profile }: { profile: AgentProfile | null }) {
           className="mb-4"
         />
       ) : null}
-      <View className="flex-row gap-3">
+      <View className={isLargeText ? 'gap-2' : 'flex-row gap-3'}>
         <FormTextField
           control={control}
           name="licenseNo"
@@ -122,7 +67,7 @@ function ProfileForm({ profile }: { profile: AgentProfile | null }) {
           maxLength={MAX_LICENSE_NO_LENGTH}
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('licenseState')}
-          className="flex-[5]"
+          className={isLargeText ? '' : 'flex-[5]'}
         />
         <FormTextField
           control={control}
@@ -134,7 +79,7 @@ function ProfileForm({ profile }: { profile: AgentProfile | null }) {
           maxLength={2}
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('brokerage')}
-          className="flex-[2]"
+          className={isLargeText ? '' : 'flex-[2]'}
         />
       </View>
       <FormTextField

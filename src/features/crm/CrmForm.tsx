@@ -25,6 +25,10 @@ import {
 import { crmErrorMessages, eventStyles } from './labels';
 import { useSaveConnectionMutation } from './queries';
 
+/** Leaves room for the scheme, which the form adds, within the server's 2,000. */
+const MAX_URL_LENGTH = 1990;
+const MAX_SECRET_LENGTH = 200;
+
 function createConnectionSchema(hasStoredSecret: boolean) {
   return z.object({
     crmUrl: z
@@ -113,7 +117,9 @@ export function CrmForm({ storedUrl }: { storedUrl: string | null }) {
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}
-        maxLength={1990}
+        maxLength={MAX_URL_LENGTH}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('crmSecret')}
       />
       <FormTextField
         control={control}
@@ -126,7 +132,7 @@ export function CrmForm({ storedUrl }: { storedUrl: string | null }) {
         }
         secureTextEntry
         autoComplete="off"
-        maxLength={200}
+        maxLength={MAX_SECRET_LENGTH}
       />
       <Button
         label={t`Generate and copy a secret`}

@@ -2,8 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import { DealPlaceholder } from '@/features/deals/DealDetail';
-import { Button, confirmAction, EmptyState, PagedList, Screen, showErrorToast, Text } from '@/ui';
+import {
+  Button,
+  confirmAction,
+  EmptyState,
+  PagedList,
+  PlaceholderScreen,
+  Screen,
+  showErrorToast,
+  Text,
+} from '@/ui';
 
 import { ConnectionCard } from './ConnectionCard';
 import { CrmForm } from './CrmForm';
@@ -21,7 +29,7 @@ export function CrmScreen() {
   const query = useCrmConnectionQuery();
   const connection = query.data;
 
-  if (!connection) return <DealPlaceholder title={t`Your CRM`} query={query} />;
+  if (!connection) return <PlaceholderScreen title={t`Your CRM`} query={query} />;
   if (!connection.crmUrl || isEditing) return <CrmForm storedUrl={connection.crmUrl} />;
   return <DeliveryLog connection={connection} />;
 }

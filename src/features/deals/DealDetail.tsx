@@ -2,61 +2,25 @@ import { useLingui } from '@lingui/react/macro';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { hasErrorStatus } from '@/api';
 import { useOpenThread } from '@/features/messages';
+import { useMarkNotificationsRead } from '@/features/notifications';
 import { PropertyRow } from '@/features/property-card';
 import { useCurrentUser } from '@/session';
 import {
   Badge,
   Card,
-  EmptyState,
   IconButton,
-  PlaceholderScreen,
   Screen,
   ScrollBody,
   Section,
-  Skeleton,
   Text,
   Timeline,
   type TimelineStep,
 } from '@/ui';
 
 import { AvailabilityNotice } from './AvailabilityNotice';
-import { NextStepLine } from './DealCard';
+import { NextStepLine } from './NextStepLine';
 import type { Deal, NextStep, StatusStyle } from './types';
-
-interface DealPlaceholderProps {
-  title: string;
-  query: { error: unknown; refetch: () => unknown };
-}
-
-/** The screen of a showing, an offer or their forms while it loads or cannot. */
-export function DealPlaceholder({ title, query }: DealPlaceholderProps) {
-  const { t } = useLingui();
-  if (hasErrorStatus(query.error, 403, 404)) {
-    return (
-      <Screen title={title}>
-        <ScrollBody>
-          <EmptyState
-            icon="eye-off-outline"
-            tone="neutral"
-            title={t`No longer available`}
-            message={t`It was removed, or it isn’t shared with you anymore.`}
-          />
-        </ScrollBody>
-      </Screen>
-    );
-  }
-
-  const skeleton = (
-    <View className="gap-4">
-      <Skeleton className="h-36 rounded-lg" />
-      <Skeleton className="h-28 rounded-lg" />
-      <Skeleton className="h-52 rounded-lg" />
-    </View>
-  );
-  return <PlaceholderScreen title={title} query={query} skeleton={skeleton} />;
-}
 
 interface DealDetailProps extends PropsWithChildren {
   deal: Deal;
@@ -76,6 +40,7 @@ export function DealDetail(props: DealDetailProps) {
   const isAgent = useCurrentUser().role === 'agent';
   const { buyerName, agentName } = deal;
   const agentLine = agentName ? t`With ${agentName}` : undefined;
+  useMarkNotificationsRead(deal.id);
 
   return (
     <Screen
@@ -101,7 +66,6 @@ export function DealDetail(props: DealDetailProps) {
           </Card>
           <PropertyRow property={deal.property} buyerId={isAgent ? deal.buyerId : undefined} />
         </View>
-        {children}
         {deal.note ? (
           <Section title={isAgent ? t`Client’s note` : t`Your note`}>
             <Card>
@@ -111,6 +75,7 @@ export function DealDetail(props: DealDetailProps) {
             </Card>
           </Section>
         ) : null}
+        {children}
         <Section title={t`Progress`}>
           <Card>
             <Timeline steps={steps} />

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Page, usePagedQuery } from '@/api';
 import { PagedList, Text } from '@/ui';
 
-import { DealCardSkeletons } from './DealCard';
+import { DealCardSkeletons } from './DealSkeletons';
 import type { Deal } from './types';
 
 interface GroupedDealListProps<Item extends Deal> {
@@ -12,6 +12,7 @@ interface GroupedDealListProps<Item extends Deal> {
   deals: readonly Item[];
   getHeading: (deal: Item) => string;
   renderDeal: (deal: Item) => ReactElement;
+  header?: ReactElement;
   empty: ReactNode;
 }
 
@@ -20,6 +21,7 @@ export function GroupedDealList<Item extends Deal>({
   deals,
   getHeading,
   renderDeal,
+  header,
   empty,
 }: GroupedDealListProps<Item>) {
   const headings = deals.map(getHeading);
@@ -43,6 +45,7 @@ export function GroupedDealList<Item extends Deal>({
           {renderDeal(item)}
         </>
       )}
+      ListHeaderComponent={header}
       skeleton={<DealCardSkeletons />}
       empty={empty}
     />

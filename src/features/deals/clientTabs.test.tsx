@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { createPage, createProblem, emitSocketEvent, renderRoute, stubApi } from '../../../test';
@@ -37,7 +37,9 @@ test('the Offers tab asks the agent to review a submitted offer', async () => {
 
 test('a verified letter shows as verified', async () => {
   const letter = stubLetter();
-  stubApi('post', '/approval-letters/{letterId}/transitions', { ...letter, state: 'verified' });
+  stubApi('post', '/approval-letters/{letterId}/transitions', () =>
+    stubLetter({ ...letter, state: 'verified' }),
+  );
   await openTab('letter');
 
   await pressButton('Review letter');
@@ -52,7 +54,7 @@ test('a rejection carries its reason', async () => {
 
   await pressButton('Review letter');
   await pressButton('Reject');
-  await pressButton('The photo is hard to read');
+  await userEvent.press(screen.getByRole('checkbox', { name: 'The photo is hard to read' }));
   await pressButton('Reject letter');
 
   await waitFor(() => expect(requests[0]?.body.rejectReason).toBe('The photo is hard to read'));
@@ -64,7 +66,7 @@ test('after a rejection, the sheet closes before the viewer that presents it', a
   await openTab('letter');
   await pressButton('Review letter');
   await pressButton('Reject');
-  await pressButton('The photo is hard to read');
+  await userEvent.press(screen.getByRole('checkbox', { name: 'The photo is hard to read' }));
 
   await pressButton('Reject letter');
 
@@ -89,4 +91,16 @@ test('a letter that changes while it is open is not verified unseen', async () =
 
   expect(await screen.findByText(/changed this letter after you opened it/)).toBeOnTheScreen();
   expect(requests[0]?.params.letterId).toBe(openedLetter.id);
+});
+
+test('a client without a letter can be asked for one', async () => {
+  stubApi('get', '/clients/{buyerId}/approval-letter/summary', { letter: null });
+  const requests = stubApi('get', '/threads/{threadId}/messages', createProblem(500, 'unused'));
+  await openTab('letter');
+
+  await pressButton('Ask for one');
+
+  await waitFor(() =>
+    expect(requests[0]?.params.threadId).toMatch(new RegExp(`^${client.buyerId}_`)),
+  );
 });

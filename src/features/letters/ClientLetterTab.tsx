@@ -2,9 +2,10 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useOpenThread } from '@/features/messages';
 import { Button, EmptyState, QueryView, ScrollBody } from '@/ui';
 
-import { LetterFacts, LetterSkeleton, StoredLetterImage } from './LetterDetails';
+import { LetterFacts, LetterSkeleton } from './LetterFacts';
 import { LetterReview } from './LetterReview';
 import { LetterViewer } from './LetterViewer';
 import {
@@ -13,10 +14,12 @@ import {
   type Letter,
   type LetterSummary,
 } from './queries';
+import { StoredLetterImage } from './StoredLetterImage';
 
 export function ClientLetterTab({ buyerId }: { buyerId: string }) {
   const { t } = useLingui();
   const query = useApprovalLetterQuery(buyerId);
+  const openThread = useOpenThread();
 
   return (
     <ScrollBody>
@@ -28,7 +31,8 @@ export function ClientLetterTab({ buyerId }: { buyerId: string }) {
             <EmptyState
               icon="document-text-outline"
               title={t`No approval letter yet`}
-              message={t`This client needs one before submitting a financed offer.`}
+              message={t`This client needs one before submitting a financed offer. They add it from their Profile.`}
+              action={{ label: t`Ask for one`, onPress: () => openThread(buyerId) }}
             />
           )
         }

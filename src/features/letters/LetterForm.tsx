@@ -107,6 +107,8 @@ export function LetterForm({ letter, returnsAfterSaving }: LetterFormProps) {
         label={t`Lender`}
         autoCapitalize="words"
         maxLength={100}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('amount')}
       />
       <FormMoneyField control={control} name="amount" label={t`Approved amount`} />
       <FormDateField

@@ -69,7 +69,7 @@ export function LetterPhotoField({ imageData, onChange }: LetterPhotoFieldProps)
               <IconCircle name="document-text-outline" size={56} />
               <Text variant="title3" className="text-center">{t`Add your lender’s letter`}</Text>
               <Text variant="subhead" color="secondary" className="text-center">
-                {t`It shows your agent what you’re approved to borrow. Have a PDF? Take a screenshot.`}
+                {t`It’s the pre-approval that says how much you can borrow. Have a PDF? Take a screenshot.`}
               </Text>
             </>
           )}

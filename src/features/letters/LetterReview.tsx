@@ -1,21 +1,38 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { getErrorMessage, hasErrorStatus, type Schemas } from '@/api';
+import { ReasonSheet, type ReasonRequest } from '@/features/reason-sheet/ReasonSheet';
 import { formatDate, formatPrice } from '@/lib';
-import {
-  ActionBar,
-  Button,
-  Chip,
-  ChipRow,
-  Sheet,
-  showErrorToast,
-  showToast,
-  TextField,
-} from '@/ui';
+import { ActionBar, Button, showErrorToast, showToast, Text } from '@/ui';
 
 import { letterErrorMessages } from './labels';
 import { useReviewLetterMutation, type Letter } from './queries';
+
+const MAX_REASON_LENGTH = 500;
+/** The question must leave room for the letter that it is about. */
+const MAX_QUESTION_FONT_SCALE = 1.3;
+
+function ReviewQuestion({ letter }: { letter: Letter }) {
+  const { t } = useLingui();
+  const date = formatDate(letter.expiresOn);
+  const textProps = { maxFontSizeMultiplier: MAX_QUESTION_FONT_SCALE };
+  return (
+    <View accessible className="gap-0.5 border-t border-border bg-surface px-4 py-3">
+      <Text variant="subhead" weight="semibold" color="accentText" {...textProps}>
+        {t`Does the letter show all of this?`}
+      </Text>
+      <Text variant="title2" {...textProps}>
+        {formatPrice(letter.amount)}
+      </Text>
+      <Text variant="callout" numberOfLines={2} {...textProps}>
+        {letter.lender}
+      </Text>
+      <Text variant="callout" {...textProps}>{t`Valid through ${date}`}</Text>
+    </View>
+  );
+}
 
 interface LetterReviewProps {
   /** The letter as it was opened. The server refuses the review if it has changed since. */
@@ -27,76 +44,62 @@ export function LetterReview({ letter, onDone }: LetterReviewProps) {
   const { t } = useLingui();
   const mutation = useReviewLetterMutation(letter);
   const [isRejecting, setIsRejecting] = useState(false);
-  const [isFinished, setIsFinished] = useState(false);
-  const [reason, setReason] = useState('');
-  const { lender } = letter;
-  const [amount, date] = [formatPrice(letter.amount), formatDate(letter.expiresOn)];
-  const errorMessage = mutation.error
-    ? getErrorMessage(mutation.error, letterErrorMessages)
-    : undefined;
+  const [verifyError, setVerifyError] = useState<string>();
 
+  /** Resolves once nothing is left to review. After any other failure it rejects, for a retry. */
   async function submitReview(review: Schemas['LetterTransitionRequest']) {
     try {
       await mutation.mutateAsync(review);
       showToast({ message: review.state === 'verified' ? t`Letter verified` : t`Letter rejected` });
     } catch (error) {
-      // After any other failure the letter stays open for another try.
-      if (!hasErrorStatus(error, 404, 409)) return;
+      if (!hasErrorStatus(error, 404, 409)) throw error;
       showErrorToast(error, letterErrorMessages);
     }
-    if (review.state === 'verified') return onDone();
-    // On iOS, a modal that unmounts while it presents another stays on screen.
-    setIsFinished(true);
-    setIsRejecting(false);
   }
 
+  function verifyLetter() {
+    setVerifyError(undefined);
+    submitReview({ state: 'verified' }).then(onDone, (error) =>
+      setVerifyError(getErrorMessage(error, letterErrorMessages)),
+    );
+  }
+
+  const rejection: ReasonRequest = {
+    title: t`Reject this letter`,
+    subtitle: t`Tell your client what to fix.`,
+    label: t`Reason`,
+    submitLabel: t`Reject letter`,
+    destructive: true,
+    maxLength: MAX_REASON_LENGTH,
+    suggestions: [
+      t`The photo is hard to read`,
+      t`The amount doesn’t match`,
+      t`The date doesn’t match`,
+    ].map((text) => ({ label: text, text })),
+    errorMessages: letterErrorMessages,
+    submit: (rejectReason) => submitReview({ state: 'rejected', rejectReason }),
+  };
+
   return (
-    <ActionBar
-      caption={t`Does it show ${amount} from ${lender}, valid through ${date}?`}
-      error={errorMessage}
-    >
-      <Button label={t`Reject`} variant="secondary" onPress={() => setIsRejecting(true)} />
-      <Button
-        label={t`Verify`}
-        icon="shield-checkmark-outline"
-        loading={mutation.isPending && !isRejecting}
-        className="flex-1"
-        onPress={() => submitReview({ state: 'verified' })}
-      />
-      <Sheet
-        visible={isRejecting}
-        title={t`Reject this letter`}
-        subtitle={t`Tell your client what to fix.`}
-        onClose={() => !mutation.isPending && setIsRejecting(false)}
-        onClosed={() => isFinished && onDone()}
-        footer={
-          <Button
-            label={t`Reject letter`}
-            variant="danger"
-            disabled={reason.trim() === ''}
-            loading={mutation.isPending}
-            onPress={() => submitReview({ state: 'rejected', rejectReason: reason })}
-          />
-        }
-      >
-        <ChipRow>
-          {[
-            t`The photo is hard to read`,
-            t`The amount doesn’t match`,
-            t`The date doesn’t match`,
-          ].map((text) => (
-            <Chip key={text} label={text} onPress={() => setReason(text)} />
-          ))}
-        </ChipRow>
-        <TextField
-          label={t`Reason`}
-          multiline
-          maxLength={500}
-          value={reason}
-          onChangeText={setReason}
-          error={errorMessage}
+    <>
+      <ReviewQuestion letter={letter} />
+      <ActionBar error={verifyError}>
+        <Button label={t`Reject`} variant="secondary" onPress={() => setIsRejecting(true)} />
+        <Button
+          label={t`Verify`}
+          icon="shield-checkmark-outline"
+          loading={mutation.isPending && !isRejecting}
+          className="flex-1"
+          onPress={verifyLetter}
         />
-      </Sheet>
-    </ActionBar>
+      </ActionBar>
+      {isRejecting && (
+        <ReasonSheet
+          request={rejection}
+          // On iOS, a modal that unmounts while it presents another stays on screen.
+          onClosed={(isSubmitted) => (isSubmitted ? onDone() : setIsRejecting(false))}
+        />
+      )}
+    </>
   );
 }

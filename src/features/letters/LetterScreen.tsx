@@ -3,19 +3,19 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { DealPlaceholder } from '@/features/deals/DealDetail';
 import { LETTER_HREF } from '@/features/deals/prerequisites';
 import {
   ActionBar,
   Button,
   confirmAction,
   IconButton,
+  PlaceholderScreen,
   Screen,
   ScrollBody,
   showErrorToast,
 } from '@/ui';
 
-import { LetterFacts, StoredLetterImage } from './LetterDetails';
+import { LetterFacts, LetterSkeleton } from './LetterFacts';
 import { LetterForm } from './LetterForm';
 import { LetterViewer } from './LetterViewer';
 import {
@@ -25,6 +25,7 @@ import {
   type Letter,
   type LetterSummary,
 } from './queries';
+import { StoredLetterImage } from './StoredLetterImage';
 
 /** With `returnTo=back` it opens the form, and returns to the screen beneath after saving. */
 export function LetterScreen() {
@@ -33,7 +34,11 @@ export function LetterScreen() {
   const query = useApprovalLetterQuery();
   const letter = query.data;
 
-  if (letter === undefined) return <DealPlaceholder title={t`Approval letter`} query={query} />;
+  if (letter === undefined) {
+    return (
+      <PlaceholderScreen title={t`Approval letter`} query={query} skeleton={<LetterSkeleton />} />
+    );
+  }
   if (letter === null || returnsAfterSaving) {
     return <LetterForm letter={letter} returnsAfterSaving={returnsAfterSaving} />;
   }

@@ -80,7 +80,10 @@ export function useReviewLetterMutation({ id: letterId, buyerId }: LetterSummary
           headers,
         }),
       ),
-    onSuccess: (letter) => storeLetter(letter, buyerId),
+    onSuccess: (letter) => {
+      storeLetter(letter, buyerId);
+      void invalidateQueryKeys(['clients'], ['notifications']);
+    },
     onError: () => void invalidateQueryKeys(getLetterKey(buyerId)),
   });
 }

@@ -7,62 +7,14 @@ import { View } from 'react-native';
 import { isOffline, type Schemas } from '@/api';
 import { PropertyRow } from '@/features/property-card';
 import { useCurrentUser } from '@/session';
-import {
-  Avatar,
-  Button,
-  QueryView,
-  SearchField,
-  Sheet,
-  showToast,
-  Text,
-  TextField,
-  Touchable,
-} from '@/ui';
+import { Button, Sheet, showToast, TextField } from '@/ui';
 
 import { MAX_MESSAGE_LENGTH } from './Composer';
-import { NoThreads } from './NoThreads';
 import { formatThreadId, useThreadsQuery } from './queries';
 import { messageWrite } from './queuedWrites';
+import { RecipientPicker } from './RecipientPicker';
 import type { Thread } from './threadHistory';
 import { openThread } from './useOpenThread';
-import { useThreadSearch } from './useThreadSearch';
-
-function RecipientPicker({
-  onSelect,
-  onLinkAgent,
-}: {
-  onSelect: (thread: Thread) => void;
-  onLinkAgent: () => void;
-}) {
-  const { t } = useLingui();
-  const isAgent = useCurrentUser().role === 'agent';
-  const { searchText, setSearchText, search, query } = useThreadSearch();
-
-  return (
-    <View>
-      {isAgent && (
-        <SearchField label={t`Search clients`} value={searchText} onChange={setSearchText} />
-      )}
-      <QueryView query={query}>
-        {() => query.items.length === 0 && <NoThreads search={search} onLinkAgent={onLinkAgent} />}
-      </QueryView>
-      {query.items.map((thread) => (
-        <Touchable
-          key={thread.id}
-          feedback="row"
-          accessibilityLabel={thread.counterpart.displayName}
-          onPress={() => onSelect(thread)}
-          className="flex-row items-center gap-3 py-2"
-        >
-          <Avatar name={thread.counterpart.displayName} />
-          <Text weight="medium" className="flex-1">
-            {thread.counterpart.displayName}
-          </Text>
-        </Touchable>
-      ))}
-    </View>
-  );
-}
 
 interface ShareHomeSheetProps {
   property: Schemas['PropertySummary'];

@@ -6,8 +6,7 @@ import { formatStreet } from '@/features/property-card';
 import { formatRelativeTime } from '@/lib';
 import { useWrites } from '@/offline';
 import { shadows } from '@/theme';
-import { Avatar, Text, Touchable } from '@/ui';
-import { CountBadge } from '@/ui/CountBadge';
+import { Avatar, CountBadge, Text, Touchable } from '@/ui';
 
 import { messageWrite } from './queuedWrites';
 import type { Thread } from './threadHistory';

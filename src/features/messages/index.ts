@@ -1,3 +1,2 @@
-export { useUnreadMessageCount } from './queries';
 export { ShareHomeSheet } from './ShareHomeSheet';
 export { useOpenThread } from './useOpenThread';

@@ -1,22 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createPage, device, emitSocketEvent, renderRoute, stubApi } from '../../../test';
+import { createNotification } from '../../../test/notificationFactory';
 import type { Notification } from './queries';
-
-function createNotification(overrides: Partial<Notification> = {}): Notification {
-  return {
-    id: 'notification-1',
-    userId: 'user-1',
-    clientId: null,
-    kind: 'message',
-    refId: 'thread-1',
-    title: 'Morgan Lee',
-    body: 'See you at ten',
-    at: '2027-01-04T15:00:00.123456Z',
-    read: false,
-    ...overrides,
-  };
-}
 
 function stubInbox(items: Notification[], unreadCount = items.length) {
   stubApi('get', '/notifications', { ...createPage(items), unreadCount });

@@ -2,8 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { IconButton } from '@/ui';
-import { CountBadge } from '@/ui/CountBadge';
+import { CountBadge, IconButton } from '@/ui';
 
 import { useUnreadNotificationCount } from './queries';
 

@@ -7,12 +7,12 @@ import type { Notification } from './queries';
 import { notificationReadWrite } from './queuedWrites';
 
 /** The fields that an inbox row and a push have in common. A newer server may add kinds. */
-export type NotificationLink = Pick<Notification, 'id' | 'refId'> & { kind: string };
+type NotificationLink = Pick<Notification, 'id' | 'refId'> & { kind: string };
 
 const TAB_PATHS = ['/home', '/admin'];
 
 /** Returns the screen of a notification, or undefined for an unknown kind. */
-export function getNotificationPath(
+function getNotificationPath(
   { kind, refId }: NotificationLink,
   role: User['role'],
 ): string | undefined {

@@ -1,3 +1,3 @@
 export { NotificationBell } from './NotificationBell';
 export { PushPermissionCard } from './PushPermissionCard';
-export { useUnreadNotificationCount } from './queries';
+export { useMarkNotificationsRead } from './useMarkNotificationsRead';

@@ -19,11 +19,16 @@ export function LetterCoverageRow({ price, buyerId, onPress }: LetterCoverageRow
   if (letter === undefined) return <GroupedRow title={t`Approval letter`} onPress={onPress} />;
 
   const { text, isCovered } = compareWithLetter(price, letter);
+  if (!letter) {
+    const title = buyerId ? t`No approval letter` : t`Add your approval letter`;
+    return <GroupedRow title={title} subtitle={text} onPress={onPress} />;
+  }
+
+  const amount = formatPrice(letter.amount);
   return (
     <GroupedRow
-      title={t`Approval letter`}
+      title={t`Approval letter for ${amount}`}
       subtitle={text}
-      value={letter ? formatPrice(letter.amount) : t`None`}
       trailing={
         <Icon
           name={isCovered ? 'checkmark-circle' : 'alert-circle'}

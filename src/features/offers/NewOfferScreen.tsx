@@ -1,7 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 
-import { DealPlaceholder } from '@/features/deals/DealDetail';
+import { DealPlaceholder } from '@/features/deals/DealPlaceholder';
+import { DealFormSkeleton } from '@/features/deals/DealSkeletons';
 import { usePropertySummary } from '@/features/deals/usePropertySummary';
 
 import { OfferEditor } from './OfferEditor';
@@ -10,6 +11,9 @@ export function NewOfferScreen() {
   const { t } = useLingui();
   const { propertyId, setId } = useLocalSearchParams<{ propertyId: string; setId?: string }>();
   const query = usePropertySummary(propertyId);
-  if (!query.data) return <DealPlaceholder title={t`Start an offer`} query={query} />;
+  if (!query.data)
+    return (
+      <DealPlaceholder title={t`Start an offer`} query={query} skeleton={<DealFormSkeleton />} />
+    );
   return <OfferEditor property={query.data} setId={setId} />;
 }

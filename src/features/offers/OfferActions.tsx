@@ -37,7 +37,7 @@ const confirmations: Partial<
   },
 };
 
-/** The usual next state is the main button. Any others are in a sheet. */
+/** The usual next state is the main button. One other is a button too; several are in a sheet. */
 export function OfferActions({ offer }: { offer: Offer }) {
   const { t } = useLingui();
   const mutation = useOfferTransitionMutation();
@@ -66,7 +66,18 @@ export function OfferActions({ offer }: { offer: Offer }) {
 
   return (
     <SubmissionBar>
-      {otherStates.length > 0 && (
+      {otherStates.length === 1 &&
+        otherStates.map((state) => (
+          <Button
+            key={state}
+            label={t(actionLabels[state])}
+            variant="secondary"
+            disabled={mutation.isPending}
+            className="flex-1"
+            onPress={() => changeState(state)}
+          />
+        ))}
+      {otherStates.length > 1 && (
         <IconButton
           icon="ellipsis-horizontal"
           variant="surface"

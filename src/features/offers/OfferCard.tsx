@@ -13,7 +13,7 @@ export function openOffer(offerId: string): void {
   router.push({ pathname: '/offers/[offerId]', params: { offerId } });
 }
 
-export function OfferCard({ offer }: { offer: Offer }) {
+export function OfferCard({ offer, showsBuyer }: { offer: Offer; showsBuyer?: boolean }) {
   const { t } = useLingui();
   const isAgent = useCurrentUser().role === 'agent';
   const price = formatPrice(offer.price);
@@ -23,6 +23,7 @@ export function OfferCard({ offer }: { offer: Offer }) {
       property={offer.property}
       status={offerStatuses[offer.state]}
       title={t`${price} offer`}
+      buyerName={showsBuyer ? offer.buyerName : undefined}
       detail={compareWithListPrice(offer.price, offer.property.price)}
       nextStep={getOfferNextStep(offer, isAgent)}
       onPress={() => openOffer(offer.id)}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { LETTER_HREF } from '@/features/deals/prerequisites';
-import { formatIsoDate, formatNumber, formatPrice } from '@/lib';
+import { formatIsoDate, formatNumber } from '@/lib';
 import { fontFamilies } from '@/theme';
 import {
   Card,
@@ -43,6 +43,7 @@ export function PriceFields({ control, listPrice }: OfferFieldsProps & { listPri
         control={control}
         name="price"
         label={t`Offer price`}
+
         style={{ fontSize: 28, fontFamily: fontFamilies.bold }}
       />
       <View className="mb-3 flex-row flex-wrap gap-x-2">
@@ -63,9 +64,11 @@ export function PriceFields({ control, listPrice }: OfferFieldsProps & { listPri
       </View>
       <GroupedList>
         <GroupedRow
-          title={t`List price`}
-          subtitle={compareWithListPrice(price, listPrice)}
-          value={formatPrice(listPrice)}
+          title={
+            price === listPrice
+              ? t`You’re offering the list price`
+              : compareWithListPrice(price, listPrice)
+          }
         />
         {financing !== 'cash' && (
           <LetterCoverageRow price={price} onPress={() => router.push(LETTER_HREF)} />
@@ -96,7 +99,7 @@ export function TermFields({ control }: OfferFieldsProps) {
           control={control}
           name="earnest"
           label={t`Earnest money`}
-          hint={t`A deposit of ${percent}%. Most are 1% to 3%.`}
+          hint={t`Your good-faith deposit: ${percent}% of the price. Most are 1% to 3%.`}
         />
         <FormDateField
           control={control}

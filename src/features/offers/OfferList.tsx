@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { GroupedDealList } from '@/features/deals/GroupedDealList';
 
@@ -7,7 +7,13 @@ import { OfferCard } from './OfferCard';
 import { useOffersQuery } from './queries';
 import { isOfferOpen } from './status';
 
-export function OfferList({ buyerId, empty }: { buyerId?: string; empty: ReactNode }) {
+interface OfferListProps {
+  buyerId?: string;
+  header?: ReactElement;
+  empty: ReactNode;
+}
+
+export function OfferList({ buyerId, header, empty }: OfferListProps) {
   const { t } = useLingui();
   const query = useOffersQuery(buyerId);
 
@@ -17,6 +23,7 @@ export function OfferList({ buyerId, empty }: { buyerId?: string; empty: ReactNo
       deals={query.items}
       getHeading={(offer) => (isOfferOpen(offer) ? t`In progress` : t`Finished`)}
       renderDeal={(offer) => <OfferCard offer={offer} />}
+      header={header}
       empty={empty}
     />
   );

@@ -2,9 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Offer } from '@/features/deals/types';
 
-import { renderRoute, stubApi } from '../../../test';
-import { createOffer } from '../../../test/dealFactories';
+import { createPage, renderRoute, stubApi } from '../../../test';
+import { createHome, createOffer, stubHome } from '../../../test/dealFactories';
 import { pressButton } from '../../../test/forms';
+import { createNotification } from '../../../test/notificationFactory';
 
 const AGENT_NEXT_STATES: Offer['state'][] = ['reviewing', 'sent', 'accepted', 'rejected'];
 
@@ -55,4 +56,44 @@ test('withdrawing asks first', async () => {
 
   expect(await screen.findByText('Withdraw this offer?')).toBeOnTheScreen();
   expect(requests).toHaveLength(0);
+});
+
+test('both of the seller’s answers are one tap away', async () => {
+  await openOffer(createOffer({ state: 'sent', nextStates: ['accepted', 'rejected'] }), 'agent');
+
+  await pressButton('Mark rejected');
+
+  expect(await screen.findByText('Mark this offer rejected?')).toBeOnTheScreen();
+});
+
+test('an accepted offer tells the buyer what comes next', async () => {
+  await openOffer(createOffer({ state: 'accepted' }), 'buyer');
+
+  expect(screen.getByText('Congratulations, the seller said yes')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Ask what’s next' })).toBeOnTheScreen();
+});
+
+test('a rejected offer leads to a new one for the same home', async () => {
+  const property = stubHome(createHome());
+  await openOffer(createOffer({ state: 'rejected', property }), 'buyer');
+
+  await pressButton('Start a new offer');
+
+  expect(await screen.findByLabelText('Offer price')).toHaveDisplayValue('500,000');
+});
+
+test('opening an offer marks only its notifications as read', async () => {
+  const offer = createOffer({ state: 'accepted' });
+  const notification = createNotification({ kind: 'offer', refId: offer.id });
+  stubApi('get', '/notifications', {
+    ...createPage([notification, createNotification({ id: 'other' })]),
+    unreadCount: 2,
+  });
+  const requests = stubApi('post', '/notifications/read');
+
+  await openOffer(offer, 'buyer');
+
+  await waitFor(() =>
+    expect(requests.map(({ body }) => body)).toEqual([{ ids: [notification.id] }]),
+  );
 });

@@ -2,13 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { View } from 'react-native';
 
-import { DealDetail, DealPlaceholder } from '@/features/deals/DealDetail';
+import { DealDetail } from '@/features/deals/DealDetail';
+import { DealPlaceholder } from '@/features/deals/DealPlaceholder';
+import { DealDetailSkeleton } from '@/features/deals/DealSkeletons';
 import type { Offer } from '@/features/deals/types';
 import { formatDate, formatPrice } from '@/lib';
 import { useCurrentUser } from '@/session';
-import { GroupedList, GroupedRow, Section, Text } from '@/ui';
+import { GroupedList, GroupedRow, Notice, Section, Text } from '@/ui';
 
 import { compareWithListPrice } from './comparisons';
+import { FollowUpBar } from './FollowUpBar';
 import { contingencyLabels, financingLabels } from './labels';
 import { LetterCoverageRow } from './LetterCoverageRow';
 import { OfferActions } from './OfferActions';
@@ -22,7 +25,8 @@ export function OfferScreen() {
   const query = useOfferQuery(useLocalSearchParams<{ offerId: string }>().offerId);
   const offer = query.data;
 
-  if (!offer) return <DealPlaceholder title={t`Offer`} query={query} />;
+  if (!offer)
+    return <DealPlaceholder title={t`Offer`} query={query} skeleton={<DealDetailSkeleton />} />;
   if (offer.state === 'draft' && !isAgent) {
     return <OfferEditor property={offer.property} draft={offer} />;
   }
@@ -45,23 +49,44 @@ function OfferDetail({ offer, isAgent }: { offer: Offer; isAgent: boolean }) {
       title={t`Offer`}
       status={offerStatuses[offer.state]}
       summary={
-        <View accessible className="gap-0.5">
-          <Text variant="display">{formatPrice(price)}</Text>
-          <Text variant="callout" color="secondary">
-            {compareWithListPrice(price, property.price)}
-          </Text>
-        </View>
+        <>
+          <View accessible className="gap-0.5">
+            <Text variant="display">{formatPrice(price)}</Text>
+            <Text variant="callout" color="secondary">
+              {compareWithListPrice(price, property.price)}
+            </Text>
+          </View>
+          {offer.state === 'accepted' && !isAgent && (
+            <Notice
+              tone="success"
+              icon="sparkles"
+              title={t`Congratulations, the seller said yes`}
+              message={t`Your agent will guide you through the contract, your deposit and closing.`}
+            />
+          )}
+        </>
       }
       nextStep={getOfferNextStep(offer, isAgent)}
       steps={buildOfferSteps(offer)}
-      footer={<OfferActions offer={offer} />}
+      footer={
+        isOfferOpen(offer) ? (
+          <OfferActions offer={offer} />
+        ) : (
+          !isAgent && <FollowUpBar offer={offer} />
+        )
+      }
     >
       <Section title={t`Terms`} subtitle={t`A starting point for the paperwork, not a contract.`}>
         <GroupedList>
           <GroupedRow title={t`Financing`} value={t(financingLabels[offer.financing])} />
           <GroupedRow title={t`Earnest money`} value={formatPrice(offer.earnest)} />
           <GroupedRow title={t`Closing date`} value={formatDate(offer.closingDate)} />
-          <GroupedRow title={t`Contingencies`} value={contingencyNames.join(', ') || t`None`} />
+          <GroupedRow
+            title={t`Contingencies`}
+            {...(contingencyNames.length > 0
+              ? { subtitle: contingencyNames.join(', ') }
+              : { value: t`None` })}
+          />
           {isOfferOpen(offer) && offer.financing !== 'cash' && (
             <LetterCoverageRow
               price={price}

@@ -9,6 +9,7 @@ import {
 } from '@/api';
 import { reportFailedTransition, storeDeal, useDealQuery } from '@/features/deals/cache';
 import type { Offer } from '@/features/deals/types';
+import { useOpenDealsQuery } from '@/features/deals/useOpenDealsQuery';
 
 import { OFFER_LIST_KEY, saveOfferDraft, type DraftPayload } from './queuedWrites';
 
@@ -24,6 +25,14 @@ export function useOffersQuery(buyerId?: string) {
             })
           : api.GET('/offers', { params: { query: { cursor } } }),
       ),
+  });
+}
+
+export function useOpenOffersQuery({ enabled = true } = {}) {
+  return useOpenDealsQuery({
+    collection: 'offers',
+    fetchPage: (query) => unwrapResponse(api.GET('/offers', { params: { query } })),
+    enabled,
   });
 }
 

@@ -5,13 +5,15 @@ import { View } from 'react-native';
 
 import { describePriceRange } from '@/features/preferences';
 import { formatRelativeTime } from '@/lib';
-import { Avatar, Badge, Card, Divider, Icon, Text, UnreadDot } from '@/ui';
+import { Avatar, Badge, Card, Divider, Icon, Text, UnreadDot, useIsLargeText } from '@/ui';
 
 import { activityAppearances, BADGE_ORDER, badgeAppearances } from './labels';
 import type { Client } from './queries';
 
 export const ClientCard = memo(function ClientCard({ client }: { client: Client }) {
   const { t } = useLingui();
+  const isLargeText = useIsLargeText();
+  const lineCount = isLargeText ? 3 : 1;
   const { buyerId, displayName, firstSet } = client;
   const badges = BADGE_ORDER.filter((badge) => client.badges.includes(badge));
   const activity = activityAppearances[client.lastActivityKind];
@@ -33,12 +35,12 @@ export const ClientCard = memo(function ClientCard({ client }: { client: Client 
       }
     >
       <View className="flex-row items-center gap-3">
-        <Avatar name={displayName} />
+        {!isLargeText && <Avatar name={displayName} />}
         <View className="flex-1">
-          <Text weight={badges.length > 0 ? 'bold' : 'semibold'} numberOfLines={1}>
+          <Text weight={badges.length > 0 ? 'bold' : 'semibold'} numberOfLines={lineCount}>
             {displayName}
           </Text>
-          <Text variant="subhead" color="secondary" numberOfLines={1}>
+          <Text variant="subhead" color="secondary" numberOfLines={lineCount}>
             {setSummary}
           </Text>
         </View>
@@ -53,14 +55,23 @@ export const ClientCard = memo(function ClientCard({ client }: { client: Client 
         </View>
       )}
       <Divider />
-      <View className="flex-row items-center gap-2">
-        <Icon name={activity.icon} size={14} color="muted" />
-        <Text variant="footnote" color="secondary" numberOfLines={1} className="flex-1">
-          {activityText}
-        </Text>
-        <Text variant="footnote" color="muted">
-          {age}
-        </Text>
+      <View className="flex-row gap-2">
+        <View className="pt-0.5">
+          <Icon name={activity.icon} size={14} color="muted" />
+        </View>
+        <View className={`flex-1 ${isLargeText ? '' : 'flex-row gap-2'}`}>
+          <Text
+            variant="footnote"
+            color="secondary"
+            numberOfLines={lineCount + 1}
+            className="shrink grow"
+          >
+            {activityText}
+          </Text>
+          <Text variant="footnote" color="muted" className="shrink-0">
+            {age}
+          </Text>
+        </View>
       </View>
     </Card>
   );

@@ -1,7 +1,16 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createProblem, emitSocketEvent, renderRoute, stubApi } from '../../../test';
+import {
+  createPage,
+  createProblem,
+  device,
+  emitSocketEvent,
+  renderRoute,
+  stubApi,
+} from '../../../test';
 import { createAgentProfile, createClient, createClientPage } from '../../../test/agentFactories';
+import { createOffer, createShowing } from '../../../test/dealFactories';
+import { pressButton } from '../../../test/forms';
 
 const ana = createClient({ badges: ['preferences'], lastActivityKind: 'preferencesChanged' });
 const ben = createClient({ buyerId: 'buyer-2', displayName: 'Ben Okafor' });
@@ -66,4 +75,34 @@ test('a failed load can be retried', async () => {
   await userEvent.press(retryButton);
 
   expect(await screen.findByText('Ben Okafor')).toBeOnTheScreen();
+});
+
+test('an agent with an unanswered request is not told that they are caught up', async () => {
+  stubApi('get', '/clients', createClientPage([ben]));
+  stubApi('get', '/showings', createPage([createShowing()]));
+  await renderRoute('/pipeline', 'agent');
+
+  expect(await screen.findByText('1 showing waits for you')).toBeOnTheScreen();
+  expect(screen.queryByText(/All caught up/)).not.toBeOnTheScreen();
+});
+
+test('the count of waiting offers opens their list', async () => {
+  stubApi('get', '/clients', createClientPage([ben]));
+  stubApi('get', '/offers', createPage([createOffer({ state: 'submitted' })]));
+  await renderRoute('/pipeline', 'agent');
+
+  await pressButton('1 offer waits for you');
+
+  expect(await screen.findByText('Your turn: review it')).toBeOnTheScreen();
+});
+
+test('an invitation has a link with the agent code', async () => {
+  stubApi('get', '/clients', createClientPage([]));
+  await renderRoute('/pipeline', 'agent');
+
+  await pressButton('Share');
+
+  expect(device.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('agent-link?code=DANA2345'),
+  );
 });

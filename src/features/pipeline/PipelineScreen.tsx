@@ -5,59 +5,32 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { AgentCodeCard } from '@/features/agent-onboarding/AgentCodeCard';
-import {
-  EmptyState,
-  IconButton,
-  PagedList,
-  PillTabs,
-  Screen,
-  SearchField,
-  Sheet,
-  useSearchText,
-} from '@/ui';
+import { useWaitingCounts } from '@/features/schedule/useWaitingCounts';
+import { EmptyState, IconButton, PagedList, Screen, SearchField, Sheet, useSearchText } from '@/ui';
 
+import { BadgeFilters, type BadgeFilter } from './BadgeFilters';
 import { ClientCard } from './ClientCard';
-import { BADGE_ORDER, badgeAppearances } from './labels';
-import { useClientsQuery, type ClientBadge } from './queries';
+import { ClientCardSkeletons } from './PipelineSkeletons';
+import { useClientsQuery } from './queries';
+import { WaitingDeals } from './WaitingDeals';
 
-type Filter = ClientBadge | 'all';
-
-function describeCounts({ clientCount, badgedClientCount }: Schemas['ClientPage']): string {
+function describeCounts(
+  { clientCount, badgedClientCount }: Schemas['ClientPage'],
+  waitingDealCount: number,
+): string {
   const clients = plural(clientCount, { one: '# client', other: '# clients' });
-  if (badgedClientCount === 0) return t`${clients} · All caught up`;
+  if (badgedClientCount === 0)
+    return waitingDealCount > 0 ? clients : t`${clients} · All caught up`;
   return `${clients} · ${plural(badgedClientCount, { one: '# needs you', other: '# need you' })}`;
-}
-
-interface BadgeFiltersProps {
-  counts?: Schemas['BadgeCounts'];
-  value: Filter;
-  onChange: (filter: Filter) => void;
-}
-
-function BadgeFilters({ counts, value, onChange }: BadgeFiltersProps) {
-  const { t } = useLingui();
-  const options = BADGE_ORDER.filter((badge) => counts?.[badge] || badge === value).map(
-    (badge) => ({
-      value: badge,
-      label: [t(badgeAppearances[badge].label), counts?.[badge]].filter(Boolean).join(' · '),
-    }),
-  );
-  if (options.length === 0) return null;
-  return (
-    <PillTabs<Filter>
-      options={[{ value: 'all', label: t`All` }, ...options]}
-      value={value}
-      onChange={onChange}
-    />
-  );
 }
 
 export function PipelineScreen() {
   const { t } = useLingui();
   const { searchText, setSearchText, search } = useSearchText();
-  const [filter, setFilter] = useState<Filter>('all');
+  const [filter, setFilter] = useState<BadgeFilter>('all');
   const [isCodeVisible, setIsCodeVisible] = useState(false);
   const clientsQuery = useClientsQuery({ search, badge: filter === 'all' ? undefined : filter });
+  const waitingDealCount = useWaitingCounts().totalCount;
   const firstPage = clientsQuery.data?.pages[0];
   const hasClients = firstPage !== undefined && firstPage.clientCount > 0;
 
@@ -69,7 +42,7 @@ export function PipelineScreen() {
   return (
     <Screen
       title={t`Pipeline`}
-      subtitle={hasClients ? describeCounts(firstPage) : undefined}
+      subtitle={hasClients ? describeCounts(firstPage, waitingDealCount) : undefined}
       actions={
         <IconButton
           icon="person-add-outline"
@@ -87,6 +60,10 @@ export function PipelineScreen() {
       <BadgeFilters counts={firstPage?.badgeCounts} value={filter} onChange={setFilter} />
       <PagedList
         query={clientsQuery}
+        skeleton={<ClientCardSkeletons />}
+        ListHeaderComponent={
+          hasClients && filter === 'all' && search === '' ? <WaitingDeals /> : null
+        }
         keyExtractor={(client) => client.buyerId}
         renderItem={({ item }) => <ClientCard client={item} />}
         empty={

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 
 import { EmptyState } from '@/ui';
 
@@ -14,6 +15,10 @@ export function ClientShowingsTab({ buyerId }: { buyerId: string }) {
           icon="calendar-outline"
           title={t`No showings yet`}
           message={t`You’ll get an alert as soon as this client asks to see a home.`}
+          action={{
+            label: t`See their saved homes`,
+            onPress: () => router.setParams({ tab: 'saved' }),
+          }}
         />
       }
     />

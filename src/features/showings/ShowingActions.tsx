@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 
 import { SubmissionBar } from '@/features/deals/SubmissionBar';
 import type { Showing } from '@/features/deals/types';
+import { isOnMarket } from '@/features/property/status';
 import { useCurrentUser } from '@/session';
 import { ActionBar, Button, confirmAction } from '@/ui';
 
 import { useShowingTransitionMutation } from './queries';
-import { hasSlotPassed } from './slots';
+import { isShowingUpcoming } from './status';
 
 interface ShowingActionsProps {
   showing: Showing;
@@ -19,6 +20,7 @@ export function ShowingActions({ showing, selectedSlot }: ShowingActionsProps) {
   const isBuyer = useCurrentUser().role === 'buyer';
   const mutation = useShowingTransitionMutation(showing);
   const { nextStates, propertyId, buyerName } = showing;
+  const isUpcoming = isShowingUpcoming(showing);
   const pendingState = mutation.isPending ? mutation.variables.state : undefined;
 
   async function declineRequest() {
@@ -44,7 +46,7 @@ export function ShowingActions({ showing, selectedSlot }: ShowingActionsProps) {
 
   async function completeShowing() {
     const isConfirmed =
-      hasSlotPassed(showing.confirmedSlot ?? '') ||
+      !isUpcoming ||
       (await confirmAction({
         title: t`Mark it done early?`,
         message: t`This showing hasn’t started yet. It will leave your schedule.`,
@@ -55,7 +57,7 @@ export function ShowingActions({ showing, selectedSlot }: ShowingActionsProps) {
 
   if (nextStates.length === 0) {
     const pathname = showing.state === 'done' ? '/offers/new' : '/showings/new';
-    return isBuyer ? (
+    return isBuyer && isOnMarket(showing.property) ? (
       <ActionBar>
         <Button
           label={showing.state === 'done' ? t`Start an offer` : t`Suggest other times`}
@@ -67,7 +69,13 @@ export function ShowingActions({ showing, selectedSlot }: ShowingActionsProps) {
   }
 
   return (
-    <SubmissionBar>
+    <SubmissionBar
+      caption={
+        isUpcoming && !isBuyer
+          ? t`Need another time? Ask your client to send a new request.`
+          : undefined
+      }
+    >
       {nextStates.includes('declined') && (
         <Button
           label={t`Decline`}
@@ -89,6 +97,7 @@ export function ShowingActions({ showing, selectedSlot }: ShowingActionsProps) {
         <Button
           label={t`Mark as done`}
           icon="checkmark"
+          variant={isUpcoming ? 'secondary' : 'primary'}
           loading={pendingState === 'done'}
           className="flex-1"
           onPress={completeShowing}

@@ -13,17 +13,18 @@ export function ShowingCard({ showing, showsBuyer }: { showing: Showing; showsBu
   const isAgent = useCurrentUser().role === 'agent';
   const { id: showingId, property, buyerName } = showing;
   const otherSlotCount = showing.confirmedSlot ? 0 : showing.slots.length - 1;
-  const details = [
-    showsBuyer && buyerName,
-    otherSlotCount > 0 && plural(otherSlotCount, { one: '+# other time', other: '+# other times' }),
-  ];
 
   return (
     <DealCard
       property={property}
       status={showingStatuses[showing.state]}
       title={formatSlot(new Date(getStartTime(showing)).toISOString(), property.timeZone)}
-      detail={details.filter(Boolean).join(' · ')}
+      buyerName={showsBuyer ? buyerName : undefined}
+      detail={
+        otherSlotCount > 0
+          ? plural(otherSlotCount, { one: 'Or # other time', other: 'Or # other times' })
+          : undefined
+      }
       nextStep={getShowingNextStep(showing, isAgent)}
       onPress={() => router.push({ pathname: '/showings/[showingId]', params: { showingId } })}
     >

@@ -6,13 +6,14 @@ import { View } from 'react-native';
 import { getErrorMessage } from '@/api';
 import { useAgentLinkQuery } from '@/features/agent-link/queries';
 import { AvailabilityNotice } from '@/features/deals/AvailabilityNotice';
-import { DealPlaceholder } from '@/features/deals/DealDetail';
+import { DealPlaceholder } from '@/features/deals/DealPlaceholder';
+import { DealFormSkeleton } from '@/features/deals/DealSkeletons';
 import { dealErrorMessages } from '@/features/deals/errorMessages';
 import { promptForPrerequisite } from '@/features/deals/prerequisites';
 import { SubmissionBar } from '@/features/deals/SubmissionBar';
 import { MAX_NOTE_LENGTH, type Property } from '@/features/deals/types';
-import { PropertyRow } from '@/features/property-card';
 import { usePropertySummary } from '@/features/deals/usePropertySummary';
+import { PropertyRow } from '@/features/property-card';
 import { Button, FormScreen, Notice, showToast, TextField, useDiscardGuard } from '@/ui';
 
 import { useRequestShowingMutation } from './queries';
@@ -22,7 +23,10 @@ export function ShowingRequestScreen() {
   const { t } = useLingui();
   const { propertyId, setId } = useLocalSearchParams<{ propertyId: string; setId?: string }>();
   const query = usePropertySummary(propertyId);
-  if (!query.data) return <DealPlaceholder title={t`Request a showing`} query={query} />;
+  if (!query.data)
+    return (
+      <DealPlaceholder title={t`Request a showing`} query={query} skeleton={<DealFormSkeleton />} />
+    );
   return <ShowingRequestForm property={query.data} setId={setId} />;
 }
 
@@ -32,7 +36,8 @@ function ShowingRequestForm({ property, setId }: { property: Property; setId?: s
   const [note, setNote] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
   const { allowLeave } = useDiscardGuard(slots.length > 0 || note !== '');
-  const agentName = useAgentLinkQuery().data?.agent.displayName;
+  const link = useAgentLinkQuery().data;
+  const agentName = link?.agent.displayName;
   const mutation = useRequestShowingMutation();
 
   async function submitRequest() {
@@ -59,7 +64,11 @@ function ShowingRequestForm({ property, setId }: { property: Property; setId?: s
       title={t`Request a showing`}
       footer={
         <SubmissionBar
-          caption={agentName ? t`Goes to ${agentName}` : t`Showings go through your agent.`}
+          caption={
+            link === null
+              ? t`Showings go through an agent. You’ll link one next.`
+              : agentName && t`Goes to ${agentName}`
+          }
           error={errorMessage}
         >
           <Button
@@ -86,7 +95,7 @@ function ShowingRequestForm({ property, setId }: { property: Property; setId?: s
       <Notice
         className="mb-3"
         icon="document-text"
-        message={t`Before you tour, you’ll need a written buyer agreement with your agent.`}
+        message={t`Before you tour, you’ll need a written buyer agreement. Your agent will send you one.`}
       />
       <TextField
         label={t`Note to your agent (optional)`}

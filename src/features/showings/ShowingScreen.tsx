@@ -2,7 +2,9 @@ import { useLingui } from '@lingui/react/macro';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { DealDetail, DealPlaceholder } from '@/features/deals/DealDetail';
+import { DealDetail } from '@/features/deals/DealDetail';
+import { DealPlaceholder } from '@/features/deals/DealPlaceholder';
+import { DealDetailSkeleton } from '@/features/deals/DealSkeletons';
 import type { Showing } from '@/features/deals/types';
 import { useCurrentUser } from '@/session';
 import { Button } from '@/ui';
@@ -10,14 +12,21 @@ import { Button } from '@/ui';
 import { addShowingToCalendar } from './calendar';
 import { useShowingQuery } from './queries';
 import { ShowingActions } from './ShowingActions';
-import { ShowingTimes, SlotChoices } from './ShowingTimes';
+import { ShowingTimes } from './ShowingTimes';
+import { SlotChoices } from './SlotChoices';
 import { hasSlotPassed } from './slots';
-import { buildShowingSteps, getShowingNextStep, showingStatuses } from './status';
+import {
+  buildShowingSteps,
+  getShowingNextStep,
+  isShowingUpcoming,
+  showingStatuses,
+} from './status';
 
 export function ShowingScreen() {
   const { t } = useLingui();
   const query = useShowingQuery(useLocalSearchParams<{ showingId: string }>().showingId);
-  if (!query.data) return <DealPlaceholder title={t`Showing`} query={query} />;
+  if (!query.data)
+    return <DealPlaceholder title={t`Showing`} query={query} skeleton={<DealDetailSkeleton />} />;
   return <ShowingDetail showing={query.data} />;
 }
 
@@ -28,7 +37,7 @@ function ShowingDetail({ showing }: { showing: Showing }) {
   const [selectedSlot, setSelectedSlot] = useState(
     openSlots.length === 1 ? openSlots[0] : undefined,
   );
-  const isUpcoming = showing.state === 'confirmed' && !hasSlotPassed(showing.confirmedSlot ?? '');
+
   const counterpartName = isAgent ? showing.buyerName : (showing.agentName ?? t`your agent`);
 
   const summary = showing.nextStates.includes('confirmed') ? (
@@ -36,7 +45,7 @@ function ShowingDetail({ showing }: { showing: Showing }) {
   ) : (
     <>
       <ShowingTimes showing={showing} />
-      {isUpcoming && (
+      {isShowingUpcoming(showing) && (
         <Button
           label={t`Add to calendar`}
           icon="calendar-outline"

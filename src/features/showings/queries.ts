@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
-
 import { api, unwrapResponse, useApiMutation, usePagedQuery, type Schemas } from '@/api';
 import { reportFailedTransition, storeDeal, useDealQuery } from '@/features/deals/cache';
 import type { Showing } from '@/features/deals/types';
+import { useOpenDealsQuery } from '@/features/deals/useOpenDealsQuery';
 
 /** The buyer's own showings, or with `buyerId` those of an agent's client. */
 export function useShowingsQuery(buyerId?: string) {
@@ -19,18 +18,12 @@ export function useShowingsQuery(buyerId?: string) {
   });
 }
 
-/** Loads every page, because the schedule is ordered by time and the pages are not. */
-export function useScheduleQuery() {
-  const query = usePagedQuery({
-    queryKey: ['showings', { stage: 'open' }],
-    fetchPage: (cursor) =>
-      unwrapResponse(
-        api.GET('/showings', { params: { query: { stage: 'open', limit: 100, cursor } } }),
-      ),
+export function useOpenShowingsQuery({ enabled = true } = {}) {
+  return useOpenDealsQuery({
+    collection: 'showings',
+    fetchPage: (query) => unwrapResponse(api.GET('/showings', { params: { query } })),
+    enabled,
   });
-  const { data, loadNextPage } = query;
-  useEffect(loadNextPage, [data, loadNextPage]);
-  return query;
 }
 
 export function useShowingQuery(showingId: string) {

@@ -17,6 +17,10 @@ export function isShowingOpen({ state }: Showing): boolean {
   return state === 'requested' || state === 'confirmed';
 }
 
+export function isShowingUpcoming({ state, confirmedSlot }: Showing): boolean {
+  return state === 'confirmed' && confirmedSlot !== null && !hasSlotPassed(confirmedSlot);
+}
+
 /** The confirmed time, or else the earliest requested one, in milliseconds since the epoch. */
 export function getStartTime({ confirmedSlot, slots }: Showing): number {
   return Math.min(...(confirmedSlot ? [confirmedSlot] : slots).map((slot) => Date.parse(slot)));
@@ -26,7 +30,10 @@ export function getShowingNextStep(showing: Showing, isAgent: boolean): NextStep
   const agentName = showing.agentName ?? t`your agent`;
   if (showing.state === 'requested') {
     if (showing.slots.every(hasSlotPassed)) {
-      return { text: t`The requested times have passed`, isViewersTurn: true };
+      const text = isAgent
+        ? t`These times have passed: decline, so they can suggest new ones`
+        : t`These times have passed: cancel, then suggest new ones`;
+      return { text, isViewersTurn: true };
     }
     const text = isAgent ? t`Your turn: confirm a time` : t`Waiting for ${agentName} to confirm`;
     return { text, isViewersTurn: isAgent };

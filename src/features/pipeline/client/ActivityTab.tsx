@@ -7,6 +7,7 @@ import { formatRelativeTime } from '@/lib';
 import { EmptyState, IconCircle, PagedList, Text } from '@/ui';
 
 import { activityAppearances } from '../labels';
+import { ActivitySkeleton } from '../PipelineSkeletons';
 import { useClientActivityQuery } from './queries';
 
 interface ActivityEntryProps {
@@ -45,6 +46,7 @@ export function ActivityTab({ buyerId }: { buyerId: string }) {
     <PagedList
       query={activityQuery}
       gap={0}
+      skeleton={<ActivitySkeleton />}
       keyExtractor={(entry) => entry.id}
       getItemType={(entry) => (entry.property ? 'home' : 'text')}
       renderItem={({ item }) => <ActivityEntry entry={item} buyerId={buyerId} />}

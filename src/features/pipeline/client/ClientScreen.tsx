@@ -9,6 +9,7 @@ import { ClientOffersTab } from '@/features/offers/ClientOffersTab';
 import { ClientShowingsTab } from '@/features/showings/ClientShowingsTab';
 import { EmptyState, IconButton, PillTabs, QueryView, Screen, ScrollBody } from '@/ui';
 
+import { PreferencesSkeleton } from '../PipelineSkeletons';
 import { useClientQuery, type Client } from '../queries';
 import { ActivityTab } from './ActivityTab';
 import { ContactSheet } from './ContactSheet';
@@ -98,7 +99,7 @@ export function ClientScreen() {
   return (
     <Screen title={t`Client`} backFallback="/pipeline">
       <ScrollBody>
-        <QueryView query={clientQuery}>
+        <QueryView query={clientQuery} skeleton={<PreferencesSkeleton />}>
           {() => (
             <EmptyState
               icon="lock-closed-outline"

@@ -1,9 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
-import { ContactButtons } from '@/features/agent-link/ContactButtons';
+import { openDialer, openMailComposer } from '@/features/agent-link/contact';
 import { formatDate, formatPhone } from '@/lib';
-import { Badge, Sheet, Text } from '@/ui';
+import { Badge, Button, Sheet, Text } from '@/ui';
 
 import type { Client } from '../queries';
 
@@ -27,24 +27,35 @@ export function ContactSheet({ client, ...sheetProps }: ContactSheetProps) {
       }
       {...sheetProps}
     >
-      <View className="flex-row items-center gap-2 pb-2">
-        <View className="flex-1 gap-1">
-          <Text variant="bodyStrong" selectable>
-            {formatPhone(phone)}
-          </Text>
-          <Badge
-            label={t`Phone verified`}
-            tone="success"
-            icon="shield-checkmark"
-            className="mb-1 self-start"
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Text variant="title3" selectable>
+          {formatPhone(phone)}
+        </Text>
+        <Badge label={t`Phone verified`} tone="success" icon="shield-checkmark" />
+      </View>
+      {email ? (
+        <Text color="secondary" selectable numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
+      ) : null}
+      <View className="flex-row flex-wrap gap-2 pt-2">
+        <Button
+          label={t`Call`}
+          accessibilityLabel={t`Call ${displayName}`}
+          icon="call-outline"
+          className="grow"
+          onPress={() => openDialer(displayName, phone)}
+        />
+        {email ? (
+          <Button
+            label={t`Email`}
+            accessibilityLabel={t`Email ${displayName}`}
+            icon="mail-outline"
+            variant="secondary"
+            className="grow"
+            onPress={() => openMailComposer(displayName, email)}
           />
-          {email ? (
-            <Text variant="subhead" color="secondary" selectable>
-              {email}
-            </Text>
-          ) : null}
-        </View>
-        <ContactButtons name={displayName} phone={phone} email={email} />
+        ) : null}
       </View>
     </Sheet>
   );

@@ -1,9 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
+import { ScrollView } from 'react-native';
 
+import { appendCount } from '@/features/deals/counts';
 import { useOpenThread } from '@/features/messages';
 import { PropertyCard, PropertyCardSkeletons } from '@/features/property-card';
-import { EmptyState, PagedList, PillTabs } from '@/ui';
+import { Chip, EmptyState, PagedList } from '@/ui';
 
 import { useClientMatchesQuery, useClientSetsQuery } from './queries';
 
@@ -24,15 +26,22 @@ export function MatchedTab({ buyerId }: { buyerId: string }) {
       ListHeaderComponentStyle={{ paddingBottom: sets.length > 1 ? 8 : 0 }}
       ListHeaderComponent={
         shownSet && sets.length > 1 ? (
-          <PillTabs
-            options={sets.map((set) => ({
-              value: set.id,
-              label: `${set.name} · ${set.matchCount}`,
-            }))}
-            value={shownSet.id}
-            onChange={setSelectedSetId}
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
             className="-mx-4"
-          />
+            contentContainerClassName="gap-2 px-4"
+          >
+            {sets.map((set) => (
+              <Chip
+                key={set.id}
+                accessibilityRole="radio"
+                label={appendCount(set.name, set.matchCount)}
+                selected={set.id === shownSet.id}
+                onPress={() => setSelectedSetId(set.id)}
+              />
+            ))}
+          </ScrollView>
         ) : null
       }
       keyExtractor={(match) => match.property.id}

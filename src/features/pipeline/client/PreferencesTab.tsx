@@ -1,8 +1,9 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
-import { EmptyState, PagedList, QueryView, Section, SkeletonRows, Text } from '@/ui';
+import { EmptyState, PagedList, QueryView, Section, Text } from '@/ui';
 
+import { PreferencesSkeleton, SetCardSkeleton } from '../PipelineSkeletons';
 import { ChangeCard } from './ChangeCard';
 import { ClientSetCard } from './ClientSetCard';
 import { useClientChangesQuery, useClientSetsQuery } from './queries';
@@ -11,7 +12,7 @@ function ClientSets({ buyerId }: { buyerId: string }) {
   const { t } = useLingui();
   const setsQuery = useClientSetsQuery(buyerId);
   return (
-    <QueryView query={setsQuery} skeleton={<SkeletonRows count={2} />}>
+    <QueryView query={setsQuery} skeleton={<SetCardSkeleton />}>
       {(sets) => (
         <View className="gap-3">
           {sets.length === 0 && (
@@ -40,6 +41,7 @@ export function PreferencesTab({ buyerId }: { buyerId: string }) {
     <PagedList
       query={changesQuery}
       items={earlierChanges}
+      skeleton={<PreferencesSkeleton />}
       keyExtractor={(change) => change.id}
       renderItem={({ item }) => <ChangeCard change={item} />}
       ListHeaderComponent={

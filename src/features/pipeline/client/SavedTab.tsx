@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 
 import type { Schemas } from '@/api';
+import { appendCount } from '@/features/deals/counts';
 import { PropertyRow, PropertyRowSkeletons } from '@/features/property-card';
 import { TRIAGE_STATES } from '@/features/triage/labels';
 import { formatRelativeTime } from '@/lib';
@@ -32,9 +33,10 @@ export function SavedTab({ buyerId }: { buyerId: string }) {
       <SegmentedControl
         options={TRIAGE_STATES.map((value) => ({
           value,
-          label: [t(LISTS[value].label), value !== 'dismissed' && counts?.[value]]
-            .filter(Boolean)
-            .join(' · '),
+          label: appendCount(
+            t(LISTS[value].label),
+            value === 'dismissed' ? undefined : counts?.[value],
+          ),
         }))}
         value={state}
         onChange={setSelectedState}

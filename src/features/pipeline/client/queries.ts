@@ -76,6 +76,7 @@ export function useClearBadgeMutation(buyerId: string) {
       unwrapResponse(
         api.DELETE('/clients/{buyerId}/badges/{badge}', { params: { path: { buyerId, badge } } }),
       ),
-    onSuccess: () => void invalidateQueryKeys(CLIENT_LISTS_KEY, ['clients', buyerId]),
+    onSuccess: () =>
+      void invalidateQueryKeys(CLIENT_LISTS_KEY, ['clients', buyerId], ['notifications']),
   });
 }

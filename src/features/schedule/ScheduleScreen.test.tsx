@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createPage, renderRoute, stubApi } from '../../../test';
-import { createShowing, createSlot } from '../../../test/dealFactories';
+import { createOffer, createShowing, createSlot } from '../../../test/dealFactories';
 import { getScheduleHeading, sortOpenShowings } from './schedule';
 
 test('requests come first, then confirmed showings by day', () => {
@@ -43,4 +43,17 @@ test('an overlap names the other client and time', async () => {
 
   expect(await screen.findByText('Overlaps with Sam Ito')).toBeOnTheScreen();
   expect(screen.getByText('Confirmed for Mon, Mar 16 at 10:00 AM')).toBeOnTheScreen();
+});
+
+test('the Offers tab lists every client’s open offers, those that wait for the agent first', async () => {
+  const states = ['draft', 'sent', 'submitted'] as const;
+  stubApi('get', '/offers', createPage(states.map((state) => createOffer({ state }))));
+
+  await renderRoute('/schedule?tab=offers', 'agent');
+
+  await screen.findByRole('tab', { name: 'Offers · 1' });
+  expect(screen.getAllByText(/^(Submitted|Sent to seller|Draft)$/)[0]).toHaveTextContent(
+    'Submitted',
+  );
+  expect(screen.getAllByText('Ana Rivera')).toHaveLength(3);
 });

@@ -1,14 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
-import { hasErrorCode } from '@/api';
-import { NextStepLine } from '@/features/deals/DealCard';
+import { SummaryCardSkeleton } from '@/features/deals/DealSkeletons';
+import { NextStepLine } from '@/features/deals/NextStepLine';
 import { formatDate, formatPrice } from '@/lib';
-import { Badge, Button, Card, Divider, LoadingState, Notice, Skeleton, Text } from '@/ui';
+import { Badge, Card, Divider, Notice, Skeleton, Text } from '@/ui';
 
 import { letterStatuses } from './labels';
-import { LetterPreview } from './LetterPreview';
-import type { Letter, LetterSummary, useLetterImageQuery } from './queries';
+import type { LetterSummary } from './queries';
 
 export function LetterFacts({ letter, isAgent }: { letter: LetterSummary; isAgent: boolean }) {
   const { t } = useLingui();
@@ -54,50 +53,10 @@ export function LetterFacts({ letter, isAgent }: { letter: LetterSummary; isAgen
   );
 }
 
-interface StoredLetterImageProps {
-  query: ReturnType<typeof useLetterImageQuery>;
-  onOpen: (letter: Letter) => void;
-}
-
-export function StoredLetterImage({
-  query: { data, error, refetch },
-  onOpen,
-}: StoredLetterImageProps) {
-  const { t } = useLingui();
-  if (data)
-    return (
-      <LetterPreview
-        aspectClassName="aspect-[4/5]"
-        imageData={data.imageData}
-        onPress={() => onOpen(data)}
-      />
-    );
-  if (!error) return <LoadingState skeleton={<Skeleton className="aspect-[4/5] rounded-lg" />} />;
-  return (
-    <Notice
-      tone="neutral"
-      icon="lock-closed"
-      message={
-        hasErrorCode(error, 'offline')
-          ? t`Needs a connection. For privacy, the photo is never stored on this phone.`
-          : t`We couldn’t load the photo.`
-      }
-    >
-      <Button
-        label={t`Try again`}
-        variant="secondary"
-        size="small"
-        className="mt-1 self-start"
-        onPress={refetch}
-      />
-    </Notice>
-  );
-}
-
 export function LetterSkeleton() {
   return (
     <View className="gap-3">
-      <Skeleton className="h-44 rounded-lg" />
+      <SummaryCardSkeleton />
       <Skeleton className="aspect-[4/5] rounded-lg" />
     </View>
   );

@@ -1,52 +1,59 @@
 import { useLingui } from '@lingui/react/macro';
 import { useState } from 'react';
 
-import { getErrorMessage } from '@/api';
+import { getErrorMessage, type ErrorMessages } from '@/api';
 import { Button, Chip, ChipRow, confirmDiscard, Sheet, TextField } from '@/ui';
 
-import { errorMessages } from './queries';
-
-const MAX_NOTE_LENGTH = 300;
-
-export interface NoteRequest {
+export interface ReasonRequest {
   title: string;
   subtitle: string;
   label: string;
   submitLabel: string;
   destructive?: boolean;
+  maxLength: number;
+  errorMessages?: ErrorMessages;
   /** One tap fills the field with a suggestion's `text`. */
   suggestions: { label: string; text: string }[];
-  submit: (note: string) => Promise<unknown>;
+  submit: (reason: string) => Promise<unknown>;
 }
 
-/** Asks for the reason that an operator's decision is recorded with. */
-export function NoteSheet({ request, onClosed }: { request: NoteRequest; onClosed: () => void }) {
+interface ReasonSheetProps {
+  request: ReasonRequest;
+  /** Called once the sheet has left the screen. */
+  onClosed: (isSubmitted: boolean) => void;
+}
+
+/** Asks for the reason that a decision is recorded with. */
+export function ReasonSheet({ request, onClosed }: ReasonSheetProps) {
   const { t } = useLingui();
   const [isVisible, setIsVisible] = useState(true);
   const [isSending, setIsSending] = useState(false);
-  const [note, setNote] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [reason, setReason] = useState('');
   const [error, setError] = useState<string>();
 
-  function changeNote(text: string) {
-    setNote(text);
+  function changeReason(text: string) {
+    setReason(text);
     setError(undefined);
   }
 
-  async function submitNote() {
-    if (note.trim() === '') return setError(t`Write a few words, or choose one above.`);
+  async function submitReason() {
+    if (reason.trim() === '') return setError(t`Write a few words, or choose one above.`);
     setIsSending(true);
     try {
-      await request.submit(note.trim());
+      await request.submit(reason.trim());
+      setIsSubmitted(true);
       setIsVisible(false);
     } catch (submitError) {
-      setError(getErrorMessage(submitError, errorMessages));
+      setError(getErrorMessage(submitError, request.errorMessages));
     } finally {
       setIsSending(false);
     }
   }
 
   async function closeSheet() {
-    const isTyped = note !== '' && !request.suggestions.some(({ text }) => text === note);
+    if (isSending) return;
+    const isTyped = reason !== '' && !request.suggestions.some(({ text }) => text === reason);
     if (!isTyped || (await confirmDiscard())) setIsVisible(false);
   }
 
@@ -56,13 +63,13 @@ export function NoteSheet({ request, onClosed }: { request: NoteRequest; onClose
       title={request.title}
       subtitle={request.subtitle}
       onClose={closeSheet}
-      onClosed={onClosed}
+      onClosed={() => onClosed(isSubmitted)}
       footer={
         <Button
           label={request.submitLabel}
           variant={request.destructive ? 'danger' : 'primary'}
           loading={isSending}
-          onPress={submitNote}
+          onPress={submitReason}
         />
       }
     >
@@ -71,18 +78,18 @@ export function NoteSheet({ request, onClosed }: { request: NoteRequest; onClose
           <Chip
             key={label}
             label={label}
-            selected={note === text}
-            onPress={() => changeNote(text)}
+            selected={reason === text}
+            onPress={() => changeReason(text)}
           />
         ))}
       </ChipRow>
       <TextField
         label={request.label}
-        value={note}
+        value={reason}
         error={error}
         multiline
-        maxLength={MAX_NOTE_LENGTH}
-        onChangeText={changeNote}
+        maxLength={request.maxLength}
+        onChangeText={changeReason}
       />
     </Sheet>
   );

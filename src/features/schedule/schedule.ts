@@ -1,10 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { addDays } from 'date-fns/addDays';
 
-import type { Showing } from '@/features/deals/types';
+import type { Offer, Showing } from '@/features/deals/types';
+import { getStartTime } from '@/features/showings/status';
 import { formatDay, formatIsoDate } from '@/lib';
-
-import { getStartTime } from './status';
 
 export function getScheduleHeading(showing: Showing, now = new Date()): string {
   if (!showing.confirmedSlot) return t`Requests`;
@@ -23,4 +22,16 @@ export function sortOpenShowings(showings: readonly Showing[]): Showing[] {
       Number(first.state === 'confirmed') - Number(second.state === 'confirmed') ||
       getStartTime(first) - getStartTime(second),
   );
+}
+
+/** What waits for the agent comes first. */
+const OFFER_STATE_ORDER: Offer['state'][] = ['submitted', 'reviewing', 'sent', 'draft'];
+
+export function getOfferHeading({ state }: Offer): string {
+  if (state === 'draft') return t`Clients’ drafts`;
+  return state === 'sent' ? t`With the seller` : t`Waiting for you`;
+}
+
+export function sortOpenOffers(offers: readonly Offer[]): Offer[] {
+  return OFFER_STATE_ORDER.flatMap((state) => offers.filter((offer) => offer.state === state));
 }
