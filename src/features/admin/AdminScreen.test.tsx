@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-na
 import { createPage, createProblem, renderRoute, stubApi } from '../../../test';
 import { createAgentProfile } from '../../../test/agentFactories';
 import { pressButton } from '../../../test/forms';
+import { createNotification } from '../../../test/notificationFactory';
 import { createProperty } from '../../../test/propertyFactory';
 
 const at = '2027-01-04T15:00:00Z';
@@ -131,4 +132,14 @@ test('the history says who did what and when', async () => {
 
   expect(await screen.findByText('Hid 12 Elm St')).toBeOnTheScreen();
   expect(screen.getByText(/^Olivia Park · Jan \d, 2027/)).toBeOnTheScreen();
+});
+
+test('opening a queue marks its notifications as read', async () => {
+  const notification = createNotification({ kind: 'adminReview', refId: 'conduct' });
+  stubApi('get', '/notifications', { ...createPage([notification]), unreadCount: 1 });
+  const requests = stubApi('post', '/notifications/read');
+
+  await renderRoute('/admin?tab=conduct', 'operator');
+
+  await waitFor(() => expect(requests[0]?.body).toEqual({ ids: [notification.id] }));
 });

@@ -3,6 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { appendCount } from '@/features/deals/counts';
+import { useMarkNotificationsRead } from '@/features/notifications';
 import { PillTabs, Screen } from '@/ui';
 
 import { AgentsTab } from './AgentsTab';
@@ -24,6 +25,8 @@ export function AdminScreen() {
   const counts: Partial<Record<string, number>> | undefined = useQueueCountsQuery().data;
   const tab = TABS.find(({ name }) => name === tabName) ?? TABS[0];
   const totalCount = TABS.reduce((sum, { name }) => sum + (counts?.[name] ?? 0), 0);
+  // An operator's notification refers to its queue by the tab's name.
+  useMarkNotificationsRead(tab.name);
 
   return (
     <Screen

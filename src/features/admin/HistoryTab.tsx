@@ -5,7 +5,16 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { formatDate, formatTime } from '@/lib';
-import { Card, EmptyState, IconCircle, PagedList, Text, type IconName, type Tone } from '@/ui';
+import {
+  Card,
+  EmptyState,
+  IconCircle,
+  PagedList,
+  Text,
+  type IconName,
+  type Tone,
+  useIsLargeText,
+} from '@/ui';
 
 import { useActionLogQuery } from './queries';
 
@@ -39,11 +48,12 @@ const appearances: Record<
 function ActionCard({ action }: { action: Schemas['AdminActionResponse'] }) {
   const { t } = useLingui();
   const { icon, tone, describe } = appearances[action.kind];
+  const isLargeText = useIsLargeText();
   const isAboutListing = action.kind.startsWith('listing');
   const name = action.subjectName ?? (isAboutListing ? t`a listing` : t`a deleted account`);
   return (
     <Card className="flex-row gap-3">
-      <IconCircle name={icon} tone={tone} size={36} />
+      {!isLargeText && <IconCircle name={icon} tone={tone} size={36} />}
       <View className="flex-1 gap-0.5">
         <Text variant="callout" weight="semibold">
           {t(describe(name))}

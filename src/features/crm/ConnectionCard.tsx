@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '@/api';
-import { Button, Card, IconCircle, Notice, Text } from '@/ui';
+import { Button, Card, IconCircle, Notice, Text, useIsLargeText } from '@/ui';
 
 import { describeFailure } from './labels';
 import { useSendTestMutation, type CrmConnection } from './queries';
@@ -34,20 +34,23 @@ function TestResult({
 export function ConnectionCard({ connection }: { connection: CrmConnection }) {
   const { t } = useLingui();
   const testMutation = useSendTestMutation();
+  const isLargeText = useIsLargeText();
   const hasFailures = connection.failedDeliveryCount > 0;
 
   return (
     <Card className="gap-4">
       <View className="flex-row items-center gap-3">
-        <IconCircle
-          name={hasFailures ? 'warning' : 'link'}
-          tone={hasFailures ? 'warning' : 'accent'}
-        />
+        {!isLargeText && (
+          <IconCircle
+            name={hasFailures ? 'warning' : 'link'}
+            tone={hasFailures ? 'warning' : 'accent'}
+          />
+        )}
         <View className="flex-1">
           <Text variant="bodyStrong">
             {hasFailures ? t`Some events didn’t arrive` : t`Sending events to`}
           </Text>
-          <Text variant="footnote" color="secondary" numberOfLines={2}>
+          <Text variant="footnote" color="secondary" numberOfLines={1} ellipsizeMode="middle">
             {connection.crmUrl}
           </Text>
         </View>

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
 import { formatRelativeTime, formatTime } from '@/lib';
-import { Badge, Button, Card, IconCircle, showErrorToast, Text } from '@/ui';
+import { Badge, Button, Card, IconCircle, showErrorToast, Text, useIsLargeText } from '@/ui';
 
 import { crmErrorMessages, deliveryStatuses, describeFailure, eventStyles } from './labels';
 import { useRetryDeliveryMutation, type CrmDelivery } from './queries';
@@ -16,6 +16,8 @@ export function DeliveryCard({
 }) {
   const { t } = useLingui();
   const retryMutation = useRetryDeliveryMutation();
+  const isLargeText = useIsLargeText();
+  const rowClassName = isLargeText ? 'items-start gap-2' : 'flex-row items-center gap-3';
   const { id, state, attempts, lastError, nextAttemptAt } = delivery;
   const event = eventStyles[delivery.event];
   const status = deliveryStatuses[state];
@@ -29,9 +31,9 @@ export function DeliveryCard({
 
   return (
     <Card padded={false} className="gap-3 p-3">
-      <View accessible className="flex-row items-center gap-3">
-        <IconCircle name={event.icon} size={40} tone="neutral" />
-        <View className="flex-1">
+      <View accessible className={rowClassName}>
+        {!isLargeText && <IconCircle name={event.icon} size={40} tone="neutral" />}
+        <View className="shrink grow">
           <Text variant="callout" weight="semibold">
             {t(event.label)}
           </Text>
@@ -42,8 +44,8 @@ export function DeliveryCard({
         <Badge label={t(status.label)} tone={status.tone} />
       </View>
       {lastError && attempts > 0 && (
-        <View className="flex-row items-center gap-3 rounded-md bg-recessed p-3">
-          <View accessible className="flex-1 gap-0.5">
+        <View className={`rounded-md bg-recessed p-3 ${rowClassName}`}>
+          <View accessible className="shrink grow gap-0.5">
             <Text variant="subhead">{describeFailure(lastError, delivery.lastStatusCode)}</Text>
             <Text variant="footnote" color="secondary">
               {state === 'failed'

@@ -5,31 +5,27 @@ import { View } from 'react-native';
 import { getErrorMessage, hasErrorStatus, type Schemas } from '@/api';
 import { ReasonSheet, type ReasonRequest } from '@/features/reason-sheet/ReasonSheet';
 import { formatDate, formatPrice } from '@/lib';
-import { ActionBar, Button, showErrorToast, showToast, Text } from '@/ui';
+import { ActionBar, BarTextScale, Button, showErrorToast, showToast, Text } from '@/ui';
 
 import { letterErrorMessages } from './labels';
 import { useReviewLetterMutation, type Letter } from './queries';
 
 const MAX_REASON_LENGTH = 500;
-/** The question must leave room for the letter that it is about. */
-const MAX_QUESTION_FONT_SCALE = 1.3;
 
 function ReviewQuestion({ letter }: { letter: Letter }) {
   const { t } = useLingui();
   const date = formatDate(letter.expiresOn);
-  const textProps = { maxFontSizeMultiplier: MAX_QUESTION_FONT_SCALE };
+
   return (
     <View accessible className="gap-0.5 border-t border-border bg-surface px-4 py-3">
-      <Text variant="subhead" weight="semibold" color="accentText" {...textProps}>
+      <Text variant="subhead" weight="semibold" color="accentText">
         {t`Does the letter show all of this?`}
       </Text>
-      <Text variant="title2" {...textProps}>
-        {formatPrice(letter.amount)}
-      </Text>
-      <Text variant="callout" numberOfLines={2} {...textProps}>
+      <Text variant="title2">{formatPrice(letter.amount)}</Text>
+      <Text variant="callout" numberOfLines={2}>
         {letter.lender}
       </Text>
-      <Text variant="callout" {...textProps}>{t`Valid through ${date}`}</Text>
+      <Text variant="callout">{t`Valid through ${date}`}</Text>
     </View>
   );
 }
@@ -82,7 +78,9 @@ export function LetterReview({ letter, onDone }: LetterReviewProps) {
 
   return (
     <>
-      <ReviewQuestion letter={letter} />
+      <BarTextScale>
+        <ReviewQuestion letter={letter} />
+      </BarTextScale>
       <ActionBar error={verifyError}>
         <Button label={t`Reject`} variant="secondary" onPress={() => setIsRejecting(true)} />
         <Button

@@ -4,7 +4,7 @@ import { View, type LayoutRectangle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ZoomablePhoto } from '@/features/property/ZoomablePhoto';
-import { Header, ModalWindow } from '@/ui';
+import { BarTextScale, Header, ModalWindow } from '@/ui';
 
 import { toImageUri } from './compressImage';
 
@@ -22,12 +22,14 @@ export function LetterViewer({ imageData, onClose, children }: LetterViewerProps
   return (
     <ModalWindow animationType="fade" onClose={onClose}>
       <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
-        <Header
-          title={t`Approval letter`}
-          subtitle={t`Pinch or double-tap to zoom`}
-          showBack
-          onBack={onClose}
-        />
+        <BarTextScale>
+          <Header
+            title={t`Approval letter`}
+            subtitle={t`Pinch or double-tap to zoom`}
+            showBack
+            onBack={onClose}
+          />
+        </BarTextScale>
         <View
           className="flex-1 bg-track"
           onLayout={(event) => setViewport(event.nativeEvent.layout)}

@@ -5,7 +5,7 @@ import { isYesterday } from 'date-fns/isYesterday';
 import { Pressable, View } from 'react-native';
 
 import { formatDate, formatDay } from '@/lib';
-import { Text } from '@/ui';
+import { Text, useIsLargeText } from '@/ui';
 
 import type { Bubble } from './bubbles';
 import { DeliveryLine } from './DeliveryLine';
@@ -39,6 +39,7 @@ export function MessageBubble({
   const { t } = useLingui();
   const { text, property, state, startsDay, endsGroup } = bubble;
   const isOwn = state !== 'received';
+  const isLargeText = useIsLargeText();
   const tailClassName = isOwn ? 'rounded-br-sm' : 'rounded-bl-sm';
   const openActions = () => onOpenActions(bubble);
 
@@ -57,7 +58,7 @@ export function MessageBubble({
             accessibilityActions={[{ name: 'longpress', label: t`Message options` }]}
             onAccessibilityAction={openActions}
             onLongPress={openActions}
-            className={`min-h-11 max-w-[80%] justify-center rounded-xl px-3.5 py-2 active:opacity-80 ${isOwn ? 'bg-accent' : 'bg-surface'} ${endsGroup ? tailClassName : ''}`}
+            className={`min-h-11 ${isLargeText ? 'max-w-[90%]' : 'max-w-[80%]'} justify-center rounded-xl px-3.5 py-2 active:opacity-80 ${isOwn ? 'bg-accent' : 'bg-surface'} ${endsGroup ? tailClassName : ''}`}
           >
             <Text color={isOwn ? 'onAccent' : 'primary'}>{text}</Text>
           </Pressable>

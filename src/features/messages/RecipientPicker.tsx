@@ -20,7 +20,7 @@ export function RecipientPicker({
   const { searchText, setSearchText, search, query } = useThreadSearch();
 
   return (
-    <View>
+    <View className="gap-1">
       {isAgent && (
         <SearchField label={t`Search clients`} value={searchText} onChange={setSearchText} />
       )}

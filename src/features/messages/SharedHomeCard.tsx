@@ -7,7 +7,7 @@ import { PriceAndFacts } from '@/features/property-card/PriceAndFacts';
 import { PropertyBadges } from '@/features/property-card/PropertyBadges';
 import { describeProperty } from '@/features/property-card/propertyText';
 import { shadows } from '@/theme';
-import { Text, Touchable } from '@/ui';
+import { Text, Touchable, useIsLargeText } from '@/ui';
 
 interface SharedHomeCardProps {
   property: Schemas['PropertySummary'];
@@ -17,13 +17,14 @@ interface SharedHomeCardProps {
 }
 
 export function SharedHomeCard({ property, buyerId, onLongPress }: SharedHomeCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       feedback="card"
       accessibilityLabel={describeProperty(property)}
       onPress={() => openProperty(property.id, { buyerId })}
       onLongPress={onLongPress}
-      className="w-64 max-w-[80%] rounded-xl bg-surface"
+      className={`rounded-xl bg-surface ${isLargeText ? 'w-[90%]' : 'w-64 max-w-[80%]'}`}
       style={shadows.card}
     >
       <CoverPhoto property={property} className="aspect-[3/2] rounded-t-xl" />

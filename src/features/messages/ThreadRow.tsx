@@ -6,7 +6,7 @@ import { formatStreet } from '@/features/property-card';
 import { formatRelativeTime } from '@/lib';
 import { useWrites } from '@/offline';
 import { shadows } from '@/theme';
-import { Avatar, CountBadge, Text, Touchable } from '@/ui';
+import { Avatar, CountBadge, Text, Touchable, useIsLargeText } from '@/ui';
 
 import { messageWrite } from './queuedWrites';
 import type { Thread } from './threadHistory';
@@ -31,6 +31,7 @@ function usePreview({ id, lastMessage, counterpart }: Thread) {
 export function ThreadRow({ thread }: { thread: Thread }) {
   const { counterpart, lastMessage, unreadCount } = thread;
   const preview = usePreview(thread);
+  const isLargeText = useIsLargeText();
   const isUnread = unreadCount > 0;
   const age = lastMessage && formatRelativeTime(lastMessage.sentAt);
   const unreadLabel =
@@ -47,10 +48,14 @@ export function ThreadRow({ thread }: { thread: Thread }) {
       className="flex-row items-center gap-3 rounded-lg bg-surface p-3.5"
       style={shadows.card}
     >
-      <Avatar name={counterpart.displayName} />
+      {!isLargeText && <Avatar name={counterpart.displayName} />}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text weight={isUnread ? 'bold' : 'semibold'} numberOfLines={1} className="flex-1">
+        <View className={isLargeText ? '' : 'flex-row items-center gap-2'}>
+          <Text
+            weight={isUnread ? 'bold' : 'semibold'}
+            numberOfLines={isLargeText ? 2 : 1}
+            className="shrink grow"
+          >
             {counterpart.displayName}
           </Text>
           <Text variant="caption" color={isUnread ? 'accentText' : 'muted'}>

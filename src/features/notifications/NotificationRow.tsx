@@ -3,18 +3,26 @@ import { View } from 'react-native';
 
 import { formatRelativeTime } from '@/lib';
 import { shadows } from '@/theme';
-import { IconCircle, Text, Touchable, UnreadDot, type IconName, type Tone } from '@/ui';
+import {
+  IconCircle,
+  Text,
+  Touchable,
+  UnreadDot,
+  type IconName,
+  type Tone,
+  useIsLargeText,
+} from '@/ui';
 
 import type { Notification } from './queries';
 
 const APPEARANCES: Record<Notification['kind'], { name: IconName; tone: Tone }> = {
   newMatch: { name: 'sparkles', tone: 'accent' },
-  listingUpdate: { name: 'pricetag', tone: 'warning' },
+  listingUpdate: { name: 'home', tone: 'warning' },
   prefChange: { name: 'options', tone: 'accent' },
   newClient: { name: 'person-add', tone: 'success' },
-  showing: { name: 'calendar', tone: 'accent' },
-  offer: { name: 'document-text', tone: 'accent' },
-  letter: { name: 'ribbon', tone: 'accent' },
+  showing: { name: 'calendar', tone: 'warning' },
+  offer: { name: 'pricetag', tone: 'success' },
+  letter: { name: 'document-text', tone: 'accent' },
   message: { name: 'chatbubble', tone: 'accent' },
   agentStatus: { name: 'shield-checkmark', tone: 'accent' },
   adminReview: { name: 'flag', tone: 'accent' },
@@ -30,6 +38,8 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const { t } = useLingui();
   const { kind, title, body, at, read } = notification;
   const age = formatRelativeTime(at);
+  const { name, tone } = APPEARANCES[kind] ?? UNKNOWN_KIND_APPEARANCE;
+  const isLargeText = useIsLargeText();
 
   return (
     <Touchable
@@ -39,13 +49,17 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
       className="flex-row gap-3 rounded-lg bg-surface p-3.5"
       style={shadows.card}
     >
-      <IconCircle {...(APPEARANCES[kind] ?? UNKNOWN_KIND_APPEARANCE)} />
+      {!isLargeText && <IconCircle name={name} tone={read ? 'neutral' : tone} />}
       <View className="flex-1 gap-0.5">
-        <Text variant="callout" weight={read ? 'medium' : 'bold'} numberOfLines={3}>
+        <Text
+          variant="callout"
+          weight={read ? 'medium' : 'bold'}
+          numberOfLines={isLargeText ? 5 : 3}
+        >
           {title}
         </Text>
         {body ? (
-          <Text variant="subhead" color="secondary" numberOfLines={2}>
+          <Text variant="subhead" color="secondary" numberOfLines={isLargeText ? 4 : 2}>
             {body}
           </Text>
         ) : null}

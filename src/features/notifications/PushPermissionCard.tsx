@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { getDevice } from '@/device';
 import { useCurrentUser } from '@/session';
 import { defineAccountValue, useStoredValue } from '@/storage';
-import { Button, Card, IconCircle, Text } from '@/ui';
+import { Button, Card, IconCircle, Text, useIsLargeText } from '@/ui';
 
 import { requestPushPermission, usePushPermission } from './pushPermission';
 
@@ -24,6 +24,7 @@ export function PushPermissionCard({
   const { t } = useLingui();
   const { role } = useCurrentUser();
   const permission = usePushPermission();
+  const isLargeText = useIsLargeText();
   const isDismissed = useStoredValue(storedDismissal) && dismissible;
   if (!permission || permission === 'granted' || isDismissed) return null;
 
@@ -37,10 +38,12 @@ export function PushPermissionCard({
   return (
     <Card className={`gap-3 ${className}`}>
       <View className="flex-row gap-3">
-        <IconCircle
-          name={isDenied ? 'notifications-off' : 'notifications'}
-          tone={isDenied ? 'neutral' : 'accent'}
-        />
+        {!isLargeText && (
+          <IconCircle
+            name={isDenied ? 'notifications-off' : 'notifications'}
+            tone={isDenied ? 'neutral' : 'accent'}
+          />
+        )}
         <View className="flex-1 gap-0.5">
           <Text variant="bodyStrong">
             {isDenied ? t`Notifications are off` : t`Be the first to know`}

@@ -1,3 +1,4 @@
+import { useLingui } from '@lingui/react/macro';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { ScrollView, View } from 'react-native';
@@ -14,6 +15,7 @@ interface DayStripProps {
 }
 
 export function DayStrip({ days, selectedDay, markedDays, onSelect }: DayStripProps) {
+  const { t } = useLingui();
   return (
     <View role="tablist" className="-mx-4">
       <ScrollView
@@ -25,12 +27,14 @@ export function DayStrip({ days, selectedDay, markedDays, onSelect }: DayStripPr
         {days.map((day) => {
           const date = parseISO(day);
           const isSelected = day === selectedDay;
+          const isMarked = markedDays.includes(day);
           const captionColor = isSelected ? 'onAccent' : 'secondary';
           return (
             <Touchable
               key={day}
               accessibilityRole="tab"
               accessibilityLabel={formatDay(day)}
+              accessibilityHint={isMarked ? t`You chose a time on this day` : undefined}
               aria-selected={isSelected}
               onPress={() => onSelect(day)}
               className={`min-w-[60px] items-center rounded-lg px-2 py-2.5 ${isSelected ? 'bg-accent' : 'bg-surface'}`}
@@ -44,7 +48,7 @@ export function DayStrip({ days, selectedDay, markedDays, onSelect }: DayStripPr
               <Text variant="caption" color={captionColor}>
                 {format(date, 'MMM')}
               </Text>
-              {markedDays.includes(day) && (
+              {isMarked && (
                 <View
                   className={`absolute right-1.5 top-1.5 h-1.5 w-1.5 rounded-full ${isSelected ? 'bg-on-accent' : 'bg-accent'}`}
                 />

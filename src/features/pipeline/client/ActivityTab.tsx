@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api';
 import { PropertyRow } from '@/features/property-card';
 import { formatRelativeTime } from '@/lib';
-import { EmptyState, IconCircle, PagedList, Text } from '@/ui';
+import { EmptyState, IconCircle, PagedList, Text, useIsLargeText } from '@/ui';
 
 import { activityAppearances } from '../labels';
 import { ActivitySkeleton } from '../PipelineSkeletons';
@@ -18,6 +18,7 @@ interface ActivityEntryProps {
 function ActivityEntry({ entry, buyerId }: ActivityEntryProps) {
   const { t } = useLingui();
   const { label, icon, tone } = activityAppearances[entry.kind];
+  const isLargeText = useIsLargeText();
   return (
     <View className="flex-row gap-3">
       <View className="items-center">
@@ -25,8 +26,8 @@ function ActivityEntry({ entry, buyerId }: ActivityEntryProps) {
         <View className="my-1 w-0.5 flex-1 rounded-full bg-track" />
       </View>
       <View className="flex-1 gap-1.5 pb-5">
-        <View className="min-h-8 flex-row items-center gap-2">
-          <Text variant="callout" weight="medium" className="flex-1">
+        <View className={isLargeText ? '' : 'min-h-8 flex-row items-center gap-2'}>
+          <Text variant="callout" weight="medium" className="shrink grow">
             {t(label)}
           </Text>
           <Text variant="footnote" color="muted">

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Schemas } from '@/api';
 import { describeArea, describeCriteria, purposeIcons } from '@/features/preferences';
 import { featureIcons, featureLabels } from '@/features/property/labels';
-import { Card, IconCircle, Tag, Text } from '@/ui';
+import { Card, IconCircle, Tag, Text, useIsLargeText } from '@/ui';
 
 export function ClientSetCard({ set }: { set: Schemas['PreferenceSetResponse'] }) {
   const { t } = useLingui();
@@ -13,11 +13,12 @@ export function ClientSetCard({ set }: { set: Schemas['PreferenceSetResponse'] }
   // Unlike the buyer's own summary, this names every ZIP code.
   const area = [describeArea({ ...set, zips: [] }), ...set.zips].filter(Boolean).join(', ');
   const criteria = describeCriteria(set);
+  const isLargeText = useIsLargeText();
 
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconCircle name={purposeIcons[set.purpose]} />
+        {!isLargeText && <IconCircle name={purposeIcons[set.purpose]} />}
         <View className="flex-1">
           <Text variant="bodyStrong" accessibilityRole="header">
             {set.name}
