@@ -90,6 +90,19 @@ test.each([
   await waitFor(() => expect(requests[0]?.body).toEqual({ action }));
 });
 
+test('hiding a listing can be undone', async () => {
+  const item = { property: createProperty(), reportCount: 0, reports: [], suspicions: [], at };
+  stubApi('get', '/admin/reports', createPage([item]));
+  const requests = stubApi('post', '/admin/properties/{id}/moderation');
+  await renderRoute('/admin?tab=listings', 'operator');
+  await pressButton('Hide listing');
+
+  await pressButton('Undo');
+
+  await screen.findByText('Restored for buyers');
+  expect(requests.map(({ body }) => body.action)).toEqual(['hide', 'restore']);
+});
+
 test('a reported message is closed with a note', async () => {
   const report = {
     id: 'report-1',

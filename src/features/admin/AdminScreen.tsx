@@ -26,7 +26,7 @@ export function AdminScreen() {
   const tab = TABS.find(({ name }) => name === tabName) ?? TABS[0];
   const totalCount = TABS.reduce((sum, { name }) => sum + (counts?.[name] ?? 0), 0);
   // An operator's notification refers to its queue by the tab's name.
-  useMarkNotificationsRead(tab.name);
+  useMarkNotificationsRead('adminReview', tab.name);
 
   return (
     <Screen

@@ -4,7 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
-import { PropertyRow } from '@/features/property-card';
+import { formatLocality, PropertyRow } from '@/features/property-card';
 import { reportReasonLabels } from '@/features/property/labels';
 import { formatRelativeTime } from '@/lib';
 import { Button, Card, Divider, Icon, showToast, Text, type IconName } from '@/ui';
@@ -49,15 +49,20 @@ export function ListingReviewCard({ item }: { item: Schemas['ModerationItem'] })
   const earlierCount = item.reportCount - reports.length;
 
   function applyAction(action: Action) {
+    const undo = { label: t`Undo`, onPress: () => applyAction('restore') };
     mutateAsync(action).then(
-      () => showToast({ message: t(actionTexts[action].result) }),
+      () =>
+        showToast({
+          message: t(actionTexts[action].result),
+          action: action === 'hide' ? undo : undefined,
+        }),
       showActionError,
     );
   }
 
   return (
     <Card padded={false}>
-      <PropertyRow property={property} flat />
+      <PropertyRow property={property} caption={formatLocality(property)} flat />
       <Divider />
       <View className="gap-3 p-4">
         {suspicions.map((reason) => (

@@ -3,7 +3,6 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useOpenThread } from '@/features/messages';
-import { useMarkNotificationsRead } from '@/features/notifications';
 import { PropertyRow } from '@/features/property-card';
 import { useCurrentUser } from '@/session';
 import {
@@ -40,7 +39,6 @@ export function DealDetail(props: DealDetailProps) {
   const isAgent = useCurrentUser().role === 'agent';
   const { buyerName, agentName } = deal;
   const agentLine = agentName ? t`With ${agentName}` : undefined;
-  useMarkNotificationsRead(deal.id);
 
   return (
     <Screen

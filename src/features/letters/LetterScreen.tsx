@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { LETTER_HREF } from '@/features/deals/prerequisites';
+import { useMarkNotificationsRead } from '@/features/notifications';
 import {
   ActionBar,
   Button,
@@ -50,6 +51,7 @@ function OwnLetter({ letter }: { letter: LetterSummary }) {
   const imageQuery = useLetterImageQuery(letter.id);
   const deleteMutation = useDeleteLetterMutation();
   const [openedLetter, setOpenedLetter] = useState<Letter>();
+  useMarkNotificationsRead('letter', letter.buyerId);
   const needsUpdate = letter.state === 'rejected' || letter.state === 'expired';
 
   async function removeLetter() {

@@ -6,6 +6,7 @@ import { DealDetail } from '@/features/deals/DealDetail';
 import { DealPlaceholder } from '@/features/deals/DealPlaceholder';
 import { DealDetailSkeleton } from '@/features/deals/DealSkeletons';
 import type { Offer } from '@/features/deals/types';
+import { useMarkNotificationsRead } from '@/features/notifications';
 import { formatDate, formatPrice } from '@/lib';
 import { useCurrentUser } from '@/session';
 import { GroupedList, GroupedRow, Notice, Section, Text } from '@/ui';
@@ -35,6 +36,7 @@ export function OfferScreen() {
 
 function OfferDetail({ offer, isAgent }: { offer: Offer; isAgent: boolean }) {
   const { t } = useLingui();
+  useMarkNotificationsRead('offer', offer.id);
   const { buyerId, price, property } = offer;
   const contingencyNames = offer.contingencies.map((item) => t(contingencyLabels[item].name));
 

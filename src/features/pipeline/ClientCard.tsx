@@ -3,26 +3,42 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { openThread } from '@/features/messages/useOpenThread';
 import { describePriceRange } from '@/features/preferences';
 import { formatRelativeTime } from '@/lib';
 import { Avatar, Badge, Card, Divider, Icon, Text, UnreadDot, useIsLargeText } from '@/ui';
 
-import { activityAppearances, BADGE_ORDER, badgeAppearances } from './labels';
+import { activityAppearances, BADGE_ORDER, badgeAppearances, messageAppearance } from './labels';
 import type { Client } from './queries';
 
-export const ClientCard = memo(function ClientCard({ client }: { client: Client }) {
+interface ClientCardProps {
+  client: Client;
+  /** The client's thread, if it has unread messages. */
+  unreadThreadId?: string;
+}
+
+export const ClientCard = memo(function ClientCard({ client, unreadThreadId }: ClientCardProps) {
   const { t } = useLingui();
   const isLargeText = useIsLargeText();
   const lineCount = isLargeText ? 3 : 1;
   const { buyerId, displayName, firstSet } = client;
   const badges = BADGE_ORDER.filter((badge) => client.badges.includes(badge));
+  const appearances = [
+    ...badges.map((badge) => badgeAppearances[badge]),
+    ...(unreadThreadId ? [messageAppearance] : []),
+  ];
   const activity = activityAppearances[client.lastActivityKind];
   const activityText = [t(activity.label), client.lastActivityAddress].filter(Boolean).join(' · ');
   const setSummary = firstSet
     ? `${describePriceRange(firstSet.priceMin, firstSet.priceMax)} · ${firstSet.name}`
     : t`No set yet`;
   const age = formatRelativeTime(client.lastActivityAt);
-  const badgeNames = badges.map((badge) => t(badgeAppearances[badge].label)).join(', ');
+  const badgeNames = appearances.map(({ label }) => t(label)).join(', ');
+
+  function openNews() {
+    if (unreadThreadId && badges.length === 0) openThread(unreadThreadId);
+    else router.push({ pathname: '/clients/[buyerId]', params: { buyerId, tab: badges[0] } });
+  }
 
   return (
     <Card
@@ -30,28 +46,25 @@ export const ClientCard = memo(function ClientCard({ client }: { client: Client 
         .filter(Boolean)
         .join(', ')}
       className="gap-3"
-      onPress={() =>
-        router.push({ pathname: '/clients/[buyerId]', params: { buyerId, tab: badges[0] } })
-      }
+      onPress={openNews}
     >
       <View className="flex-row items-center gap-3">
         {!isLargeText && <Avatar name={displayName} />}
         <View className="flex-1">
-          <Text weight={badges.length > 0 ? 'bold' : 'semibold'} numberOfLines={lineCount}>
+          <Text weight={appearances.length > 0 ? 'bold' : 'semibold'} numberOfLines={lineCount}>
             {displayName}
           </Text>
           <Text variant="subhead" color="secondary" numberOfLines={lineCount}>
             {setSummary}
           </Text>
         </View>
-        {badges.length > 0 && <UnreadDot />}
+        {appearances.length > 0 && <UnreadDot />}
       </View>
-      {badges.length > 0 && (
+      {appearances.length > 0 && (
         <View className="flex-row flex-wrap gap-1.5">
-          {badges.map((badge) => {
-            const { label, icon, tone } = badgeAppearances[badge];
-            return <Badge key={badge} label={t(label)} icon={icon} tone={tone} />;
-          })}
+          {appearances.map(({ label, icon, tone }) => (
+            <Badge key={icon} label={t(label)} icon={icon} tone={tone} />
+          ))}
         </View>
       )}
       <Divider />

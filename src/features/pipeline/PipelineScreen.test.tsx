@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import type * as Linking from 'expo-linking';
 
 import {
   createPage,
@@ -11,6 +12,7 @@ import {
 import { createAgentProfile, createClient, createClientPage } from '../../../test/agentFactories';
 import { createOffer, createShowing } from '../../../test/dealFactories';
 import { pressButton } from '../../../test/forms';
+import { createThread, createThreadPage } from '../../../test/messageFactories';
 
 const ana = createClient({ badges: ['preferences'], lastActivityKind: 'preferencesChanged' });
 const ben = createClient({ buyerId: 'buyer-2', displayName: 'Ben Okafor' });
@@ -82,7 +84,7 @@ test('an agent with an unanswered request is not told that they are caught up', 
   stubApi('get', '/showings', createPage([createShowing()]));
   await renderRoute('/pipeline', 'agent');
 
-  expect(await screen.findByText('1 showing waits for you')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Your turn: 1 showing' })).toBeOnTheScreen();
   expect(screen.queryByText(/All caught up/)).not.toBeOnTheScreen();
 });
 
@@ -91,12 +93,16 @@ test('the count of waiting offers opens their list', async () => {
   stubApi('get', '/offers', createPage([createOffer({ state: 'submitted' })]));
   await renderRoute('/pipeline', 'agent');
 
-  await pressButton('1 offer waits for you');
+  await pressButton('Your turn: 1 offer');
 
   expect(await screen.findByText('Your turn: review it')).toBeOnTheScreen();
 });
 
 test('an invitation has a link with the agent code', async () => {
+  // The router's own mock of `createURL` drops the query.
+  jest
+    .spyOn(jest.requireMock<typeof Linking>('expo-linking'), 'createURL')
+    .mockImplementation((path, options) => `dormer://${path}?code=${options?.queryParams?.code}`);
   stubApi('get', '/clients', createClientPage([]));
   await renderRoute('/pipeline', 'agent');
 
@@ -105,4 +111,15 @@ test('an invitation has a link with the agent code', async () => {
   expect(device.shareText).toHaveBeenCalledWith(
     expect.stringContaining('agent-link?code=DANA2345'),
   );
+});
+
+test('a client whose only news is a message opens on the thread', async () => {
+  const thread = createThread({ buyerId: ben.buyerId, unreadCount: 1 });
+  stubApi('get', '/clients', createClientPage([ben]));
+  stubApi('get', '/threads', createThreadPage([thread]));
+  await renderRoute('/pipeline', 'agent');
+
+  await pressButton(/^Ben Okafor, New: Message/);
+
+  expect(await screen.findByRole('button', { name: 'Conversation options' })).toBeOnTheScreen();
 });

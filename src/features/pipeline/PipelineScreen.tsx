@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { AgentCodeCard } from '@/features/agent-onboarding/AgentCodeCard';
+import { useThreadsQuery } from '@/features/messages/queries';
 import { useWaitingCounts } from '@/features/schedule/useWaitingCounts';
 import { EmptyState, IconButton, PagedList, Screen, SearchField, Sheet, useSearchText } from '@/ui';
 
@@ -16,11 +17,10 @@ import { WaitingDeals } from './WaitingDeals';
 
 function describeCounts(
   { clientCount, badgedClientCount }: Schemas['ClientPage'],
-  waitingDealCount: number,
+  hasOtherWork: boolean,
 ): string {
   const clients = plural(clientCount, { one: '# client', other: '# clients' });
-  if (badgedClientCount === 0)
-    return waitingDealCount > 0 ? clients : t`${clients} · All caught up`;
+  if (badgedClientCount === 0) return hasOtherWork ? clients : t`${clients} · All caught up`;
   return `${clients} · ${plural(badgedClientCount, { one: '# needs you', other: '# need you' })}`;
 }
 
@@ -31,6 +31,7 @@ export function PipelineScreen() {
   const [isCodeVisible, setIsCodeVisible] = useState(false);
   const clientsQuery = useClientsQuery({ search, badge: filter === 'all' ? undefined : filter });
   const waitingDealCount = useWaitingCounts().totalCount;
+  const unreadThreads = useThreadsQuery().items.filter((thread) => thread.unreadCount > 0);
   const firstPage = clientsQuery.data?.pages[0];
   const hasClients = firstPage !== undefined && firstPage.clientCount > 0;
 
@@ -42,7 +43,11 @@ export function PipelineScreen() {
   return (
     <Screen
       title={t`Pipeline`}
-      subtitle={hasClients ? describeCounts(firstPage, waitingDealCount) : undefined}
+      subtitle={
+        hasClients
+          ? describeCounts(firstPage, waitingDealCount + unreadThreads.length > 0)
+          : undefined
+      }
       actions={
         <IconButton
           icon="person-add-outline"
@@ -65,7 +70,12 @@ export function PipelineScreen() {
           hasClients && filter === 'all' && search === '' ? <WaitingDeals /> : null
         }
         keyExtractor={(client) => client.buyerId}
-        renderItem={({ item }) => <ClientCard client={item} />}
+        renderItem={({ item }) => (
+          <ClientCard
+            client={item}
+            unreadThreadId={unreadThreads.find(({ buyerId }) => buyerId === item.buyerId)?.id}
+          />
+        )}
         empty={
           hasClients ? (
             <EmptyState

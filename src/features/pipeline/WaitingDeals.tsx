@@ -1,4 +1,5 @@
 import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
@@ -12,17 +13,21 @@ interface WaitingTileProps {
 }
 
 function WaitingTile({ icon, label, scheduleTab }: WaitingTileProps) {
+  const { t } = useLingui();
   const isLargeText = useIsLargeText();
   return (
     <Touchable
-      accessibilityLabel={label}
+      accessibilityLabel={t`Your turn: ${label}`}
       onPress={() => router.navigate({ pathname: '/schedule', params: { tab: scheduleTab } })}
       className={`min-h-14 flex-row items-center gap-2.5 rounded-lg bg-accent-tint px-3 py-2 ${isLargeText ? '' : 'flex-1'}`}
     >
       <Icon name={icon} size={20} color="accentText" />
-      <Text variant="subhead" weight="semibold" color="accentText" className="flex-1">
-        {label}
-      </Text>
+      <View className="flex-1">
+        <Text variant="caption" color="accentText">{t`Your turn`}</Text>
+        <Text variant="callout" weight="semibold" color="accentText">
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -40,8 +45,8 @@ export function WaitingDeals() {
           icon="calendar"
           scheduleTab="showings"
           label={plural(showingCount, {
-            one: '# showing waits for you',
-            other: '# showings wait for you',
+            one: '# showing',
+            other: '# showings',
           })}
         />
       )}
@@ -50,8 +55,8 @@ export function WaitingDeals() {
           icon="pricetag"
           scheduleTab="offers"
           label={plural(offerCount, {
-            one: '# offer waits for you',
-            other: '# offers wait for you',
+            one: '# offer',
+            other: '# offers',
           })}
         />
       )}

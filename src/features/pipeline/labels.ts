@@ -22,6 +22,12 @@ export const badgeAppearances: Record<ClientBadge, Appearance> = {
   preferences: { label: msg`Preferences`, icon: 'options', tone: 'accent' },
 };
 
+export const messageAppearance: Appearance = {
+  label: msg`Message`,
+  icon: 'chatbubble',
+  tone: 'accent',
+};
+
 export const activityAppearances: Record<Schemas['ActivityKind'], Appearance> = {
   linked: { label: msg`Became your client`, icon: 'person-add', tone: 'success' },
   opened: { label: msg`Opened a home`, icon: 'eye', tone: 'neutral' },

@@ -72,7 +72,7 @@ export function ShowingActions({ showing, selectedSlot }: ShowingActionsProps) {
     <SubmissionBar
       caption={
         isUpcoming && !isBuyer
-          ? t`Need another time? Ask your client to send a new request.`
+          ? t`Need another time? Ask your client to cancel and rebook.`
           : undefined
       }
     >

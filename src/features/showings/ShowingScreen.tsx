@@ -6,6 +6,7 @@ import { DealDetail } from '@/features/deals/DealDetail';
 import { DealPlaceholder } from '@/features/deals/DealPlaceholder';
 import { DealDetailSkeleton } from '@/features/deals/DealSkeletons';
 import type { Showing } from '@/features/deals/types';
+import { useMarkNotificationsRead } from '@/features/notifications';
 import { useCurrentUser } from '@/session';
 import { Button } from '@/ui';
 
@@ -33,6 +34,7 @@ export function ShowingScreen() {
 function ShowingDetail({ showing }: { showing: Showing }) {
   const { t } = useLingui();
   const isAgent = useCurrentUser().role === 'agent';
+  useMarkNotificationsRead('showing', showing.id);
   const openSlots = showing.slots.filter((slot) => !hasSlotPassed(slot));
   const [selectedSlot, setSelectedSlot] = useState(
     openSlots.length === 1 ? openSlots[0] : undefined,

@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { ClientLetterTab } from '@/features/letters/ClientLetterTab';
 import { useOpenThread } from '@/features/messages';
+import { useMarkNotificationsRead } from '@/features/notifications';
 import { ClientOffersTab } from '@/features/offers/ClientOffersTab';
 import { ClientShowingsTab } from '@/features/showings/ClientShowingsTab';
 import { EmptyState, IconButton, PillTabs, QueryView, Screen, ScrollBody } from '@/ui';
@@ -48,6 +49,7 @@ function ClientTabs({ client, tabName }: { client: Client; tabName?: string }) {
   const { buyerId, displayName } = client;
   const tab = TABS.find(({ name }) => name === tabName) ?? TABS[0];
   useClearSeenBadge(client, tab.name);
+  useMarkNotificationsRead('newClient', buyerId);
 
   return (
     <Screen
