@@ -84,7 +84,7 @@ test('a first-time buyer goes from Welcome to an accepted offer', async ({ openA
   });
 
   await findText(buyerPage, 'Accepted').click();
-  await expect(findText(buyerPage, 'Congratulations, the seller said yes')).toBeVisible();
+  await expect(findText(buyerPage, 'The seller said yes!')).toBeVisible();
   await pressButton(agentPage, 'Back');
   await pressButton(agentPage, 'Back');
   await expect(findText(agentPage, '1 client · All caught up')).toBeVisible();

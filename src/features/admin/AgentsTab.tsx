@@ -33,11 +33,7 @@ export function AgentsTab() {
           onChange={setStatus}
         />
         {isSearchable && (
-          <SearchField
-            label={t`Name, license or brokerage`}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <SearchField label={t`Search agents`} value={searchText} onChange={setSearchText} />
         )}
       </View>
       <PagedList
@@ -57,7 +53,7 @@ export function AgentsTab() {
               title={search ? t`No agent matches “${search}”` : t`No agents here yet`}
               message={
                 search
-                  ? t`Try part of the name, or look under the other status.`
+                  ? t`Try part of a name, license or brokerage, or look under the other status.`
                   : t`Agents appear here once you decide on their license.`
               }
             />

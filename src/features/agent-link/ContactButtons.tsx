@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { View } from 'react-native';
 
 import { IconButton } from '@/ui';
 
@@ -14,7 +15,7 @@ export function ContactButtons({ name, phone, email }: ContactButtonsProps) {
   const { t } = useLingui();
 
   return (
-    <>
+    <View className="flex-row gap-2">
       <IconButton
         icon="call-outline"
         label={t`Call ${name}`}
@@ -29,6 +30,6 @@ export function ContactButtons({ name, phone, email }: ContactButtonsProps) {
           onPress={() => openMailComposer(name, email)}
         />
       ) : null}
-    </>
+    </View>
   );
 }

@@ -24,7 +24,7 @@ export function SharedDataList({ title }: { title: string }) {
       </Text>
       {SHARED_DATA.map(({ icon, text }) => (
         <View key={icon} className="flex-row gap-3">
-          <Icon name={icon} size={20} color="accentText" />
+          <Icon name={icon} size={19} color="accentText" />
           <Text variant="callout" className="flex-1">
             {t(text)}
           </Text>

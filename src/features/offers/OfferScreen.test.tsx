@@ -69,7 +69,7 @@ test('both of the seller’s answers are one tap away', async () => {
 test('an accepted offer tells the buyer what comes next', async () => {
   await openOffer(createOffer({ state: 'accepted' }), 'buyer');
 
-  expect(screen.getByText('Congratulations, the seller said yes')).toBeOnTheScreen();
+  expect(screen.getByText('The seller said yes!')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Ask what’s next' })).toBeOnTheScreen();
 });
 

@@ -62,7 +62,7 @@ function OfferDetail({ offer, isAgent }: { offer: Offer; isAgent: boolean }) {
             <Notice
               tone="success"
               icon="sparkles"
-              title={t`Congratulations, the seller said yes`}
+              title={t`The seller said yes!`}
               message={t`Your agent will guide you through the contract, your deposit and closing.`}
             />
           )}
