@@ -4,12 +4,6 @@ import { createAgent, createPhoneNumber, expect, readCode, test } from './suppor
 import { fillLetter } from './support/letterPhoto';
 import { findText, pressButton } from './support/locators';
 
-let n = 0;
-async function shot(page: Page) {
-  await page.waitForTimeout(n < 17 ? 0 : 900);
-  await page.screenshot({ path: `/tmp/deals/j/${String(++n).padStart(2, '0')}.png` });
-}
-
 async function signUpAndSaveSet(page: Page) {
   const phone = createPhoneNumber();
   await pressButton(page, 'Find a home');

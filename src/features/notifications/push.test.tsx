@@ -5,6 +5,7 @@ import { signOut } from '@/session';
 import { defineAccountValue } from '@/storage';
 
 import { createPage, createUser, device, renderRoute, signInAs, stubApi } from '../../../test';
+import { createPreferenceSet, stubHomeScreen } from '../../../test/matchFactories';
 
 const operator = createUser({ role: 'operator' });
 
@@ -63,6 +64,7 @@ describe('a push that launches the app', () => {
   });
 
   test('selects the set of a new match on Home', async () => {
+    stubHomeScreen([createPreferenceSet(), createPreferenceSet({ id: 'ref' })]);
     const user = createUser();
     await device.tapPush({ id: 'notification-1', userId: user.id, kind: 'newMatch', refId: 'ref' });
 
