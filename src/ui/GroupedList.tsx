@@ -13,9 +13,11 @@ import { useIsLargeText } from './useIsLargeText';
 interface GroupedListProps extends PropsWithChildren {
   title?: string;
   footer?: string;
+  /** For a list on a card or a sheet, where a shadow would not show its edge. */
+  outlined?: boolean;
 }
 
-export function GroupedList({ title, footer, children }: GroupedListProps) {
+export function GroupedList({ title, footer, outlined = false, children }: GroupedListProps) {
   return (
     <View className="gap-2">
       {title ? (
@@ -23,7 +25,7 @@ export function GroupedList({ title, footer, children }: GroupedListProps) {
           {title}
         </Text>
       ) : null}
-      <Card padded={false} className="overflow-hidden">
+      <Card padded={false} className={`overflow-hidden ${outlined ? 'border border-border' : ''}`}>
         {Children.toArray(children).map((row, index) => (
           <Fragment key={index}>
             {index > 0 && <Divider className="ml-4" />}

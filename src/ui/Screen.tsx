@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { BarTextScale, Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useIsLargeText } from './useIsLargeText';
 
 /** The height that the tab dock covers at the bottom of the screen; null outside the tabs. */
 export const DockHeightContext = createContext<number | null>(null);
@@ -57,6 +58,7 @@ export function Header({
   const { t } = useLingui();
   const isTab = use(DockHeightContext) !== null;
   const hasBack = showBack ?? !isTab;
+  const isLargeText = useIsLargeText();
 
   return (
     <View className="min-h-14 flex-row items-center gap-2 px-4 py-1.5">
@@ -67,7 +69,7 @@ export function Header({
       <View className="flex-1">
         {title ? (
           <Text
-            variant={hasBack ? 'title2' : 'title1'}
+            variant={hasBack || isLargeText ? 'title2' : 'title1'}
             accessibilityRole="header"
             numberOfLines={2}
           >

@@ -18,6 +18,7 @@ import { IconButton } from './IconButton';
 import { ModalWindow } from './ModalWindow';
 import { MODAL_DISMISSAL_MS } from './NativeModal';
 import { BarTextScale, Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SheetProps extends PropsWithChildren {
   visible: boolean;
@@ -87,6 +88,14 @@ function SheetPanel({ visible, onClose, title, subtitle, footer, children }: She
     transform: [{ translateY: (1 - openProgress.get()) * windowHeight + dragOffset.get() }],
   }));
 
+  // A large subtitle scrolls with the content, or it would leave no room above the keyboard.
+  const isLargeText = useIsLargeText();
+  const subtitleText = subtitle ? (
+    <Text variant="subhead" color="secondary" className="mt-0.5">
+      {subtitle}
+    </Text>
+  ) : null;
+
   return (
     <>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -114,11 +123,7 @@ function SheetPanel({ visible, onClose, title, subtitle, footer, children }: She
                       <Text variant="title3" accessibilityRole="header">
                         {title}
                       </Text>
-                      {subtitle ? (
-                        <Text variant="subhead" color="secondary" className="mt-0.5">
-                          {subtitle}
-                        </Text>
-                      ) : null}
+                      {!isLargeText && subtitleText}
                     </BarTextScale>
                   </View>
                   <IconButton icon="close" label={t`Close`} color="secondary" onPress={onClose} />
@@ -130,6 +135,7 @@ function SheetPanel({ visible, onClose, title, subtitle, footer, children }: She
               className="grow-0"
               contentContainerClassName="gap-3 px-4 pb-4 pt-2"
             >
+              {isLargeText && subtitleText}
               {children}
             </ScrollView>
             {footer && (

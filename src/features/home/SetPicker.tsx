@@ -89,6 +89,7 @@ export function SetPicker({ sets, activeSet, alertedSetIds }: SetPickerProps) {
   const [showsLimit, setShowsLimit] = useState(false);
   const navigationAfterClose = useRef<() => void>(undefined);
   const { name } = activeSet;
+  const titleVariant = useIsLargeText() ? 'title3' : 'title2';
   const hasAlertInOtherSet = sets.some(
     ({ id }) => id !== activeSet.id && alertedSetIds.includes(id),
   );
@@ -117,7 +118,7 @@ export function SetPicker({ sets, activeSet, alertedSetIds }: SetPickerProps) {
         className="min-h-11 flex-1 justify-center"
       >
         <View className="flex-row items-center gap-1">
-          <Text variant="title2" weight="bold" numberOfLines={1} className="shrink">
+          <Text variant={titleVariant} weight="bold" numberOfLines={1} className="shrink">
             {name}
           </Text>
           <Icon name="chevron-down" size={19} color="accentText" />

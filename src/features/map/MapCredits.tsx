@@ -1,11 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import { Linking } from 'react-native';
 
-import { GroupedList, GroupedRow, Icon } from '@/ui';
+import { GroupedList, GroupedRow, Icon, useIsLargeText } from '@/ui';
 
 /** The sources of the bundled geographic data, each linked to its license. */
 export function MapCredits() {
   const { t } = useLingui();
+  const isLargeText = useIsLargeText();
   const credits = [
     {
       title: t`© OpenStreetMap contributors`,
@@ -35,7 +36,7 @@ export function MapCredits() {
         <GroupedRow
           key={url}
           {...text}
-          trailing={<Icon name="open-outline" size={18} color="muted" />}
+          trailing={isLargeText ? null : <Icon name="open-outline" size={18} color="muted" />}
           onPress={() => void Linking.openURL(url)}
         />
       ))}

@@ -5,7 +5,7 @@ import { usePropertyQuery } from '@/features/property/queries';
 import { PropertyRow, PropertyRowSkeletons } from '@/features/property-card';
 import { SaveButton } from '@/features/triage';
 import { shadows } from '@/theme';
-import { Chip, IconButton, SkeletonPulse } from '@/ui';
+import { Chip, IconButton, SkeletonPulse, useIsLargeText } from '@/ui';
 
 import type { ListedHome } from './homePins';
 import { MapErrorMessage } from './MapStatus';
@@ -28,6 +28,7 @@ export function SelectedHomeCard({
   onSelect,
 }: SelectedHomeCardProps) {
   const { t } = useLingui();
+  const isLargeText = useIsLargeText();
   const { data, error, refetch } = usePropertyQuery(propertyId);
   const property = data ?? listedHome?.property;
   const homeCount = buildingPropertyIds.length;
@@ -51,6 +52,8 @@ export function SelectedHomeCard({
             property={property}
             score={listedHome?.score}
             setId={setId}
+            // With large text, a photo would make the card cover the map.
+            showsPhoto={!isLargeText}
             trailing={
               <View className="justify-between self-stretch py-1">
                 <IconButton

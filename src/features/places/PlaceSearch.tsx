@@ -34,7 +34,7 @@ function PlaceSuggestions({ query, onSelect }: { query: string; onSelect(place: 
     );
   }
   return (
-    <GroupedList>
+    <GroupedList outlined>
       {places.map((place) => (
         <GroupedRow
           key={place.id}

@@ -21,6 +21,7 @@ interface PropertyRowProps extends PropertyContext, Omit<TouchableProps, 'childr
   trailing?: ReactNode;
   /** Drops the shadow, for a row inside another card. */
   flat?: boolean;
+  showsPhoto?: boolean;
 }
 
 /** The compact card. A press opens the home unless `onPress` replaces that. */
@@ -30,6 +31,7 @@ export function PropertyRow({
   caption,
   trailing,
   flat = false,
+  showsPhoto = true,
   setId,
   buyerId,
   ...touchableProps
@@ -44,14 +46,16 @@ export function PropertyRow({
         onPress={touchableProps.onPress ?? (() => openProperty(property.id, { setId, buyerId }))}
         className={`flex-1 gap-3 p-2.5 ${isStacked ? '' : 'flex-row items-center'} ${trailing ? 'pr-0' : ''}`}
       >
-        <CoverPhoto
-          property={property}
-          className={`rounded-md ${isStacked ? 'h-28' : 'h-[88px] w-[88px]'}`}
-        >
-          {score !== undefined && (
-            <ScoreBadge score={score} compact className="absolute left-1 top-1" />
-          )}
-        </CoverPhoto>
+        {showsPhoto && (
+          <CoverPhoto
+            property={property}
+            className={`rounded-md ${isStacked ? 'h-28' : 'h-[88px] w-[88px]'}`}
+          >
+            {score !== undefined && (
+              <ScoreBadge score={score} compact className="absolute left-1 top-1" />
+            )}
+          </CoverPhoto>
+        )}
         <View className={`gap-0.5 ${isStacked ? '' : 'flex-1'}`}>
           <PriceAndFacts property={property} />
           <Text variant="footnote" color="secondary" numberOfLines={isStacked ? 3 : 1}>

@@ -56,7 +56,7 @@ export function MoveSheet({ item, items, onClosed }: MoveSheetProps) {
         onClosed();
       }}
     >
-      <GroupedList>
+      <GroupedList outlined>
         {options.map((option) => (
           <GroupedRow
             key={option.title}

@@ -5,7 +5,7 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_MARGIN, ThemeScope } from '@/theme';
-import { IconButton, ModalWindow, Photo, Text, Touchable } from '@/ui';
+import { BarTextScale, IconButton, ModalWindow, Photo, Text, Touchable } from '@/ui';
 
 import { resolvePhotoUrl } from '../photoUrl';
 import { ZoomablePhoto } from '../ZoomablePhoto';
@@ -115,9 +115,11 @@ export function PhotoGallery({ photos, initialIndex, onClose }: PhotoGalleryProp
           >
             <IconButton icon="close" variant="overlay" label={t`Close photos`} onPress={onClose} />
             <View className="mr-2 rounded-full bg-black/55 px-3 py-1.5">
-              <Text variant="subhead" weight="medium" color="white" aria-live="polite">
-                {t`${position} of ${photoCount}`}
-              </Text>
+              <BarTextScale>
+                <Text variant="subhead" weight="medium" color="white" aria-live="polite">
+                  {t`${position} of ${photoCount}`}
+                </Text>
+              </BarTextScale>
             </View>
           </View>
           {photoCount > 1 && !isZoomed && (

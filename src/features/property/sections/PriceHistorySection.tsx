@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { formatDate, formatPrice } from '@/lib';
-import { Button, Card, Divider, Section, Text } from '@/ui';
+import { Button, Card, Divider, Section, Text, useIsLargeText } from '@/ui';
 
 import { PriceChart } from './PriceChart';
 
@@ -21,8 +21,9 @@ function describeEntry({ kind }: PriceEntry, change: number): string {
 
 function PriceRow({ entry, previous }: { entry: PriceEntry; previous: PriceEntry | undefined }) {
   const change = entry.kind === 'priceChange' && previous ? entry.price - previous.price : 0;
+  const isStacked = useIsLargeText();
   return (
-    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
+    <View accessible className={isStacked ? '' : 'flex-row items-center justify-between gap-3'}>
       <View>
         <Text variant="callout" weight="medium">
           {describeEntry(entry, change)}
@@ -31,7 +32,7 @@ function PriceRow({ entry, previous }: { entry: PriceEntry; previous: PriceEntry
           {formatDate(entry.occurredOn)}
         </Text>
       </View>
-      <View className="items-end">
+      <View className={isStacked ? '' : 'items-end'}>
         <Text variant="callout" weight="semibold">
           {formatPrice(entry.price)}
         </Text>
