@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { expect, test } from './support';
-import { createBuyerWithListings } from './support/listings';
+import { createBuyer, expect, test } from './support';
+import { createBuyerWithListings, findMatchPath } from './support/listings';
 
 async function reportListing(page: Page) {
   await page.getByRole('button', { name: /Report inaccuracy/ }).click();
@@ -45,4 +45,17 @@ test('going back from a home keeps the list’s scroll position', async ({ openA
   await page.getByRole('button', { name: 'Back' }).click();
 
   await expect.poll(() => card.boundingBox()).toEqual(position);
+});
+
+test('the toast after saving leaves the triage buttons uncovered', async ({ openApp }) => {
+  const buyer = await createBuyer();
+  const page = await openApp(buyer, await findMatchPath(buyer));
+
+  await page.getByRole('button', { name: 'Save for later' }).click();
+
+  const toast = page.getByRole('status');
+  const { y: buttonTop } = (await page.getByRole('button', { name: 'Dismiss' }).boundingBox())!;
+  await expect
+    .poll(() => toast.evaluate((element) => element.getBoundingClientRect().bottom))
+    .toBeLessThan(buttonTop);
 });

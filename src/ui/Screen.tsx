@@ -4,12 +4,11 @@ import { createContext, use, type PropsWithChildren, type ReactNode } from 'reac
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SCREEN_MARGIN, shadows } from '@/theme';
+import { SCREEN_MARGIN } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { BarTextScale, Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 import { useIsLargeText } from './useIsLargeText';
 
 /** The height that the tab dock covers at the bottom of the screen; null outside the tabs. */
@@ -115,34 +114,5 @@ export function ScrollBody({ children, ...props }: ScrollViewProps) {
     >
       <View className="grow gap-6 px-4 pt-2">{children}</View>
     </ScrollView>
-  );
-}
-
-interface ActionBarProps extends PropsWithChildren {
-  /** One line that states the action's consequence. */
-  caption?: string;
-  /** Replaces the caption. */
-  error?: string | null;
-}
-
-/** The last child of a screen: a row of buttons above the home indicator. */
-export function ActionBar({ caption, error, children }: ActionBarProps) {
-  const insets = useSafeAreaInsets();
-  const message = error ?? caption;
-  useAnnouncement(error);
-  return (
-    <View
-      className="gap-2 border-t border-border bg-surface px-4 pt-3"
-      style={[shadows.bar, { paddingBottom: insets.bottom + 12 }]}
-    >
-      <BarTextScale>
-        {message ? (
-          <Text variant="footnote" color={error ? 'danger' : 'muted'} className="text-center">
-            {message}
-          </Text>
-        ) : null}
-        <View className="flex-row items-center gap-2">{children}</View>
-      </BarTextScale>
-    </View>
   );
 }

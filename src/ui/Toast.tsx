@@ -7,14 +7,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fadeDurationsMs, SCREEN_MARGIN, shadows } from '@/theme';
 
 import { Icon } from './Icon';
-import { hideToast, type ToastOptions } from './overlayStore';
+import { hideToast, useOverlayStore, type ToastOptions } from './overlayStore';
 import { BarTextScale, Text } from './Text';
 import { Touchable } from './Touchable';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
-/** Clears the tab dock and action bars. */
-const BOTTOM_OFFSET = 88;
+/** Clears the tab dock, and a bar that rides on the keyboard. */
+const MIN_BOTTOM_OFFSET = 88;
+const BAR_GAP = 12;
 
 const icons = {
   success: 'checkmark-circle',
@@ -26,6 +27,10 @@ export function Toast({ toast }: { toast: ToastOptions }) {
   const { message, tone = 'success', action } = toast;
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const barHeight = useOverlayStore((state) =>
+    Math.max(0, ...Object.values(state.bottomBarHeights)),
+  );
+  const minBottom = Math.max(insets.bottom, keyboardHeight) + MIN_BOTTOM_OFFSET;
 
   useEffect(() => {
     const needsTime = toast.action !== undefined || toast.tone === 'danger';
@@ -41,7 +46,7 @@ export function Toast({ toast }: { toast: ToastOptions }) {
         zIndex: 1,
         left: SCREEN_MARGIN,
         right: SCREEN_MARGIN,
-        bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,
+        bottom: Math.max(minBottom, barHeight + BAR_GAP),
         pointerEvents: action ? 'auto' : 'none',
       }}
     >

@@ -1,3 +1,4 @@
+export { ActionBar } from './ActionBar';
 export { Avatar } from './Avatar';
 export { Badge, Tag, UnreadDot } from './Badge';
 export { BulletList } from './BulletList';
@@ -5,7 +6,7 @@ export { Button, type ButtonProps } from './Button';
 export { Card, Divider, Section } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip, ChipRow } from './Chip';
-export { ChoiceField, MultiChoiceField, toggleItem } from './ChipField';
+export { toggleItem } from './ChipField';
 export { CountBadge } from './CountBadge';
 export { DateField } from './DateField';
 export { EmptyState } from './EmptyState';
@@ -41,3 +42,4 @@ export { Touchable } from './Touchable';
 export { useAndroidBack } from './useAndroidBack';
 export { confirmDiscard, useDiscardGuard } from './useDiscardGuard';
 export { useIsLargeText } from './useIsLargeText';
+export { useToastClearance } from './useToastClearance';

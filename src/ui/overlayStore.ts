@@ -24,12 +24,15 @@ interface OverlayState {
   confirmation: (ConfirmationOptions & { resolve: (isConfirmed: boolean) => void }) | null;
   /** The mounted OverlayHosts, outermost first. */
   hostIds: string[];
+  /** The heights of the bars at the bottom of the screen, by the id of their component. */
+  bottomBarHeights: Record<string, number>;
 }
 
 export const useOverlayStore = create<OverlayState>(() => ({
   toast: null,
   confirmation: null,
   hostIds: [],
+  bottomBarHeights: {},
 }));
 
 /** Reports a result, replacing the toast on screen. */

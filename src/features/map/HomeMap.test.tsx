@@ -131,6 +131,14 @@ describe('Matched', () => {
     expect(getCanvasProps().circle).toEqual(circle);
   });
 
+  test('a circle set opens on its homes', async () => {
+    const preferenceSet = { ...ZIP_SET, zips: [], centerLat: 41.9, centerLng: -87.6, radiusMi: 20 };
+
+    await renderMap({ preferenceSet, list: createList([createListedHome()]) });
+
+    expect(getCanvasProps().focus).toMatchObject({ south: 41.92, north: 41.92 });
+  });
+
   test.each([
     ['a loading', createList(undefined), 'Finding homes…'],
     ['an empty', createList([]), 'No matches yet — we’ll notify you'],

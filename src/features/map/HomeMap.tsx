@@ -1,11 +1,12 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { hasErrorCode } from '@/api';
 import { SCREEN_MARGIN } from '@/theme';
-import { BarTextScale, Button, useBottomClearance } from '@/ui';
+import { BarTextScale, Button, useBottomClearance, useToastClearance } from '@/ui';
 import type { QueryState } from '@/ui/QueryView';
 
 import { createClusters } from './clusters';
@@ -48,7 +49,7 @@ export function HomeMap({
   const [cardHeight, setCardHeight] = useState(0);
   const setId = preferenceSet.id;
   const isMatched = mode === 'matched';
-  const focus = useAreaFocus(preferenceSet, list.data);
+  const { focus, areaBounds } = useAreaFocus(preferenceSet, list.data);
   const areaView = useAreaView({ setId, narrowed, viewport, enabled: !isMatched });
 
   // All falls back to the list's cached homes when its own view cannot load.
@@ -102,10 +103,12 @@ export function HomeMap({
   }
 
   const cardBottom = bottomClearance + ATTRIBUTION_CLEARANCE;
+  useToastClearance(useIsFocused() && selectedPin ? cardBottom + cardHeight : 0);
   return (
     <View className="flex-1">
       <MapView
         focus={focus}
+        recenterBounds={areaBounds}
         insets={{ top: COUNT_PILL_HEIGHT, bottom: cardBottom + (selectedPin ? cardHeight : 0) }}
         circle={findSearchCircle(preferenceSet)}
         pins={pins}

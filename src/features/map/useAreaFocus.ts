@@ -29,26 +29,28 @@ function listZipBounds(zips: string[]): Bounds[] {
   });
 }
 
-/** ZIPs have no outline in the bundled data, so their homes stand in for it where there are any. */
-function computeAreaBounds(area: SearchArea, homes: ListedHome[]): Bounds {
+/** The map opens on the homes, where their prices have room. ZIPs have no outline in the data. */
+function computeBounds(area: SearchArea, homes: ListedHome[]) {
   const circle = findSearchCircle(area);
   // The coordinates of an unverified home can be anywhere.
   const homeBounds = homes.flatMap(({ property: { lat, lng, geoVerified } }) =>
     geoVerified && lat !== null && lng !== null ? createPointBounds({ lat, lng }) : [],
   );
   const parts = homeBounds.length > 0 ? homeBounds : listZipBounds(area.zips);
-  return mergeBounds(circle ? [computeCircleBounds(circle), ...parts] : parts) ?? CONTIGUOUS_STATES;
+  const areaBounds =
+    mergeBounds(circle ? [computeCircleBounds(circle), ...parts] : parts) ?? CONTIGUOUS_STATES;
+  return { focus: mergeBounds(homeBounds) ?? areaBounds, areaBounds };
 }
 
 /** Follows the area and its first loaded homes. Later changes of the list leave the map still. */
-export function useAreaFocus(area: SearchArea, homes: ListedHome[] | undefined): Bounds {
+export function useAreaFocus(area: SearchArea, homes: ListedHome[] | undefined) {
   const areaKey = JSON.stringify([area.zips, findSearchCircle(area)]);
-  const createFocus = () => ({
+  const createState = () => ({
     areaKey,
     hasHomes: homes !== undefined,
-    bounds: computeAreaBounds(area, homes ?? []),
+    bounds: computeBounds(area, homes ?? []),
   });
-  const [focus, setFocus] = useState(createFocus);
-  if (focus.areaKey !== areaKey || (homes && !focus.hasHomes)) setFocus(createFocus());
-  return focus.bounds;
+  const [state, setState] = useState(createState);
+  if (state.areaKey !== areaKey || (homes && !state.hasHomes)) setState(createState());
+  return state.bounds;
 }

@@ -2,6 +2,7 @@ import { i18n, type MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
 
 import type { Schemas } from '@/api';
+import { formatCompactPrice } from '@/lib';
 
 import { describePriceRange } from './labels';
 
@@ -32,11 +33,18 @@ const HOMES_BY_FEATURE: Record<Schemas['Feature'], MessageDescriptor> = {
   solar: msg`homes with solar panels`,
 };
 
+function describeHomes({ feature, priceMin, priceMax }: Schemas['Tendency']): string {
+  if (feature) return i18n._(HOMES_BY_FEATURE[feature]);
+  if (!priceMin && priceMax !== null) {
+    const maximum = formatCompactPrice(priceMax);
+    return t`homes under ${maximum}`;
+  }
+  const priceRange = describePriceRange(priceMin, priceMax);
+  return t`homes priced ${priceRange}`;
+}
+
 export function describeTendency(tendency: Schemas['Tendency']): string {
-  const priceRange = describePriceRange(tendency.priceMin, tendency.priceMax);
-  const homes = tendency.feature
-    ? i18n._(HOMES_BY_FEATURE[tendency.feature])
-    : t`homes in this price range: ${priceRange}`;
+  const homes = describeHomes(tendency);
   return tendency.direction === 'saves'
     ? t`You tend to save ${homes}`
     : t`You tend to dismiss ${homes}`;
