@@ -35,6 +35,7 @@ const colorPairs: ColorPair[] = [
     ['primary', background],
   ]),
   ['primary', 'thumb'],
+  ['muted', 'track'],
   ['onAccent', 'accent'],
   ['onAccent', 'danger'],
   ['surface', 'primary'],

@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { shadows } from '@/theme';
 
@@ -21,14 +21,17 @@ export interface TabsProps<Value> {
   className?: string;
 }
 
+const MIN_WIDTH_FOR_EQUAL_SEGMENTS = 360;
+
 export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
   className = '',
 }: TabsProps<Value>) {
-  // Large labels do not fit equal shares of the width.
-  const segmentSizing = useIsLargeText() ? 'grow' : 'flex-1';
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_EQUAL_SEGMENTS && options.length > 2;
+  // Where labels may not fit equal shares of the width, each segment starts at its label's width.
+  const segmentSizing = useIsLargeText() || isNarrow ? 'grow' : 'flex-1';
   return (
     <View role="tablist" className={`flex-row flex-wrap rounded-lg bg-track px-1 ${className}`}>
       {options.map((option) => {

@@ -28,7 +28,7 @@ export function SkeletonPulse({ children }: PropsWithChildren) {
 
   useEffect(() => {
     if (isReducedMotion) return;
-    opacity.set(withRepeat(withTiming(0.5, { duration: PULSE_DURATION_MS }), -1, true));
+    opacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true));
   }, [isReducedMotion, opacity]);
 
   return (

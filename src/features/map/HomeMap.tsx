@@ -6,7 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { hasErrorCode } from '@/api';
 import { SCREEN_MARGIN } from '@/theme';
-import { BarTextScale, Button, useBottomClearance, useToastClearance } from '@/ui';
+import { BarTextScale, Button, useAndroidBack, useBottomClearance, useToastClearance } from '@/ui';
 import type { QueryState } from '@/ui/QueryView';
 
 import { createClusters } from './clusters';
@@ -58,6 +58,7 @@ export function HomeMap({
   const showsList = isMatched || (!view && Boolean(error));
   const pins = showsList ? createListPins(list.data ?? []) : createPins(view?.pins ?? []);
   const selectedPin = pins.find(({ id }) => id === selectedId);
+  useAndroidBack(selectedPin && (() => setSelectedId(null)));
   const homeCount = view?.totalCount ?? pins.length;
   const isEmpty = isMatched ? list.data?.length === 0 : areaView.isAreaEmpty;
   const hasOfflinePins = hasErrorCode(error, 'offline') && pins.length > 0;

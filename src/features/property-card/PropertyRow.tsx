@@ -49,7 +49,7 @@ export function PropertyRow({
         {showsPhoto && (
           <CoverPhoto
             property={property}
-            className={`rounded-md ${isStacked ? 'h-28' : 'h-[88px] w-[88px]'}`}
+            className={`rounded-md ${isStacked ? 'h-28' : 'min-h-[88px] w-[88px] self-stretch'}`}
           >
             {score !== undefined && (
               <ScoreBadge score={score} compact className="absolute left-1 top-1" />

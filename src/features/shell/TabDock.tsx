@@ -15,7 +15,8 @@ const DOCK_HEIGHT = 58;
 const DOCK_PADDING = 6;
 const MIN_ITEM_WIDTH = 44;
 const MAX_ITEM_WIDTH = 54;
-const ACTIVE_ITEM_WIDTH = 118;
+const MAX_ACTIVE_WIDTH = 118;
+const MIN_SIDE_MARGIN = 12;
 
 function useDockOffset(): number {
   return Math.max(useSafeAreaInsets().bottom, SCREEN_MARGIN);
@@ -26,19 +27,28 @@ export function useDockHeight(): number {
   return useDockOffset() + DOCK_HEIGHT;
 }
 
+/** On a narrow phone, the active item gives up width so that the others keep their 44 points. */
+function useItemWidths(tabCount: number) {
+  const availableWidth = useWindowDimensions().width - 2 * (MIN_SIDE_MARGIN + DOCK_PADDING);
+  const inactiveCount = tabCount - 1;
+  const activeWidth = Math.min(MAX_ACTIVE_WIDTH, availableWidth - inactiveCount * MIN_ITEM_WIDTH);
+  const inactiveWidth = Math.min(MAX_ITEM_WIDTH, (availableWidth - activeWidth) / inactiveCount);
+  return { activeWidth, inactiveWidth };
+}
+
 interface DockItemProps {
   tab: TabDefinition;
   isActive: boolean;
   hasDot: boolean;
-  inactiveWidth: number;
+  width: number;
   onPress: () => void;
 }
 
-function DockItem({ tab, isActive, hasDot, inactiveWidth, onPress }: DockItemProps) {
+function DockItem({ tab, isActive, hasDot, width, onPress }: DockItemProps) {
   const { t } = useLingui();
   const label = t(tab.label);
   const widthStyle = useAnimatedStyle(() => ({
-    width: withSpring(isActive ? ACTIVE_ITEM_WIDTH : inactiveWidth, springs.quick),
+    width: withSpring(width, springs.quick),
   }));
 
   return (
@@ -81,12 +91,7 @@ export function TabDock({
   const { colors } = useTheme();
   const dots = useTabDots();
   const bottom = useDockOffset();
-  const { width: windowWidth } = useWindowDimensions();
-  const sharedWidth = windowWidth - 2 * (SCREEN_MARGIN + DOCK_PADDING) - ACTIVE_ITEM_WIDTH;
-  const inactiveWidth = Math.min(
-    MAX_ITEM_WIDTH,
-    Math.max(MIN_ITEM_WIDTH, sharedWidth / (tabs.length - 1)),
-  );
+  const { activeWidth, inactiveWidth } = useItemWidths(tabs.length);
 
   function openTab(route: (typeof state.routes)[number]) {
     // A second press on the open tab scrolls its PagedList to the top.
@@ -121,7 +126,7 @@ export function TabDock({
               tab={tab}
               isActive={index === state.index}
               hasDot={dots[tab.name] === true}
-              inactiveWidth={inactiveWidth}
+              width={index === state.index ? activeWidth : inactiveWidth}
               onPress={() => openTab(route)}
             />
           );
