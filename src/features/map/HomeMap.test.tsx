@@ -2,6 +2,7 @@ import { act, userEvent, waitFor } from '@testing-library/react-native';
 import { Slot } from 'expo-router';
 import { renderRouter, screen } from 'expo-router/testing-library';
 import type { ComponentProps } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import type { Schemas } from '@/api';
 import { AppProviders } from '@/features/shell/AppProviders';
@@ -101,6 +102,19 @@ describe('Matched', () => {
     await userEvent.press(screen.getByText('12 Elm St'));
 
     expect(screen).toHavePathname(`/properties/${home.property.id}`);
+  });
+
+  test('Android back closes the card of the selected pin', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const home = createListedHome();
+    await renderMap({ list: createList([home]) });
+    await selectPin(home);
+    platform.restore();
+
+    await act(async () => addEventListener.mock.lastCall![1]({} as never));
+
+    expect(screen.queryByText('12 Elm St')).toBeNull();
   });
 
   test('homes at one position can be stepped through', async () => {
