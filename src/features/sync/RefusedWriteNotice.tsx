@@ -1,7 +1,6 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
+import { useEffect, useState } from 'react';
 
 import { describeRefusedWrite, discardWrite, useRefusedWrites } from '@/offline';
 import { Button, Notice, Sheet } from '@/ui';
@@ -16,11 +15,15 @@ export function RefusedWriteNotice() {
   const isModalOpen = useOverlayStore(
     ({ hostIds, confirmation }) => hostIds.length > 1 || confirmation !== null,
   );
-  // Twice the dismissal, because a closing sheet may open the next modal after one.
-  const [wasModalOpen] = useDebounce(isModalOpen, 2 * MODAL_DISMISSAL_MS);
-  const canPresent = !isModalOpen && !wasModalOpen;
   const [step, setStep] = useState<'closed' | 'open' | 'closing'>('closed');
-  if (step === 'closed' && writes.length > 0 && canPresent) setStep('open');
+  const shouldOpen = step === 'closed' && writes.length > 0 && !isModalOpen;
+
+  useEffect(() => {
+    if (!shouldOpen) return;
+    // Twice the dismissal, because a closing sheet may open the next modal after one.
+    const timer = setTimeout(() => setStep('open'), 2 * MODAL_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, [shouldOpen]);
 
   function discardShownWrites() {
     writes.forEach((write) => discardWrite(write.id));
