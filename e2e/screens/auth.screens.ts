@@ -19,6 +19,12 @@ declareScreen({
 });
 declareScreen({
   ...guestScreen,
+  name: 'sign-up-with-email',
+  path: '/sign-up',
+  interact: (page) => page.getByRole('button', { name: 'Add email and password' }).click(),
+});
+declareScreen({
+  ...guestScreen,
   name: 'sign-up-without-consent',
   path: '/sign-up?phone=3125550142',
   async interact(page) {

@@ -1,6 +1,6 @@
 import { createBuyer, declareScreen } from '../support';
 
-const tabStates = ['loaded', 'offline', 'longest'] as const;
+const tabStates = ['loaded', 'loading', 'error', 'offline', 'longest'] as const;
 
 declareScreen({ name: 'profile', account: 'buyer', path: '/profile', states: tabStates });
 declareScreen({ name: 'profile-new', account: createBuyer, path: '/profile', states: ['loaded'] });
@@ -11,7 +11,18 @@ declareScreen({
   path: '/settings',
   states: ['loaded'],
 });
-declareScreen({ name: 'account', account: 'buyer', path: '/account', states: tabStates });
+declareScreen({
+  name: 'account',
+  account: 'buyer',
+  path: '/account',
+  states: ['loaded', 'offline', 'longest'],
+});
+declareScreen({
+  name: 'account-email-code',
+  account: createBuyer,
+  path: '/account/email',
+  states: ['loaded'],
+});
 declareScreen({ name: 'credits', account: null, path: '/legal/credits', states: ['loaded'] });
 declareScreen({ name: 'wrong-role', account: 'buyer', path: '/agent-status', states: ['loaded'] });
 

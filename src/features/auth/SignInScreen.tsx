@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { api } from '@/api';
-import { Button, FormScreen, SegmentedControl } from '@/ui';
+import { Button, SegmentedControl } from '@/ui';
 
 import { EmailField, PasswordField, PhoneField } from './accountFields';
 import { completeSignIn } from './completeSignIn';
 import { createEmailSchema, createPasswordSchema, createPhoneSchema } from './fieldSchemas';
-import { PhotoIntro } from './FormIntro';
 import { requestSignInCode } from './pendingCode';
+import { PhotoFormScreen } from './PhotoFormScreen';
 import { SubmitBar } from './SubmitBar';
 import { useAccountForm } from './useAccountForm';
 
@@ -37,7 +37,9 @@ export function SignInScreen() {
   }
 
   return (
-    <FormScreen
+    <PhotoFormScreen
+      title={t`Welcome back`}
+      message={t`Pick up where you left off.`}
       footer={
         method === 'email' ? (
           <SubmitBar form={emailForm} label={t`Sign in`} />
@@ -46,11 +48,6 @@ export function SignInScreen() {
         )
       }
     >
-      <PhotoIntro
-        photo={require('@assets/brand/sign-in.webp')}
-        title={t`Welcome back`}
-        message={t`Pick up where you left off.`}
-      />
       <SegmentedControl
         className="mb-2"
         value={method}
@@ -89,6 +86,13 @@ export function SignInScreen() {
           onSubmitEditing={phoneForm.submit}
         />
       )}
-    </FormScreen>
+      <Button
+        label={t`New to Dormer? Create an account`}
+        variant="text"
+        size="small"
+        className="mt-auto"
+        onPress={() => router.replace('/sign-up')}
+      />
+    </PhotoFormScreen>
   );
 }

@@ -1,17 +1,17 @@
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { api, hasErrorCode } from '@/api';
 import { formatPhone } from '@/lib';
-import { Button, Checkbox, Field, FormScreen, SegmentedControl } from '@/ui';
+import { Button, GroupedList, GroupedRow, Icon, SegmentedControl } from '@/ui';
 
 import { EmailField, NameField, NewPasswordField, PhoneField } from './accountFields';
 import { completeSignIn } from './completeSignIn';
+import { ConsentField } from './ConsentField';
 import {
   allowEmpty,
   createEmailSchema,
@@ -20,6 +20,7 @@ import {
   createPhoneSchema,
   MIN_PASSWORD_LENGTH,
 } from './fieldSchemas';
+import { PhotoFormScreen } from './PhotoFormScreen';
 import { SubmitBar } from './SubmitBar';
 import { useAccountForm } from './useAccountForm';
 
@@ -39,28 +40,10 @@ function createSignUpSchema() {
     });
 }
 
-function LegalLinks() {
-  return (
-    <View className="-mt-3 ml-[22px] flex-row flex-wrap">
-      <Button
-        label={t`Terms of use`}
-        variant="text"
-        size="small"
-        onPress={() => router.push('/legal/terms')}
-      />
-      <Button
-        label={t`Privacy policy`}
-        variant="text"
-        size="small"
-        onPress={() => router.push('/legal/privacy')}
-      />
-    </View>
-  );
-}
-
 export function SignUpScreen() {
   const params = useLocalSearchParams<{ role?: string; phone?: string }>();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [showsEmailFields, setShowsEmailFields] = useState(false);
   const form = useAccountForm({
     schema: createSignUpSchema(),
     defaultValues: {
@@ -93,8 +76,13 @@ export function SignUpScreen() {
   }
 
   return (
-    <FormScreen
+    <PhotoFormScreen
       title={t`Create your account`}
+      message={
+        role === 'agent'
+          ? t`Follow each client from first look to offer.`
+          : t`Your matches are a minute away.`
+      }
       scrollRef={scrollRef}
       footer={<SubmitBar form={form} label={t`Create account`} />}
     >
@@ -117,34 +105,45 @@ export function SignUpScreen() {
       {hasErrorCode(form.sendError, 'phone_taken', 'email_taken') && (
         <Button label={t`Sign in instead`} variant="tinted" className="mb-2" onPress={openSignIn} />
       )}
-      <EmailField
-        control={control}
-        name="email"
-        label={t`Email (optional)`}
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <NewPasswordField
-        control={control}
-        name="password"
-        label={t`Password (optional)`}
-        hint={t`${MIN_PASSWORD_LENGTH} characters or more. Or skip it and sign in by text.`}
-      />
+      {showsEmailFields ? (
+        <>
+          <EmailField
+            control={control}
+            name="email"
+            autoFocus
+            label={t`Email (optional)`}
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+          <NewPasswordField
+            control={control}
+            name="password"
+            label={t`Password (optional)`}
+            hint={t`${MIN_PASSWORD_LENGTH} characters or more.`}
+          />
+        </>
+      ) : (
+        <GroupedList>
+          <GroupedRow
+            icon="mail-outline"
+            title={t`Add email and password`}
+            subtitle={t`Optional. You can always sign in by text.`}
+            trailing={<Icon name="add" color="accentText" />}
+            onPress={() => setShowsEmailFields(true)}
+          />
+        </GroupedList>
+      )}
       <Controller
         control={control}
         name="hasAcceptedTerms"
         render={({ field, fieldState }) => (
-          <Field label={t`Terms`} hideLabel error={fieldState.error?.message}>
-            <Checkbox
-              hasError={fieldState.invalid}
-              label={t`I agree to the terms of use and privacy policy`}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
+          <ConsentField
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
-      <LegalLinks />
-    </FormScreen>
+    </PhotoFormScreen>
   );
 }

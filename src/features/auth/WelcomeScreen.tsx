@@ -3,17 +3,17 @@ import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSession } from '@/session';
 import { addAlpha, fadeDurationsMs, fixedColors } from '@/theme';
-import { Button, Notice, Text, Touchable } from '@/ui';
+import { Button, Icon, Text, Touchable } from '@/ui';
 
 import { useHasPendingLink } from './pendingLink';
+import { useIsShortWindow } from './useIsShortWindow';
 
 const { night } = fixedColors;
-const COMPACT_WINDOW_HEIGHT = 700;
 
 function WelcomePhoto() {
   return (
@@ -33,6 +33,31 @@ function WelcomePhoto() {
   );
 }
 
+/** The tagline, or else why the user sees Welcome and not the screen that they expected. */
+function WelcomeMessage({ variant }: { variant: 'body' | 'subhead' }) {
+  const { t } = useLingui();
+  const hasExpired = useSession((session) => session.hasExpired);
+  const hasPendingLink = useHasPendingLink();
+
+  if (!hasExpired && !hasPendingLink) {
+    return (
+      <Text variant={variant} color="white" className="mb-4 opacity-80">
+        {t`See why each home matches, and take it to an offer with your agent.`}
+      </Text>
+    );
+  }
+  return (
+    <View className="mb-4 flex-row items-center gap-3">
+      <Icon name={hasExpired ? 'lock-closed' : 'link'} color="amber" />
+      <Text variant={variant} weight="medium" color="white" className="flex-1">
+        {hasExpired
+          ? t`You were signed out. Sign in again to pick up where you left off.`
+          : t`Sign in or create an account, and we’ll open your link.`}
+      </Text>
+    </View>
+  );
+}
+
 function openSignUp(role: 'buyer' | 'agent') {
   router.push({ pathname: '/sign-up', params: { role } });
 }
@@ -41,9 +66,7 @@ export function WelcomeScreen() {
   const { t } = useLingui();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const hasExpired = useSession((session) => session.hasExpired);
-  const hasPendingLink = useHasPendingLink();
+  const isCompact = useIsShortWindow();
 
   return (
     <ScrollView
@@ -69,15 +92,7 @@ export function WelcomeScreen() {
             Find the home that fits <Text color="amber">how you live.</Text>
           </Trans>
         </Text>
-        <Text variant={isCompact ? 'subhead' : 'body'} color="white" className="mb-4 opacity-80">
-          <Trans>See why each home matches, and take it to an offer with your agent.</Trans>
-        </Text>
-        {hasExpired && (
-          <Notice message={t`You were signed out. Sign in again to pick up where you left off.`} />
-        )}
-        {hasPendingLink && !hasExpired && (
-          <Notice icon="link" message={t`Sign in or get started, and we’ll open your link.`} />
-        )}
+        <WelcomeMessage variant={isCompact ? 'subhead' : 'body'} />
         <Button
           label={t`Find a home`}
           variant="light"

@@ -48,6 +48,14 @@ test('a wrong password is explained and the email is kept', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana@example.com');
 });
 
+test('a newcomer can switch to sign-up', async () => {
+  await renderRoute('/sign-in', null);
+
+  await pressButton('New to Dormer? Create an account');
+
+  expect(screen).toHavePathname('/sign-up');
+});
+
 test('a restart while waiting for the code returns to the code', async () => {
   await requestCode();
 

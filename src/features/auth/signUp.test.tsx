@@ -37,6 +37,7 @@ describe('sign-up', () => {
     const requests = stubRegistration();
     await renderRoute('/sign-up', null);
 
+    await pressButton(/Add email and password/);
     await submitSignUp({ 'Email (optional)': ' Ana@Example.com ' });
 
     await screen.findByText('Verify your number');
@@ -57,6 +58,7 @@ describe('sign-up', () => {
   test('a password without an email asks for the email', async () => {
     await renderRoute('/sign-up', null);
 
+    await pressButton(/Add email and password/);
     await submitSignUp({ 'Password (optional)': 'front-porch-swing' });
 
     expect(await screen.findByText(/Add the email that you’ll use/)).toBeOnTheScreen();

@@ -38,7 +38,7 @@ export const privacyPolicy: LegalDocument = {
         msg`If your agent connects a CRM, it receives your contact details, preference changes, showing requests and offers. What it has received stays under your agent’s control.`,
         msg`When you unlink, that agent loses access to your data in Dormer.`,
         msg`Buyers see an agent’s name, brokerage and license, and a linked buyer also sees their contact details.`,
-        msg`Dormer staff review agents’ licenses, and the listings and messages that people report.`,
+        msg`Dormer staff review agents’ licenses, and the listings and messages that people report. They see the contact details of a reported person, so that they can follow up.`,
         msg`The services that deliver our texts, emails and push notifications handle your number, address or device token, and what we send.`,
       ],
     },

@@ -1,25 +1,35 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatPhone } from '@/lib';
 import { useCurrentUser } from '@/session';
 import { Avatar, Badge, Card, Icon, Text } from '@/ui';
 
+/** In points of unscaled text. A narrower window has no room for a long name beside the avatar. */
+const MIN_ROW_WIDTH = 360;
+
 export function ProfileCard() {
   const { t } = useLingui();
   const user = useCurrentUser();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_ROW_WIDTH;
   const roleLabels = { buyer: t`Buyer`, agent: t`Agent`, operator: t`Dormer staff` };
 
   return (
     <Card
       accessibilityHint={t`Opens your account`}
       onPress={() => router.push('/account')}
-      className="flex-row items-center gap-4"
+      className={`items-center ${isStacked ? 'gap-3' : 'flex-row gap-4'}`}
     >
       <Avatar name={user.displayName} size={64} />
-      <View className="flex-1 items-start gap-0.5">
-        <Text variant="title3" numberOfLines={2}>
+      <View className={`gap-0.5 ${isStacked ? 'items-center self-stretch' : 'flex-1 items-start'}`}>
+        <Text
+          variant="title3"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.3}
+          className={isStacked ? 'text-center' : ''}
+        >
           {user.displayName}
         </Text>
         <Text variant="subhead" color="secondary">
@@ -27,7 +37,7 @@ export function ProfileCard() {
         </Text>
         <Badge label={roleLabels[user.role]} tone="accent" className="mt-1" />
       </View>
-      <Icon name="chevron-forward" size={18} color="muted" />
+      {!isStacked && <Icon name="chevron-forward" size={18} color="muted" />}
     </Card>
   );
 }
