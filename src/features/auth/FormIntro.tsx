@@ -10,6 +10,11 @@ interface IconIntroProps {
   message: string;
 }
 
+/** Lets a long email address wrap before its "@" and not in the middle of a word. */
+function addEmailBreaks(text: string): string {
+  return text.replaceAll('@', '\u200B@');
+}
+
 export function IconIntro({ icon, title, message }: IconIntroProps) {
   const isShortWindow = useIsShortWindow();
   return (
@@ -19,7 +24,7 @@ export function IconIntro({ icon, title, message }: IconIntroProps) {
         <Text variant="title1" accessibilityRole="header">
           {title}
         </Text>
-        <Text color="secondary">{message}</Text>
+        <Text color="secondary">{addEmailBreaks(message)}</Text>
       </View>
     </View>
   );

@@ -13,7 +13,7 @@ interface PhotoBandProps {
   message: string;
 }
 
-const BAND_HEIGHT_RATIO = 0.24;
+const BAND_HEIGHT_RATIO = 0.18;
 
 function PhotoBand({ title, message }: PhotoBandProps) {
   const { height } = useWindowDimensions();
@@ -25,12 +25,12 @@ function PhotoBand({ title, message }: PhotoBandProps) {
     >
       <Image
         source={require('@assets/brand/sign-in.webp')}
-        contentPosition={{ top: '55%' }}
+        contentPosition={{ top: '45%' }}
         style={StyleSheet.absoluteFill}
       />
       <LinearGradient
         colors={[addAlpha(night, 0), addAlpha(night, 0.82), night]}
-        locations={[0.3, 0.68, 1]}
+        locations={[0.15, 0.65, 1]}
         style={StyleSheet.absoluteFill}
       />
       <Text variant="title1" color="white" accessibilityRole="header">

@@ -8,6 +8,7 @@ import { Avatar, Badge, Card, Icon, Text } from '@/ui';
 
 /** In points of unscaled text. A narrower window has no room for a long name beside the avatar. */
 const MIN_ROW_WIDTH = 360;
+const MAX_FONT_SCALE = 1.35;
 
 export function ProfileCard() {
   const { t } = useLingui();
@@ -27,12 +28,12 @@ export function ProfileCard() {
         <Text
           variant="title3"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className={isStacked ? 'text-center' : ''}
         >
           {user.displayName}
         </Text>
-        <Text variant="subhead" color="secondary">
+        <Text variant="subhead" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatPhone(user.phone)}
         </Text>
         <Badge label={roleLabels[user.role]} tone="accent" className="mt-1" />
