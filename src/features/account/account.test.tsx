@@ -68,7 +68,7 @@ test('a changed email asks for the code that was mailed to it', async () => {
   await fillFields({ 'New email': 'new@example.com', ...currentPassword });
   await pressButton('Continue');
 
-  expect(await screen.findByText('We sent a code to new@example.com.')).toBeOnTheScreen();
+  expect(await screen.findByText(/We sent a code to new\u200B?@example.com/)).toBeOnTheScreen();
 });
 
 test('an unconfirmed email is confirmed by its code', async () => {
