@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   createBuyer,
   createPhoneNumber,
@@ -9,10 +7,7 @@ import {
   readCode,
   test,
 } from './support';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './support/locators';
 
 /** Runs `sendCode`, and returns the new code rather than one from the account's registration. */
 async function readNextCode(destination: string, sendCode: () => Promise<void>) {

@@ -1,10 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { createPhoneNumber, declareScreen } from '../support';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../support/locators';
 
 const guestScreen = { account: null, states: ['loaded'] } as const;
 

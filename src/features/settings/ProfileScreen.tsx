@@ -2,9 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 
 import { useAgentLinkQuery } from '@/features/agent-link/queries';
-import { letterStatuses } from '@/features/letters/labels';
-import { useApprovalLetterQuery } from '@/features/letters/queries';
-import { formatPrice } from '@/lib';
+import { LetterRow } from '@/features/letters/LetterRow';
 import { GroupedList, GroupedRow } from '@/ui';
 
 import { SettingsLayout } from './SettingsLayout';
@@ -20,23 +18,6 @@ function AgentRow() {
         link === null ? t`Enter their code, or get matched with one` : link?.agent.displayName
       }
       onPress={() => router.push('/agent-link')}
-    />
-  );
-}
-
-function LetterRow() {
-  const { t } = useLingui();
-  const { data: letter } = useApprovalLetterQuery();
-  const status = letter ? letterStatuses[letter.state] : undefined;
-  return (
-    <GroupedRow
-      icon="document-text-outline"
-      title={t`Approval letter`}
-      subtitle={
-        letter === null ? t`Add one to make a financed offer` : letter && formatPrice(letter.amount)
-      }
-      badge={status && { label: t(status.label), tone: status.tone }}
-      onPress={() => router.push('/approval-letter')}
     />
   );
 }
