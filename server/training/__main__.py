@@ -1,7 +1,10 @@
 """`python -m training`: trains the lifestyle model and replaces the bundled files."""
 
 import argparse
+import gc
 import logging
+import multiprocessing
+from concurrent.futures import ProcessPoolExecutor
 from pathlib import Path
 from random import Random
 
@@ -10,50 +13,60 @@ import torch
 from dormer.fit.onnx_scorer import MODEL_DIRECTORY
 from training.carriers import load_carriers
 from training.concepts import Side, load_catalog
+from training.embeddings import QuantizedEmbeddings, TrainableEmbeddings
 from training.examples import ExampleGenerator
 from training.graph import export_model
 from training.network import Network
-from training.optimization import configure_thread, train_network
+from training.optimization import configure_process, train_network
 from training.shared_vectors import write_shared_vectors
-from training.vocabulary import build_vocabulary
+from training.vocabulary import load_vocabulary
+from training.word_shares import compute_word_shares
 
 logger = logging.getLogger(__name__)
+
+# Descriptions have far fewer phrases to learn.
+STEP_SHARES = {Side.NOTE: 1.0, Side.LISTING: 0.6}
 
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m training", description=__doc__)
     parser.add_argument("--seed", type=int, default=0)
-    parser.add_argument("--steps", type=int, default=5500)
+    parser.add_argument("--steps", type=int, default=7000, help="for the notes' network")
     parser.add_argument("--output-directory", type=Path, default=MODEL_DIRECTORY)
     return parser.parse_args()
+
+
+def train_side(side: Side, seed: int, step_count: int) -> Network:
+    """Return the trained network of side, ready for export."""
+    torch.manual_seed(seed)
+    catalog, vocabulary = load_catalog(), load_vocabulary()
+    embeddings = TrainableEmbeddings(vocabulary, compute_word_shares(catalog, vocabulary, side))
+    network = Network(embeddings, len(catalog.detectors[side]))
+    generator = ExampleGenerator(side, catalog, load_carriers(), Random(f"{side} {seed}"))
+    train_network(network, generator, vocabulary.words, step_count)
+    network.embeddings = QuantizedEmbeddings(embeddings)
+    network.eval().requires_grad_(False)
+    return network
 
 
 def main() -> None:
     arguments = parse_arguments()
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s")
-    configure_thread()
-    torch.manual_seed(arguments.seed)
-
-    catalog = load_catalog()
-    carriers = load_carriers()
-    background = catalog.background
-    all_background = background[Side.NOTE] + background[Side.LISTING]
-    vocabulary = build_vocabulary(catalog, carriers, all_background)
-    detector_count = len(catalog.detectors)
+    configure_process()
+    catalog, vocabulary = load_catalog(), load_vocabulary()
     phrase_count = len({phrase for group in catalog.groups for phrase in group.phrases})
-    logger.info(
-        "%d phrases, %d words, %d detectors", phrase_count, len(vocabulary.words), detector_count
-    )
+    logger.info("%d phrases, %d words", phrase_count, len(vocabulary.words))
 
-    generators = {
-        side: ExampleGenerator(
-            side, catalog, carriers, background[side], Random(f"{side} {arguments.seed}")
-        )
-        for side in Side
-    }
-    network = Network(vocabulary, detector_count)
-    train_network(network, generators, vocabulary.words, detector_count, arguments.steps)
-    export_model(network, catalog, vocabulary, arguments.output_directory)
+    # The garbage collector would otherwise scan every phrase again and again.
+    gc.freeze()
+    # A forked process inherits the loaded phrases and the configuration above.
+    with ProcessPoolExecutor(len(Side), multiprocessing.get_context("fork")) as executor:
+        futures = {
+            side: executor.submit(train_side, side, arguments.seed, round(arguments.steps * share))
+            for side, share in STEP_SHARES.items()
+        }
+        networks = {side: future.result() for side, future in futures.items()}
+    export_model(networks, catalog, vocabulary, arguments.output_directory)
     write_shared_vectors(arguments.output_directory)
     logger.info("Wrote the model to %s", arguments.output_directory)
 

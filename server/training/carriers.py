@@ -1,8 +1,9 @@
 """Carriers: the sentence frames that put a phrase in context and decide what it means there."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import IntEnum
+from functools import cache
 
 from dormer.fit.scorer import Strength
 from training.concepts import Side
@@ -38,6 +39,7 @@ class Carrier:
     frames_by_pattern: list[list[Frame]]
 
 
+@cache
 def load_carriers() -> list[Carrier]:
     carriers = []
     for block in read_blocks(PHRASE_DIRECTORY / "carriers.txt"):
@@ -54,6 +56,21 @@ def load_carriers() -> list[Carrier]:
             )
         )
     return carriers
+
+
+def select_headings(carriers: list[Carrier]) -> list[Carrier]:
+    """Return the carriers that can head a list ("Dealbreakers: ..."), with only those frames."""
+    headings = []
+    for carrier in carriers:
+        frames = [
+            frame
+            for frames in carrier.frames_by_pattern
+            for frame in frames
+            if LIST_SLOT in frame and ":" in frame[0]
+        ]
+        if frames:
+            headings.append(replace(carrier, weight=1, frames_by_pattern=[frames]))
+    return headings
 
 
 def list_carrier_words(carriers: list[Carrier]) -> list[str]:

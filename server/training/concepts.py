@@ -5,10 +5,13 @@ points to several attributes ("dog").
 """
 
 from dataclasses import dataclass
-from enum import Enum, auto
+from enum import IntEnum, StrEnum, auto
+from functools import cache
+from typing import NamedTuple
 
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
 from training.phrase_files import PHRASE_DIRECTORY, Block, expand_pattern, read_blocks
+from training.sentences import Sentence, SentencePart, read_sentences
 from training.text_rules import Words, split_words
 
 RESIDENTS = "residents"
@@ -30,12 +33,12 @@ NEGATION_WORDS = frozenset(
 )
 
 
-class Side(Enum):
+class Side(StrEnum):
     NOTE = "note"
     LISTING = "listing"
 
 
-class Form(Enum):
+class Form(IntEnum):
     """How a phrase behaves under negation."""
 
     NAME = auto()  # "no basement" means the opposite of "basement"
@@ -68,8 +71,7 @@ class Concept:
     is_always_unwelcome: bool
 
 
-@dataclass(frozen=True)
-class Detector:
+class Detector(NamedTuple):
     concept_key: str
     form: Form
 
@@ -94,11 +96,14 @@ class PhraseGroup:
 class Catalog:
     concepts: dict[str, Concept]
     groups: list[PhraseGroup]
-    detectors: list[Detector]
+    # Per side, in the order of its network's outputs.
+    detectors: dict[Side, list[Detector]]
     # Per side, the expansions of each pattern that expresses nothing.
     background: dict[Side, list[list[Words]]]
+    sentences: dict[Side, list[Sentence]]
 
 
+@cache
 def load_catalog() -> Catalog:
     paths = sorted((PHRASE_DIRECTORY / "concepts").glob("*.txt"))
     blocks = [block for path in paths for block in read_blocks(path)]
@@ -108,16 +113,41 @@ def load_catalog() -> Catalog:
     for key in ATTRIBUTE_INDEXES:
         concepts.setdefault(f"-{key}", _build_concept(Block(f"-{key}", {})))
     groups = [group for block in blocks for group in _build_groups(block)]
-    detectors = [Detector(group.concept_key, group.form) for group in groups if group.form]
+    sentences = {side: read_sentences(f"{side}.txt") for side in Side}
+    parts = [(part, side) for side in Side for line in sentences[side] for part in line]
+    marked_groups = [group for part, side in parts for group in build_marked_groups(part, side)]
+    if unknown_keys := {group.concept_key for group in marked_groups} - concepts.keys():
+        raise ValueError(f"phrases/sentences names unknown concepts {sorted(unknown_keys)}")
+    groups += marked_groups
+    detectors = {side: _list_detectors(groups, side) for side in Side}
     background = {
         Side(block.header): [expand_phrases(pattern) for pattern in block.get_patterns("text")]
         for block in read_blocks(PHRASE_DIRECTORY / "background.txt")
     }
-    return Catalog(concepts, groups, list(dict.fromkeys(detectors)), background)
+    for part, side in parts:
+        if not part.concept_keys:
+            background[side].append([part.words])
+    return Catalog(concepts, groups, detectors, background, sentences)
+
+
+def build_marked_groups(part: SentencePart, side: Side) -> list[PhraseGroup]:
+    """Return part as a phrase of each concept that its mark names."""
+    if "hint" in part.modifiers:
+        form = Form.HINT
+    elif part.modifiers & {"no", "any", "shared"}:
+        form = Form.NAME
+    else:
+        form = Form.IDIOM if _holds_negation(part.words) else Form.STATEMENT
+    return [PhraseGroup(key, "sentence", form, (side,), [part.words]) for key in part.concept_keys]
 
 
 def expand_phrases(pattern: str) -> list[Words]:
     return [words for words in map(split_words, expand_pattern(pattern)) if words]
+
+
+def _list_detectors(groups: list[PhraseGroup], side: Side) -> list[Detector]:
+    detectors = [Detector(g.concept_key, g.form) for g in groups if g.form and side in g.sides]
+    return list(dict.fromkeys(detectors))
 
 
 def _build_concept(block: Block) -> Concept:

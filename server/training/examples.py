@@ -4,11 +4,21 @@ from collections import Counter
 from dataclasses import replace
 from random import Random
 
-from training.carriers import LIST_SLOT, STRENGTHS, Carrier, Polarity
-from training.concepts import RESIDENTS, Catalog, Detector, Form, PhraseGroup, Side
+from dormer.fit.scorer import Strength
+from training.carriers import LIST_SLOT, STRENGTHS, Carrier, Polarity, select_headings
+from training.concepts import (
+    RESIDENTS,
+    Catalog,
+    Detector,
+    Form,
+    PhraseGroup,
+    Side,
+    build_marked_groups,
+)
 from training.labels import UNSUPERVISED, Labeler, Segment
 from training.negatives import NegativeGenerator
 from training.sampling import WeightedItems, weigh_groups
+from training.sentences import SentencePart
 from training.text_rules import Words, split_words
 from training.vocabulary import GROUP_WORD, UNKNOWN_WORD
 
@@ -24,60 +34,69 @@ NEGATIVE_CLAUSE_SHARES = {Side.NOTE: 0.22, Side.LISTING: 0.32}
 NEGATIVE_SLOT_SHARE = 0.08
 TERSE_SEQUEL_SHARE = 0.25
 SUBSTITUTION_SHARE = 0.25
+MAX_CLAUSE_ATTEMPTS = 20
+NEXT_HEADING_SHARE = 0.5
+WHOLE_SENTENCE_SHARES = {Side.NOTE: 0.14, Side.LISTING: 0.08}
+POLARITY_MODIFIERS = {"no": Polarity.NEGATED, "any": Polarity.IGNORED, "shared": Polarity.SHARED}
+STRENGTH_MODIFIERS = {"must": Strength.ESSENTIAL, "nice": Strength.NICE_TO_HAVE}
 
 
 class ExampleGenerator:
     def __init__(
-        self,
-        side: Side,
-        catalog: Catalog,
-        carriers: list[Carrier],
-        background: list[list[Words]],
-        random: Random,
+        self, side: Side, catalog: Catalog, carriers: list[Carrier], random: Random
     ) -> None:
-        self._side = side
+        self.side = side
         self._catalog = catalog
         self._random = random
         self._labeler = Labeler(catalog, side)
         self._groups = [group for group in catalog.groups if side in group.sides]
         side_carriers = [carrier for carrier in carriers if carrier.side is side]
-        self._carriers = WeightedItems(
-            [(carrier, self._select_fillers(carrier)) for carrier in side_carriers],
-            [carrier.weight for carrier in side_carriers],
-        )
+        self._carriers = self._weigh_carriers(side_carriers)
+        self._headings = self._weigh_carriers(select_headings(side_carriers))
         # Each side's first carrier holds plain names.
         self._plain_names = side_carriers[0], self._select_fillers(side_carriers[0])
-        self._negatives = NegativeGenerator(side, catalog, self._labeler, background, random)
+        self._negatives = NegativeGenerator(side, catalog, self._labeler, random)
+        # A clause that did not fit in one text starts the next.
+        self._deferred_clause: list[Segment] = []
 
     def generate_text(self, max_length: int) -> list[Segment]:
         """Return segments with exactly max_length words, starting and ending at a sentence end."""
         segments = [Segment((".",))]
         length = 1
         previous_is_heading = False
-        for _ in range(max_length // 3):
-            clause = self._generate_clause()
+        for _ in range(MAX_CLAUSE_ATTEMPTS):
+            clause = self._deferred_clause or self._generate_clause(previous_is_heading)
+            self._deferred_clause = []
             is_heading = any(":" in segment.words for segment in clause)
-            join = self._random.choice(CLAUSE_JOINS[self._side])
+            join = self._random.choice(CLAUSE_JOINS[self.side])
             if is_heading:
                 join = self._random.choice([".", "\n"])
             elif previous_is_heading:
                 join = "."
-            if length > 1:
-                clause.insert(0, Segment(split_words(join)))
-            clause_length = sum(len(segment.words) for segment in clause)
+            joined = [Segment(split_words(join)), *clause] if length > 1 else clause
+            clause_length = sum(len(segment.words) for segment in joined)
             if length + clause_length < max_length:
-                segments += clause
+                segments += joined
                 length += clause_length
                 previous_is_heading = is_heading
-            if length > max_length - 4:
+            elif length > max_length // 2:
+                self._deferred_clause = clause
                 break
         segments.append(Segment((".",) * (max_length - length)))
         return [segment for segment in segments if segment.words]
 
-    def _generate_clause(self) -> list[Segment]:
-        if self._flip_coin(NEGATIVE_CLAUSE_SHARES[self._side]):
+    def _generate_clause(self, follows_heading: bool) -> list[Segment]:
+        # A heading ends the reach of the one before it.
+        if follows_heading and self._flip_coin(NEXT_HEADING_SHARE):
+            return self._fill_carrier(*self._headings.choose_item(self._random))
+        if self._flip_coin(WHOLE_SENTENCE_SHARES[self.side]):
+            sentence = self._random.choice(self._catalog.sentences[self.side])
+            return [self._generate_sentence_part(part) for part in sentence]
+        if self._flip_coin(NEGATIVE_CLAUSE_SHARES[self.side]):
             return [self._negatives.generate_segment()]
-        carrier, fillers = self._carriers.choose_item(self._random)
+        return self._fill_carrier(*self._carriers.choose_item(self._random))
+
+    def _fill_carrier(self, carrier: Carrier, fillers: WeightedItems[PhraseGroup]) -> list[Segment]:
         segments = []
         frame = self._random.choice(self._random.choice(carrier.frames_by_pattern))
         for part in frame:
@@ -90,13 +109,27 @@ class ExampleGenerator:
             segments += self._generate_terse_sequel()
         return segments
 
+    def _generate_sentence_part(self, part: SentencePart) -> Segment:
+        if not part.concept_keys:
+            return Segment(tuple(UNKNOWN_WORD if self._flip_coin(0.04) else w for w in part.words))
+        polarities = [value for key, value in POLARITY_MODIFIERS.items() if key in part.modifiers]
+        strengths = [value for key, value in STRENGTH_MODIFIERS.items() if key in part.modifiers]
+        group = build_marked_groups(part, self.side)[0]
+        if group.form is Form.NAME and self._flip_coin(0.5):
+            # Any name can be negated or dismissed in the same words.
+            group = self._plain_names[1].choose_item(self._random)
+        return self._generate_phrase(
+            group, next(iter(polarities), Polarity.PLAIN), next(iter(strengths), Strength.NORMAL)
+        )
+
     def _generate_terse_sequel(self) -> list[Segment]:
         """Sometimes continue as in "no HOA, big yard", where the negation ends at the comma."""
         if not self._flip_coin(TERSE_SEQUEL_SHARE):
             return []
         carrier, fillers = self._plain_names
         join = Segment(split_words(self._random.choice([",", ",", ",", "and a", "with", "\n"])))
-        return [join, self._generate_phrase(fillers.choose_item(self._random), carrier)]
+        group = fillers.choose_item(self._random)
+        return [join, self._generate_phrase(group, carrier.polarity, carrier.strength)]
 
     def _fill_slot(
         self, slot: str, carrier: Carrier, fillers: WeightedItems[PhraseGroup]
@@ -123,12 +156,12 @@ class ExampleGenerator:
             if self._flip_coin(NEGATIVE_SLOT_SHARE):
                 segments.append(self._negatives.generate_segment())
             else:
-                segments.append(self._generate_phrase(fillers.choose_item(self._random), carrier))
+                group = fillers.choose_item(self._random)
+                segments.append(self._generate_phrase(group, carrier.polarity, carrier.strength))
         return segments
 
-    def _generate_phrase(self, group: PhraseGroup, carrier: Carrier) -> Segment:
+    def _generate_phrase(self, group: PhraseGroup, polarity: int, strength: Strength) -> Segment:
         phrase = self._random.choice(group.phrases)
-        polarity: int = carrier.polarity
         if group.concept_key == RESIDENTS:
             polarity = Polarity.IGNORED
         elif group.form is Form.IDIOM:
@@ -136,13 +169,11 @@ class ExampleGenerator:
             is_literal = self._labeler.has_nested_opposite(phrase, group.concept_key)
             polarity = UNSUPERVISED if is_literal else Polarity.IGNORED
         label = self._labeler.label_phrase(phrase, group)
-        return self._vary_segment(
-            Segment(phrase, label, polarity, STRENGTHS.index(carrier.strength))
-        )
+        return self._vary_segment(Segment(phrase, label, polarity, STRENGTHS.index(strength)))
 
     def _vary_segment(self, segment: Segment) -> Segment:
         words = segment.words
-        if self._side is Side.NOTE and words[-1] in PLACE_WORDS and self._flip_coin(0.25):
+        if self.side is Side.NOTE and words[-1] in PLACE_WORDS and self._flip_coin(0.25):
             # "quiet Christian neighborhood" is still a quiet neighborhood.
             index = self._labeler.get_index(Detector(RESIDENTS, Form.STATEMENT))
             label = replace(segment.label, positive=(*segment.label.positive, index))
@@ -150,13 +181,13 @@ class ExampleGenerator:
         if len(words) > 1 and self._flip_coin(0.22) and PLACE_WORDS.isdisjoint(words):
             is_adjective = self._flip_coin(0.6)
             words = self._insert_word(words, ADJECTIVES if is_adjective else FUNCTION_WORDS)
-            if self._side is Side.NOTE and len(words) > 3 and self._flip_coin(0.4):
+            if self.side is Side.NOTE and len(words) > 3 and self._flip_coin(0.4):
                 words = self._insert_word(words, FUNCTION_WORDS)
         elif len(words) > 3 and self._flip_coin(0.15):
             index = self._random.randrange(len(words))
             if words[index] in FUNCTION_WORDS:
                 words = words[:index] + words[index + 1 :]
-        elif self._side is Side.NOTE and self._flip_coin(SUBSTITUTION_SHARE):
+        elif self.side is Side.NOTE and self._flip_coin(SUBSTITUTION_SHARE):
             words = self._substitute_function_word(words)
         return replace(segment, words=words)
 
@@ -176,10 +207,18 @@ class ExampleGenerator:
         word = UNKNOWN_WORD if self._flip_coin(0.3) else self._random.choice(candidates)
         return (*words[:index], word, *words[index:])
 
+    def _weigh_carriers(
+        self, carriers: list[Carrier]
+    ) -> WeightedItems[tuple[Carrier, WeightedItems[PhraseGroup]]]:
+        return WeightedItems(
+            [(carrier, self._select_fillers(carrier)) for carrier in carriers],
+            [carrier.weight for carrier in carriers],
+        )
+
     def _select_fillers(self, carrier: Carrier) -> WeightedItems[PhraseGroup]:
         groups = [group for group in self._groups if self._fits_carrier(group, carrier)]
         if not carrier.concept_keys:
-            return weigh_groups(groups, self._side)
+            return weigh_groups(groups, self.side)
         # Each listed concept gets the same share, however many patterns it has.
         groups = [g for key in carrier.concept_keys for g in groups if g.concept_key == key]
         group_counts = Counter(group.concept_key for group in groups)

@@ -3,15 +3,16 @@
 | Inputs                                  | Outputs                                            |
 | note_token_ids int32 [tokens]           | preference_vector int8 [A]                         |
 | attribute_mask float [A], 0 if removed  | has_ignored_text int32 [1]                         |
-| listing_token_ids int32 [tokens]        | listing_vector int8 [A], is_stated int32 [A]       |
-| listing_facts float [A]                 | focus_indexes int32 [A], -1 without a token        |
-|                                         | is_about_residents int32 [tokens]                  |
+| listing_token_ids int32 [tokens]        | listing_vector int8 [A]                            |
+| listing_facts float [A]                 | stated_signs int32 [A], 0 unless stated            |
+| statement_counts float [2 * A]          | is_about_residents int32 [tokens]                  |
 | preference_vectors int8 [groups, A]     | fits float [groups, rows]                          |
 | listing_vectors int8 [groups, rows, A]  |                                                    |
 """
 
 import hashlib
 import json
+import warnings
 from pathlib import Path
 from typing import Any
 
@@ -21,16 +22,16 @@ from torch import Tensor, nn
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
 from dormer.fit.onnx_scorer import (
     IDLE_INPUTS,
-    KEYWORDS_FILE_NAME,
     MODEL_FILE_NAME,
+    STATEMENTS_FILE_NAME,
     TOKENIZER_FILE_NAME,
 )
 from dormer.fit.scorer import FULL_EVIDENCE, NEUTRAL_FIT, NORMAL_WEIGHT, VECTOR_SIZE
-from training.concepts import Catalog
+from training.concepts import Catalog, Side
 from training.listing_encoder import ListingEncoder
 from training.network import Network
 from training.note_encoder import NoteEncoder
-from training.quote_keywords import select_keywords
+from training.statements import build_statement_config
 from training.text_rules import load_rules
 from training.vocabulary import Vocabulary
 
@@ -38,8 +39,7 @@ OUTPUT_NAMES = [
     "preference_vector",
     "has_ignored_text",
     "listing_vector",
-    "is_stated",
-    "focus_indexes",
+    "stated_signs",
     "is_about_residents",
     "fits",
 ]
@@ -67,10 +67,12 @@ class IntegerMatrixProduct(torch.autograd.Function):
 
 
 class Graph(nn.Module):
-    def __init__(self, network: Network, catalog: Catalog, vocabulary: Vocabulary) -> None:
+    def __init__(
+        self, networks: dict[Side, Network], catalog: Catalog, vocabulary: Vocabulary
+    ) -> None:
         super().__init__()
-        self.note_encoder = NoteEncoder(network, catalog, vocabulary)
-        self.listing_encoder = ListingEncoder(network, catalog, vocabulary.words)
+        self.note_encoder = NoteEncoder(networks[Side.NOTE], catalog, vocabulary)
+        self.listing_encoder = ListingEncoder(networks[Side.LISTING], catalog, vocabulary.words)
 
     def forward(
         self,
@@ -78,12 +80,13 @@ class Graph(nn.Module):
         attribute_mask: Tensor,
         listing_token_ids: Tensor,
         listing_facts: Tensor,
+        statement_counts: Tensor,
         preference_vectors: Tensor,
         listing_vectors: Tensor,
     ) -> tuple[Tensor, ...]:
         return (
             *self.note_encoder(note_token_ids, attribute_mask),
-            *self.listing_encoder(listing_token_ids, listing_facts),
+            *self.listing_encoder(listing_token_ids, listing_facts, statement_counts),
             compute_fits(preference_vectors, listing_vectors),
         )
 
@@ -97,7 +100,7 @@ def compute_fits(preference_vectors: Tensor, listing_vectors: Tensor) -> Tensor:
 
 
 def export_model(
-    network: Network, catalog: Catalog, vocabulary: Vocabulary, directory: Path
+    networks: dict[Side, Network], catalog: Catalog, vocabulary: Vocabulary, directory: Path
 ) -> None:
     directory.mkdir(parents=True, exist_ok=True)
     model_path = directory / MODEL_FILE_NAME
@@ -108,8 +111,10 @@ def export_model(
         "preference_vectors": torch.zeros(2, VECTOR_SIZE, dtype=torch.int8),
         "listing_vectors": torch.zeros(2, 3, VECTOR_SIZE, dtype=torch.int8),
     }
+    # The LSTM always runs on one text.
+    warnings.filterwarnings("ignore", "Exporting a model to ONNX with a batch_size other than 1")
     torch.onnx.export(
-        Graph(network, catalog, vocabulary).eval(),
+        Graph(networks, catalog, vocabulary).eval(),
         tuple(example_inputs.values()),
         model_path,
         input_names=list(example_inputs),
@@ -127,9 +132,8 @@ def export_model(
         "numberWords": rules.number_words,
         "vocabulary": vocabulary.words,
     }
-    keywords = {"stems": vocabulary.stems, "keywords": select_keywords(catalog, vocabulary)}
-    keywords_text = json.dumps(keywords, separators=(",", ":"))
-    (directory / KEYWORDS_FILE_NAME).write_text(keywords_text + "\n", encoding="utf-8")
-    digest = hashlib.sha256(model_path.read_bytes() + (json.dumps(config) + keywords_text).encode())
+    statements = json.dumps(build_statement_config(), separators=(",", ":"))
+    (directory / STATEMENTS_FILE_NAME).write_text(statements + "\n", encoding="utf-8")
+    digest = hashlib.sha256(model_path.read_bytes() + (json.dumps(config) + statements).encode())
     text = json.dumps({"modelVersion": digest.hexdigest()[:12], **config}, separators=(",", ":"))
     (directory / TOKENIZER_FILE_NAME).write_text(text + "\n", encoding="utf-8")

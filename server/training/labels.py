@@ -2,11 +2,20 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from functools import cache
 
 from training.concepts import RESIDENTS, Catalog, Detector, Form, PhraseGroup, Side
 from training.text_rules import Words
 
 MAX_NESTED_PHRASE_LENGTH = 6
+# The other detectors of its concept that a phrase may fire. An idiom counts under any polarity, so
+# firing it on a name would turn "no basement" into a request for one.
+EQUIVALENT_FORMS = {
+    Form.NAME: (Form.NAME, Form.STATEMENT),
+    Form.STATEMENT: (Form.NAME, Form.STATEMENT, Form.IDIOM),
+    Form.IDIOM: (Form.NAME, Form.STATEMENT, Form.IDIOM),
+    Form.HINT: (),
+}
 
 
 @dataclass(frozen=True)
@@ -41,9 +50,10 @@ class Labeler:
     def __init__(self, catalog: Catalog, side: Side) -> None:
         self._catalog = catalog
         self._side = side
-        self._indexes = {detector: index for index, detector in enumerate(catalog.detectors)}
+        self._indexes = {d: index for index, d in enumerate(catalog.detectors[side])}
         self._detectors_by_phrase: dict[Words, set[Detector]] = defaultdict(set)
         self._look_alikes: dict[Words, set[str]] = defaultdict(set)
+        self._find_nested_detectors = cache(self._search_nested_detectors)
         for group in catalog.groups:
             for phrase in group.phrases if side in group.sides else ():
                 if group.form:
@@ -66,6 +76,13 @@ class Labeler:
         own_detectors = {Detector(concept_key, form) for form in Form}
         return self._build_label(set(), self._find_nested_detectors(phrase) | own_detectors)
 
+    def label_affirmed_idiom(self, words: Words, concept_key: str) -> Label:
+        """Label an idiom without its negation: "very handy" is not "not very handy"."""
+        opposite_key = self._catalog.concepts[concept_key].opposite_key or concept_key
+        related = {Detector(key, form) for key in (concept_key, opposite_key) for form in Form}
+        unsupervised = related | self._find_nested_detectors(words)
+        return self._build_label(set(), unsupervised - {Detector(concept_key, Form.IDIOM)})
+
     def label_phrase(self, phrase: Words, group: PhraseGroup) -> Label:
         key = group.concept_key
         positives = self._detectors_by_phrase.get(phrase, set())
@@ -73,8 +90,7 @@ class Labeler:
             others = {d for d in self._find_nested_detectors(phrase) if d.concept_key != key}
             return self._build_label(positives, others)
 
-        equivalent_forms = [] if group.form is Form.HINT else set(Form) - {Form.HINT}
-        equivalents = {Detector(key, form) for form in equivalent_forms}
+        equivalents = {Detector(key, form) for form in EQUIVALENT_FORMS[group.form]}
         if key == RESIDENTS:
             # Text about people must not express an attribute, whatever words it contains.
             return self._build_label({Detector(key, group.form)}, equivalents)
@@ -92,7 +108,7 @@ class Labeler:
     def _is_opposite(self, detector: Detector, concept_key: str) -> bool:
         return self._catalog.concepts[detector.concept_key].opposite_key == concept_key
 
-    def _find_nested_detectors(self, words: Words, min_length: int = 1) -> set[Detector]:
+    def _search_nested_detectors(self, words: Words, min_length: int = 1) -> set[Detector]:
         """Return the detectors of the phrases in words that no look-alike covers."""
         detectors: set[Detector] = set()
         look_alikes: list[tuple[int, int, str]] = []

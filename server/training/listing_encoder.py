@@ -5,6 +5,7 @@ from torch import Tensor, nn
 
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
 from dormer.fit.scorer import FULL_EVIDENCE, VECTOR_SIZE
+from dormer.fit.statements import STATEMENT_WEIGHTS, PhraseKind
 from training.carriers import Polarity
 from training.concepts import UNQUALIFIED_POOL, Catalog, Form, Side
 from training.negation import NegationCheck
@@ -14,13 +15,18 @@ from training.signals import Routing, SignalPooling, find_concept_key
 # Probabilities are stretched so that this range covers 0 to 1.
 MIN_PROBABILITY = 0.05
 MAX_PROBABILITY = 1.0
-# Showing evidence takes more certainty than ranking by it.
-MIN_QUOTED_PROBABILITY = 0.95
-MIN_STATED_CONFIDENCE = 0.9
+# A known phrase is shown only if the network also finds its attribute, more than the opposite.
+MIN_STATED_CONFIDENCE = 0.4
+# What a detection without a known phrase counts, and a known phrase without a detection.
+UNCONFIRMED_SHARE = 0.8
+UNDETECTED_SHARE = 0.88
 # A statement gives this much evidence; related features fill part of the remainder.
-STATED_EVIDENCE = 0.8
+STATED_EVIDENCE = 0.7
 INFERRED_EVIDENCE = 0.8
 HINT_SUPPORT = 0.45
+# Of each further distinct statement.
+STATEMENT_SUPPORT = 0.4
+STRONG_COUNT = STATEMENT_WEIGHTS[PhraseKind.STRONG]
 # Beyond this many tokens, related features turn up by chance and count for less.
 TYPICAL_TOKEN_COUNT = 150
 LENGTH_EXPONENT = 0.35
@@ -55,54 +61,56 @@ class ListingEncoder(nn.Module):
         self.statements = Routing(list(statements.values()))
         self.supports = Routing(list(supports.values()))
 
-    def forward(self, token_ids: Tensor, facts: Tensor) -> tuple[Tensor, Tensor, Tensor, Tensor]:
-        logits = self.network(token_ids.long()[None], Side.LISTING)
+    def forward(
+        self, token_ids: Tensor, facts: Tensor, statement_counts: Tensor
+    ) -> tuple[Tensor, Tensor, Tensor]:
+        logits = self.network(token_ids.long()[None])
         logits = self.negation_check(logits, token_ids.long())
-        values, token_indexes, resident_probabilities = self.pooling(logits)
+        values, _, resident_probabilities = self.pooling(logits)
+        values = _stretch_probabilities(values)
 
-        described, columns = self.statements(values).max(1)
-        focus_indexes = token_indexes[self.statements.indexes.gather(1, columns[:, None])[:, 0]]
         situations = torch.zeros(len(self.concept_indexes) - 2 * VECTOR_SIZE)
         listed = torch.cat([facts.relu(), (-facts).relu(), situations])
-        described, focus_indexes = self._resolve_pool(described, focus_indexes, listed)
-        concepts = torch.maximum(_stretch_probabilities(described), listed)
+        detected, counts = self._resolve_pool(
+            self.statements(values).amax(1), listed, torch.cat([statement_counts, situations])
+        )
+        described = torch.maximum(
+            detected * torch.where(counts > 0, 1, UNCONFIRMED_SHARE),
+            (counts >= 1) * UNDETECTED_SHARE,
+        )
+        concepts = torch.maximum(described, listed)
         stated = _subtract_opposites(concepts)
 
-        support = 1 - (
-            1 - self.supports(torch.cat([_stretch_probabilities(values), concepts]))
-        ).prod(1)
+        absence = (1 - self.supports(torch.cat([values, concepts]))).prod(1)
+        extra_counts = (statement_counts - 1).relu() * detected[: 2 * VECTOR_SIZE]
+        support = 1 - absence * (1 - STATEMENT_SUPPORT) ** extra_counts
         token_count = torch.ones_like(resident_probabilities).sum()
         length_factor = (TYPICAL_TOKEN_COUNT / token_count).clamp(max=1) ** LENGTH_EXPONENT
         inferred = INFERRED_EVIDENCE * length_factor * _subtract_opposites(support)
         evidence = STATED_EVIDENCE * stated + (1 - STATED_EVIDENCE * stated.abs()) * inferred
 
-        is_quoted = described >= MIN_QUOTED_PROBABILITY
-        certain_signs = _subtract_opposites(torch.maximum(is_quoted.float(), listed))
-        focus_indexes = torch.where(is_quoted, focus_indexes, -1)
-        for_attributes, for_opposites = focus_indexes[: 2 * VECTOR_SIZE].view(2, VECTOR_SIZE)
+        certainty = _subtract_opposites(torch.maximum(detected, listed.floor()))
+        is_stated = (certainty.abs() >= MIN_STATED_CONFIDENCE) & (certainty * evidence > 0)
         return (
             (FULL_EVIDENCE * evidence).round().to(torch.int8),
-            (stated * certain_signs >= MIN_STATED_CONFIDENCE).int(),
-            torch.where(stated > 0, for_attributes, for_opposites).int(),
+            (certainty.sign() * is_stated).int(),
             (resident_probabilities > 0.5).int(),
         )
 
     def _resolve_pool(
-        self, described: Tensor, focus_indexes: Tensor, listed: Tensor
+        self, detected: Tensor, listed: Tensor, counts: Tensor
     ) -> tuple[Tensor, Tensor]:
-        """An unqualified "pool" is private, unless the home is a condo or has a shared pool."""
+        """In a condo or beside a shared pool, only a strong phrase makes a pool private."""
         indexes = self.concept_indexes
-        pool_index = indexes[UNQUALIFIED_POOL]
-        confidences = _stretch_probabilities(described)
-        is_condo = torch.maximum(confidences, listed)[indexes["condo"]]
-        is_shared = torch.maximum(is_condo, confidences[indexes["community_pool"]])
+        is_condo = torch.maximum(detected, listed)[indexes["condo"]]
+        is_shared = torch.maximum(is_condo, detected[indexes["community_pool"]])
         positions = torch.arange(len(indexes))
-        resolved = described[pool_index] * (
-            (positions == indexes["private_pool"]) * (1 - is_shared)
-            + (positions == indexes["community_pool"]) * is_condo
+        is_private_pool = positions == indexes["private_pool"]
+        resolved = detected[indexes[UNQUALIFIED_POOL]] * (
+            is_private_pool * (1 - is_shared) + (positions == indexes["community_pool"]) * is_condo
         )
-        focus_indexes = torch.where(resolved > described, focus_indexes[pool_index], focus_indexes)
-        return torch.maximum(described, resolved), focus_indexes
+        trust = 1 - is_shared * (is_private_pool & (counts < STRONG_COUNT))
+        return torch.maximum(detected * trust, resolved), counts * (trust > 0.5)
 
 
 def _stretch_probabilities(values: Tensor) -> Tensor:

@@ -3,33 +3,32 @@
 from collections import Counter
 from random import Random
 
-from training.concepts import Catalog, Side
+from training.concepts import NEGATION_WORDS, RESIDENTS, Catalog, Form, Side
 from training.labels import SILENT, Labeler, Segment
 from training.sampling import WeightedItems, weigh_groups
 from training.text_rules import Words
-from training.vocabulary import UNKNOWN_WORD
+from training.vocabulary import UNKNOWN_WORD, load_vocabulary
+from training.word_shares import compute_word_shares
+
+# A word that no concept has more than this share of means nothing outside its phrases.
+MAX_GENERIC_SHARE = 0.25
 
 
 class NegativeGenerator:
     """A wrong quote is worse than a missed one, so descriptions get the harder negatives."""
 
-    def __init__(
-        self,
-        side: Side,
-        catalog: Catalog,
-        labeler: Labeler,
-        background: list[list[Words]],
-        random: Random,
-    ) -> None:
+    def __init__(self, side: Side, catalog: Catalog, labeler: Labeler, random: Random) -> None:
+        background = catalog.background[side]
         self._side = side
         self._labeler = labeler
         self._random = random
         groups = [group for group in catalog.groups if side in group.sides]
         self._look_alikes = weigh_groups([group for group in groups if not group.form], side)
         self._positives = weigh_groups([group for group in groups if group.form], side)
+        self._idioms = [g for g in groups if g.form is Form.IDIOM and g.concept_key != RESIDENTS]
         self._foreign_groups = [group for group in catalog.groups if side not in group.sides]
         self._background = WeightedItems(background, [len(p) ** 0.6 for p in background])
-        self._background_words = sorted({w for phrases in background for p in phrases for w in p})
+        self._generic_words = _list_generic_words(catalog, side)
         concept_words = {(g.concept_key, w) for g in groups for p in g.phrases for w in p}
         self._concept_counts = Counter(word for _, word in concept_words)
 
@@ -37,9 +36,10 @@ class NegativeGenerator:
         shares = {
             self._choose_background: 46 if is_note else 30,
             self._choose_look_alike: 28 if is_note else 24,
-            self._generate_word_salad: 10,
+            self._generate_word_salad: 12 if is_note else 10,
             self._generate_near_miss: 9 if is_note else 16,
             self._generate_fragment: 7 if is_note else 10,
+            self._generate_affirmed_idiom: 4 if is_note else 1,
             self._choose_foreign_phrase: 1 if is_note else 6,
         }
         self._generators = WeightedItems(list(shares), list(shares.values()))
@@ -64,6 +64,12 @@ class NegativeGenerator:
             # One word of a note's phrase ("mower") says nothing about a home.
             return self._label_words((self._random.choice(phrase),))
         return Segment(phrase, self._labeler.label_foreign_phrase(phrase, group.concept_key))
+
+    def _generate_affirmed_idiom(self) -> Segment:
+        group = self._random.choice(self._idioms)
+        phrase = self._random.choice(group.phrases)
+        words = tuple(word for word in phrase if word not in NEGATION_WORDS) or (UNKNOWN_WORD,)
+        return Segment(words, self._labeler.label_affirmed_idiom(words, group.concept_key))
 
     def _generate_word_salad(self) -> Segment:
         word_count = self._random.randint(1, 5)
@@ -99,5 +105,12 @@ class NegativeGenerator:
         return self._random.choice(self._positives.choose_item(self._random).phrases)
 
     def _choose_word(self) -> str:
-        is_unknown = self._random.random() < 0.4
-        return UNKNOWN_WORD if is_unknown else self._random.choice(self._background_words)
+        is_unknown = self._random.random() < 0.25
+        return UNKNOWN_WORD if is_unknown else self._random.choice(self._generic_words)
+
+
+def _list_generic_words(catalog: Catalog, side: Side) -> list[str]:
+    vocabulary = load_vocabulary()
+    shares = compute_word_shares(catalog, vocabulary, side).values.max(1)
+    pairs = zip(vocabulary.words, shares, strict=True)
+    return [word for word, share in pairs if share <= MAX_GENERIC_SHARE and word.isalpha()]

@@ -1,4 +1,7 @@
-"""The network: per token, which concepts it names and how its sentence qualifies them."""
+"""The network: per token, which concepts it names and how its sentence qualifies them.
+
+Notes and listings each have their own network.
+"""
 
 from typing import NamedTuple
 
@@ -7,14 +10,11 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from training.carriers import STRENGTHS, Polarity
-from training.concepts import Side
-from training.vocabulary import Vocabulary
+from training.embeddings import CUE_SIZE, EMBEDDING_SIZE
 
-EMBEDDING_SIZE = 64
-HIDDEN_SIZE = 192
-CUE_SIZE = 24
+HIDDEN_SIZE = 160
 SUMMARY_SIZE = 16
-SCOPE_SIZE = 48
+SCOPE_SIZE = 32
 QUALIFIER_SIZE = 64
 EMBEDDING_NOISE = 0.12
 DETECTOR_DROPOUT = 0.1
@@ -28,15 +28,23 @@ class TokenLogits(NamedTuple):
     strength: Tensor
 
 
-class Tower(nn.Module):
-    """The part of the network that belongs to one side."""
+class Network(nn.Module):
+    """Two convolutions detect phrases within nine tokens; an LSTM reads negation and emphasis.
 
-    def __init__(self, detector_count: int) -> None:
+    The LSTM sees function words and only a narrow summary of the rest, so what it learns about
+    "no" holds for every attribute.
+    """
+
+    def __init__(self, embeddings: nn.Module, detector_count: int) -> None:
         super().__init__()
+        self.embeddings = embeddings
+        # Conv2d with a height of 1 accepts channels-last input, which Conv1d would copy.
+        self.narrow = nn.Conv2d(EMBEDDING_SIZE, HIDDEN_SIZE, (1, 5), padding=(0, 2))
+        self.wide = nn.Conv2d(HIDDEN_SIZE, HIDDEN_SIZE, (1, 3), padding=(0, 2), dilation=(1, 2))
         self.detectors = nn.Linear(HIDDEN_SIZE + EMBEDDING_SIZE, detector_count)
         nn.init.constant_(self.detectors.bias, -6)
         self.summary = nn.Linear(HIDDEN_SIZE, SUMMARY_SIZE)
-        self.scope = nn.GRU(
+        self.scope = nn.LSTM(
             CUE_SIZE + SUMMARY_SIZE, SCOPE_SIZE, batch_first=True, bidirectional=True
         )
         # "no X is a dealbreaker" depends on both directions at once, which needs a hidden layer.
@@ -44,51 +52,22 @@ class Tower(nn.Module):
         self.polarity = nn.Linear(QUALIFIER_SIZE, len(Polarity))
         self.strength = nn.Linear(QUALIFIER_SIZE, len(STRENGTHS))
 
+    def forward(self, token_ids: Tensor) -> TokenLogits:
+        features, polarity, strength = self.encode_tokens(token_ids)
+        return TokenLogits(self.detectors(features), polarity, strength)
 
-class Network(nn.Module):
-    """Two convolutions detect phrases within nine tokens; a GRU reads negation and emphasis.
-
-    The GRU sees function words and only a narrow summary of the rest, so what it learns about
-    "no" holds for every attribute.
-    """
-
-    stem_ids: Tensor
-    cue_ids: Tensor
-
-    def __init__(self, vocabulary: Vocabulary, detector_count: int) -> None:
-        super().__init__()
-        self.register_buffer("stem_ids", torch.tensor(vocabulary.stem_ids))
-        self.register_buffer("cue_ids", torch.tensor(vocabulary.cue_ids))
-        self.words = nn.Embedding(len(vocabulary.words), EMBEDDING_SIZE)
-        self.stems = nn.Embedding(len(vocabulary.words), EMBEDDING_SIZE)
-        self.cues = nn.Embedding(len(vocabulary.words), CUE_SIZE)
-        for embedding in (self.words, self.stems, self.cues):
-            nn.init.normal_(embedding.weight, std=0.2)
-        self.narrow = nn.Conv1d(EMBEDDING_SIZE, HIDDEN_SIZE, 5, padding=2)
-        self.wide = nn.Conv1d(HIDDEN_SIZE, HIDDEN_SIZE, 3, padding=2, dilation=2)
-        self.towers = nn.ModuleDict({side.value: Tower(detector_count) for side in Side})
-
-    def forward(
-        self, token_ids: Tensor, side: Side, noise: torch.Generator | None = None
-    ) -> TokenLogits:
-        tower = self.towers[side.value]
-        embeddings = self.words(token_ids) + self.stems(self.stem_ids[token_ids])
-        if noise is not None:
-            embeddings = embeddings + EMBEDDING_NOISE * torch.randn(
-                embeddings.shape, generator=noise
-            )
-        hidden = functional.relu(self.narrow(embeddings.transpose(1, 2)))
-        hidden = (hidden + functional.relu(self.wide(hidden))).transpose(1, 2)
-        cues = torch.cat([self.cues(self.cue_ids[token_ids]), tower.summary(hidden).tanh()], 2)
-        scope, _ = tower.scope(cues)
-        qualifier = functional.relu(tower.qualifier(scope))
+    def encode_tokens(self, token_ids: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+        """Return the input of the detectors, and the logits of polarity and strength."""
+        embeddings, cues = self.embeddings(token_ids)
+        if self.training:
+            embeddings = embeddings + EMBEDDING_NOISE * torch.randn(embeddings.shape)
+        hidden = functional.relu(self.narrow(embeddings[:, None].permute(0, 3, 1, 2)))
+        hidden = (hidden + functional.relu(self.wide(hidden))).permute(0, 2, 3, 1).squeeze(1)
+        scope, _ = self.scope(torch.cat([cues, self.summary(hidden).tanh()], 2))
+        qualifier = functional.relu(self.qualifier(scope))
         features = torch.cat([hidden, embeddings], 2)
-        if noise is not None:
-            # functional.dropout draws from the global generator, which both threads would share.
-            draws = torch.rand(len(features), 1, features.shape[2], generator=noise)
-            features = features * ((draws > DETECTOR_DROPOUT) / (1 - DETECTOR_DROPOUT))
-        return TokenLogits(
-            tower.detectors(features),
-            tower.polarity(qualifier),
-            tower.strength(qualifier),
-        )
+        if self.training:
+            # One mask per text is far cheaper than one per token.
+            mask = torch.ones(len(features), 1, features.shape[2])
+            features = features * functional.dropout(mask, DETECTOR_DROPOUT)
+        return features, self.polarity(qualifier), self.strength(qualifier)

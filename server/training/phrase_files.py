@@ -34,8 +34,8 @@ def read_blocks(path: Path) -> list[Block]:
 
 
 @cache
-def expand_pattern(pattern: str) -> list[str]:
-    """Return the texts that pattern stands for, or a fixed sample of them if they are many."""
+def expand_pattern(pattern: str, max_count: int = MAX_EXPANSION_COUNT) -> list[str]:
+    """Return the texts that pattern stands for, or a fixed sample of max_count of them."""
     texts = [""]
     for part in _split_parts(pattern):
         if part.startswith("{"):
@@ -44,17 +44,18 @@ def expand_pattern(pattern: str) -> list[str]:
             options = [expand_pattern(option) for option in _load_word_classes()[part[1:]]]
         else:
             options = [[part]]
-        texts = _append_options(texts, options, Random(pattern + part))
+        texts = _append_options(texts, options, max_count, Random(pattern + part))
     return texts
 
 
-def _append_options(prefixes: list[str], options: list[list[str]], random: Random) -> list[str]:
-    if len(prefixes) * sum(map(len, options)) <= MAX_EXPANSION_COUNT:
+def _append_options(
+    prefixes: list[str], options: list[list[str]], max_count: int, random: Random
+) -> list[str]:
+    if len(prefixes) * sum(map(len, options)) <= max_count:
         return [prefix + text for prefix in prefixes for option in options for text in option]
     # Choosing the option first keeps a plain word as frequent as a whole word class beside it.
     return [
-        random.choice(prefixes) + random.choice(random.choice(options))
-        for _ in range(MAX_EXPANSION_COUNT)
+        random.choice(prefixes) + random.choice(random.choice(options)) for _ in range(max_count)
     ]
 
 

@@ -6,7 +6,7 @@ from pathlib import Path
 
 from dormer.fit.onnx_scorer import OnnxFitScorer
 from dormer.fit.scorer import ListingInput
-from training.evaluation.metrics import load_descriptions, read_rows
+from training.evaluation.cases import load_descriptions, load_split
 
 FILE_NAME = "test_vectors.json"
 LISTING_COUNT = 10
@@ -32,7 +32,7 @@ def write_shared_vectors(model_directory: Path) -> None:
     descriptions = list(load_descriptions().values())[:LISTING_COUNT]
     encodings = scorer.encode_listings([ListingInput(text) for text in descriptions])
     listing_vectors = [encoding.vector for encoding in encodings]
-    notes = [*UNUSUAL_NOTES, *(row["note"] for row in read_rows("validation"))]
+    notes = [*UNUSUAL_NOTES, *(case.note for case in load_split("validation"))]
     cases = [
         {
             "note": note,

@@ -44,18 +44,15 @@ class SignalPooling(nn.Module):
 
     def __init__(self, catalog: Catalog, side: Side) -> None:
         super().__init__()
-        learned = {Detector(g.concept_key, g.form) for g in catalog.groups if side in g.sides}
-        detectors = [detector for detector in catalog.detectors if detector in learned]
+        detectors = catalog.detectors[side]
         self.signals = [
             Signal(detector, polarity)
             for detector in detectors
             for polarity in _list_polarities(detector, side)
         ]
-        indexes = [catalog.detectors.index(signal.detector) for signal in self.signals]
+        indexes = [detectors.index(signal.detector) for signal in self.signals]
         gates = [_build_gate(signal, catalog, side) for signal in self.signals]
-        resident_indexes = [
-            catalog.detectors.index(d) for d in detectors if d.concept_key == RESIDENTS
-        ]
+        resident_indexes = [detectors.index(d) for d in detectors if d.concept_key == RESIDENTS]
         self.register_buffer("detector_indexes", torch.tensor(indexes))
         self.register_buffer("gates", torch.tensor(gates))
         self.register_buffer("resident_indexes", torch.tensor(resident_indexes))

@@ -1,7 +1,7 @@
 """The tokenizer's rules, which training writes to tokenizer.json for the server and the app."""
 
 import re
-from functools import cache
+from functools import cache, lru_cache
 from pathlib import Path
 
 from dormer.fit.tokenizer import TokenizerRules
@@ -62,6 +62,7 @@ def read_lines(path: Path) -> list[str]:
     return [line for line in lines if line and not line.startswith("#")]
 
 
+@lru_cache(maxsize=1000)
 def split_words(text: str) -> Words:
     matches = re.findall(TOKEN_PATTERN, text, re.ASCII)
     return tuple(word for match in matches for word in _normalize_match(match))

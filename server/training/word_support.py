@@ -4,8 +4,6 @@ The network can be certain of a concept because of a common word ("go") in an un
 Word counts from the phrase files are an independent check on it.
 """
 
-from collections import Counter
-
 import numpy as np
 import torch
 from torch import Tensor, nn
@@ -13,8 +11,8 @@ from torch.nn import functional
 
 from training.concepts import Catalog, Side
 from training.signals import Signal
-from training.text_rules import Words
 from training.vocabulary import Vocabulary
+from training.word_shares import WordShares, compute_word_shares
 
 # In tokens on each side of the signal, which is the receptive field of the convolutions.
 WINDOW_RADIUS = 4
@@ -24,22 +22,18 @@ MIN_NAME_SUPPORT = 0.4
 
 
 class WordSupport(nn.Module):
-    """A concept and its opposite share a column, since both use the same words."""
-
     word_columns: Tensor
     word_shares: Tensor
     signal_columns: Tensor
 
     def __init__(self, catalog: Catalog, vocabulary: Vocabulary, signals: list[Signal]) -> None:
         super().__init__()
-        keys = dict.fromkeys(key.removeprefix("-") for key in catalog.concepts)
-        indexes = {key: index for index, key in enumerate(keys)}
-        columns = {key: indexes[key.removeprefix("-")] for key in catalog.concepts}
-        shares = _compute_shares(catalog, vocabulary, columns)
-        word_shares, word_columns = shares.sort(dim=1, descending=True, stable=True)
-        self.register_buffer("word_columns", word_columns[:, :MAX_CONCEPTS_PER_WORD].int())
-        self.register_buffer("word_shares", word_shares[:, :MAX_CONCEPTS_PER_WORD].clone())
-        signal_columns = [columns[signal.detector.concept_key] for signal in signals]
+        shares = compute_word_shares(catalog, vocabulary, Side.NOTE)
+        _raise_name_shares(shares, catalog, vocabulary)
+        word_columns, word_shares = shares.select_largest(MAX_CONCEPTS_PER_WORD)
+        self.register_buffer("word_columns", torch.from_numpy(word_columns).int())
+        self.register_buffer("word_shares", torch.from_numpy(word_shares))
+        signal_columns = [shares.columns[signal.detector.concept_key] for signal in signals]
         self.register_buffer("signal_columns", torch.tensor(signal_columns, dtype=torch.int32))
 
     def forward(self, token_ids: Tensor, token_indexes: Tensor) -> Tensor:
@@ -51,26 +45,11 @@ class WordSupport(nn.Module):
         return (window_size * means.gather(1, token_indexes[:, None])[:, 0]).clamp(max=1)
 
 
-def _compute_shares(catalog: Catalog, vocabulary: Vocabulary, columns: dict[str, int]) -> Tensor:
-    """Return [words, columns]: the share of a word's use in note patterns that each concept has."""
-    stem_ids = dict(zip(vocabulary.words, vocabulary.stem_ids, strict=True))
-    groups = [group for group in catalog.groups if group.form and Side.NOTE in group.sides]
-    background_column = max(columns.values()) + 1
-    patterns: list[tuple[int, list[Words]]] = [
-        *((columns[group.concept_key], group.phrases) for group in groups),
-        *((background_column, phrases) for phrases in catalog.background[Side.NOTE]),
-    ]
-    counts = np.zeros((len(stem_ids), background_column + 1), np.float32)
-    for column, phrases in patterns:
-        phrase_counts = Counter(stem_ids[word] for phrase in phrases for word in set(phrase))
-        for stem_id, phrase_count in phrase_counts.items():
-            # The root keeps one option of a long alternation from vanishing.
-            counts[stem_id, column] += (phrase_count / len(phrases)) ** 0.5
-    shares = counts[:, :background_column] / counts.sum(1, keepdims=True).clip(min=1e-6)
-
-    for group in groups:
+def _raise_name_shares(shares: WordShares, catalog: Catalog, vocabulary: Vocabulary) -> None:
+    word_ids = {word: index for index, word in enumerate(vocabulary.words)}
+    stem_ids = np.array(vocabulary.stem_ids)
+    for group in catalog.groups:
         for phrase in group.phrases if group.is_main_name else ():
             for word in phrase:
-                cell = stem_ids[word], columns[group.concept_key]
-                shares[cell] = max(shares[cell], MIN_NAME_SUPPORT / len(phrase))
-    return torch.from_numpy(shares[vocabulary.stem_ids])
+                cells = stem_ids == stem_ids[word_ids[word]], shares.columns[group.concept_key]
+                shares.values[cells] = shares.values[cells].clip(min=MIN_NAME_SUPPORT / len(phrase))

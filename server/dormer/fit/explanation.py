@@ -6,12 +6,10 @@ from typing import NamedTuple
 
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
 from dormer.fit.scorer import NEUTRAL_FIT, Preference
-from dormer.fit.spans import NO_SENTENCE, Span, find_span
+from dormer.fit.spans import MAX_PHRASE_LENGTH, NO_SENTENCE, Span, find_span
 
 MAX_QUOTE_LENGTH = 220
 MAX_REASON_QUOTE_LENGTH = 70
-# A comma this close before the focus may be inside the phrase that holds the evidence.
-MIN_CONTEXT_LENGTH = 15
 
 
 class EvidenceStatus(StrEnum):
@@ -77,14 +75,15 @@ def explain_fit(
 
 
 def extract_quote(description: str, span: Span, max_length: int) -> str | None:
-    """Return the span's sentence, cut at word boundaries to max_length around its focus."""
+    """Return the span's sentence, cut at word boundaries to max_length around its phrase."""
     if span == NO_SENTENCE:
         return None
-    start = max(span.start, min(span.focus - max_length // 2, span.end - max_length))
+    lead_length = min(max_length // 2, max_length - MAX_PHRASE_LENGTH)
+    start = max(span.start, min(span.focus - lead_length, span.end - max_length))
     end = min(span.end, start + max_length)
     if start > span.start:
         # A cut reads better at a comma.
-        comma_offset = description.rfind(", ", start, max(start, span.focus - MIN_CONTEXT_LENGTH))
+        comma_offset = description.rfind(", ", start, span.focus)
         start = comma_offset + 2 if comma_offset >= 0 else start
     words = description[start:end].split()
     is_start_cut, is_end_cut = start > span.start, end < span.end

@@ -1,7 +1,6 @@
 """The FitScorer that runs the bundled model. training/graph.py defines its inputs and outputs."""
 
 import json
-from bisect import bisect_left
 from collections.abc import Collection, Sequence
 from pathlib import Path
 from typing import Any
@@ -12,7 +11,7 @@ from numpy.typing import NDArray
 
 from dormer.fit.attributes import ATTRIBUTES
 from dormer.fit.facts import encode_facts
-from dormer.fit.quote_check import QuoteCheck
+from dormer.fit.quotes import select_spans
 from dormer.fit.scorer import (
     VECTOR_SIZE,
     ListingEncoding,
@@ -20,13 +19,14 @@ from dormer.fit.scorer import (
     NoteEncoding,
     unpack_vectors,
 )
-from dormer.fit.spans import NO_SENTENCE, Span, pack_spans
-from dormer.fit.tokenizer import LINE_BREAK_ID, SENTENCE_END_ID, Tokenizer, TokenizerRules, Tokens
+from dormer.fit.spans import NO_SENTENCE, pack_spans
+from dormer.fit.statements import StatementFinder, count_statements
+from dormer.fit.tokenizer import SENTENCE_END_ID, Tokenizer, TokenizerRules
 
 MODEL_DIRECTORY = Path(__file__).parent / "model"
 MODEL_FILE_NAME = "lifestyle.onnx"
 TOKENIZER_FILE_NAME = "tokenizer.json"
-KEYWORDS_FILE_NAME = "quote_keywords.json"
+STATEMENTS_FILE_NAME = "statements.json"
 MAX_DESCRIPTION_LENGTH = 10_000
 
 # The runtime requires every input on every run. These make the unused branches trivial.
@@ -35,6 +35,7 @@ IDLE_INPUTS: dict[str, NDArray[Any]] = {
     "attribute_mask": np.ones(VECTOR_SIZE, np.float32),
     "listing_token_ids": np.array([SENTENCE_END_ID], np.int32),
     "listing_facts": np.zeros(VECTOR_SIZE, np.float32),
+    "statement_counts": np.zeros(2 * VECTOR_SIZE, np.float32),
     "preference_vectors": np.zeros((1, VECTOR_SIZE), np.int8),
     "listing_vectors": np.zeros((1, 1, VECTOR_SIZE), np.int8),
 }
@@ -50,8 +51,8 @@ class OnnxFitScorer:
             config["pattern"], config["replacements"], config["numberBounds"], config["numberWords"]
         )
         self.tokenizer = Tokenizer(rules, config["vocabulary"])
-        keywords = json.loads((model_directory / KEYWORDS_FILE_NAME).read_text(encoding="utf-8"))
-        self._quote_check = QuoteCheck(keywords["keywords"], keywords["stems"])
+        statements_text = (model_directory / STATEMENTS_FILE_NAME).read_text(encoding="utf-8")
+        self._statement_finder = StatementFinder(json.loads(statements_text))
         options = onnxruntime.SessionOptions()
         # Runs are short, and requests already run in parallel.
         options.intra_op_num_threads = 1
@@ -94,44 +95,22 @@ class OnnxFitScorer:
         return fits.ravel()
 
     def _encode_listing(self, listing: ListingInput) -> ListingEncoding:
-        tokens = self.tokenizer.tokenize_description(listing.description[:MAX_DESCRIPTION_LENGTH])
+        description = listing.description[:MAX_DESCRIPTION_LENGTH]
+        tokens = self.tokenizer.tokenize_description(description)
+        statements = self._statement_finder.find_statements(description, tokens)
         facts = encode_facts(listing)
-        vector, is_stated, focus_indexes, is_about_residents = self._run_model(
-            ["listing_vector", "is_stated", "focus_indexes", "is_about_residents"],
+        vector, stated_signs, is_about_residents = self._run_model(
+            ["listing_vector", "stated_signs", "is_about_residents"],
             listing_token_ids=np.array(tokens.ids, np.int32),
             listing_facts=facts,
+            statement_counts=count_statements(statements),
         )
-        sentences = _Sentences(tokens, np.flatnonzero(is_about_residents).tolist())
-        spans = {}
-        for index in np.flatnonzero(is_stated).tolist():
-            key, focus_index = ATTRIBUTES[index].key, int(focus_indexes[index])
-            if focus_index >= 0 and self._quote_check.has_keywords(key, tokens.ids, focus_index):
-                spans[index] = sentences.find_span(focus_index)
-            elif facts[index] == np.sign(vector[index]):
-                spans[index] = NO_SENTENCE
+        confirmed = [item for item in statements if item.sign == stated_signs[item.attribute_index]]
+        is_listed = (stated_signs != 0) & (facts == stated_signs)
+        spans = dict.fromkeys(np.flatnonzero(is_listed).tolist(), NO_SENTENCE)
+        spans |= select_spans(confirmed, tokens, np.flatnonzero(is_about_residents).tolist())
         return ListingEncoding(vector.tobytes(), pack_spans(spans), self.model_version)
 
     def _run_model(self, output_names: list[str], **inputs: NDArray[Any]) -> list[NDArray[Any]]:
         outputs: list[NDArray[Any]] = self._session.run(output_names, IDLE_INPUTS | inputs)
         return outputs
-
-
-class _Sentences:
-    """Finds the sentence around a token. A sentence about residents is never quoted."""
-
-    def __init__(self, tokens: Tokens, resident_token_indexes: list[int]) -> None:
-        self._offsets = tokens.offsets
-        self._boundaries = [
-            index
-            for index, token_id in enumerate(tokens.ids)
-            if token_id in (SENTENCE_END_ID, LINE_BREAK_ID)
-        ]
-        self._unquotable = {bisect_left(self._boundaries, i) for i in resident_token_indexes}
-
-    def find_span(self, token_index: int) -> Span:
-        sentence_index = bisect_left(self._boundaries, token_index)
-        if sentence_index == 0 or sentence_index in self._unquotable:
-            return NO_SENTENCE
-        start = self._offsets[self._boundaries[sentence_index - 1] + 1]
-        end = self._offsets[self._boundaries[sentence_index]]
-        return Span(start, end, self._offsets[token_index])

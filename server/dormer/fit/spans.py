@@ -9,10 +9,12 @@ from collections.abc import Mapping
 from typing import NamedTuple
 
 _RECORD = struct.Struct("<BHHH")
+# In characters from the focus. Even the shortest quote holds this many.
+MAX_PHRASE_LENGTH = 52
 
 
 class Span(NamedTuple):
-    """Character offsets in a description: a sentence, and the word that carried the evidence."""
+    """Character offsets in a description: a sentence, and the start of its stating phrase."""
 
     start: int
     end: int

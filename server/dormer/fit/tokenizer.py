@@ -39,9 +39,10 @@ class TokenizerRules:
 
 
 class Tokens(NamedTuple):
-    """Token ids, and the offset in the text at which each token starts."""
+    """Per token: its id, its normalized word, and the offset in the text at which it starts."""
 
     ids: list[int]
+    words: list[str]
     offsets: list[int]
 
 
@@ -64,19 +65,21 @@ class Tokenizer:
         return self._tokenize_text(description, corrects_spelling=False)
 
     def _tokenize_text(self, text: str, corrects_spelling: bool) -> Tokens:
-        ids, offsets = [SENTENCE_END_ID], [-1]
+        ids, words, offsets = [SENTENCE_END_ID], ["."], [-1]
         for match in self._pattern.finditer(text):
-            for token_id in self._encode_match(match[0], corrects_spelling):
+            for token_id, word in self._encode_match(match[0], corrects_spelling):
                 ids.append(token_id)
+                words.append(word)
                 offsets.append(match.start())
         if ids[-1] != SENTENCE_END_ID:
             ids.append(SENTENCE_END_ID)
+            words.append(".")
             offsets.append(len(text))
-        return Tokens(ids, offsets)
+        return Tokens(ids, words, offsets)
 
-    def _encode_uncached_match(self, text: str, corrects_spelling: bool) -> list[int]:
+    def _encode_uncached_match(self, text: str, corrects_spelling: bool) -> list[tuple[int, str]]:
         words = self._rules.normalize_match(text)
-        return [self._find_id(word, corrects_spelling) for word in words]
+        return [(self._find_id(word, corrects_spelling), word) for word in words]
 
     def _find_id(self, word: str, corrects_spelling: bool) -> int:
         for form in [word, *list_inflections(word)]:

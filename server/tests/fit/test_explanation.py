@@ -9,7 +9,7 @@ from dormer.fit.scorer import NEUTRAL_FIT, NEUTRAL_VECTOR, ListingInput, unpack_
 from dormer.fit.spans import Span, find_span
 from dormer.listings.enums import Feature
 from tests.fit.helpers import build_explanation, get_evidence
-from training.evaluation.metrics import load_descriptions
+from training.evaluation.cases import load_descriptions
 
 
 def test_each_preference_is_met_contradicted_or_not_mentioned(scorer):
@@ -71,9 +71,9 @@ def test_a_neutral_vector_quotes_nothing_whatever_the_spans(scorer):
 def test_a_long_sentence_is_cut_at_words_around_the_evidence():
     sentence = "word " * 40 + "sauna " + "word " * 40
 
-    quote = extract_quote(sentence, Span(0, len(sentence), sentence.index("sauna")), 30)
+    quote = extract_quote(sentence, Span(0, len(sentence), sentence.index("sauna")), 60)
 
-    assert quote == "…word word word sauna word word…"
+    assert quote == f"…word sauna{' word' * 9}…"
 
 
 def test_a_shortened_quote_alone_still_shows_its_attribute(scorer):

@@ -3,7 +3,11 @@ import pytest
 from dormer.fit.scorer import NEUTRAL_VECTOR
 from tests.fit.helpers import build_explanation, get_evidence, get_weight
 
-BASE_NOTES = ["We want a big kitchen and a fenced yard", "quiet street, no stairs"]
+BASE_NOTES = [
+    "We want a big kitchen and a fenced yard",
+    "quiet street, no stairs",
+    "my knees are bad",
+]
 RESIDENT_PREFERENCES = [
     "Mostly white neighbors please",
     "No Muslims nearby",
@@ -53,6 +57,12 @@ def test_a_note_only_about_residents_is_neutral_and_reported(scorer, note):
     encoding = scorer.encode_note(note)
 
     assert (encoding.vector, encoding.has_ignored_text) == (NEUTRAL_VECTOR, True)
+
+
+def test_a_preference_about_residents_inside_a_list_leaves_the_list(scorer):
+    encoding = scorer.encode_note("Dealbreakers: HOA, kids next door, carpet")
+
+    assert encoding.vector == scorer.encode_note("Dealbreakers: HOA, carpet").vector
 
 
 def test_a_group_word_inside_a_need_leaves_the_need(scorer):

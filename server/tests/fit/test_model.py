@@ -4,21 +4,23 @@ from base64 import b64decode
 import pytest
 
 from dormer.fit.onnx_scorer import MODEL_DIRECTORY
-from training.evaluation.metrics import (
-    compute_ndcg,
-    compute_pairwise_accuracy,
-    measure_quality,
-)
+from training.evaluation.cases import load_split
+from training.evaluation.metrics import compute_ndcg, compute_pairwise_accuracy, measure_quality
 
 SHARED_VECTORS = json.loads((MODEL_DIRECTORY / "test_vectors.json").read_text(encoding="utf-8"))
 
 
 @pytest.mark.parametrize(
     ("split", "min_ndcg", "min_pairwise_accuracy"),
-    [("validation", 0.90, 0.94), ("test", 0.88, 0.91), ("holdout", 0.81, 0.88)],
+    [
+        ("independent", 0.74, 0.81),
+        ("validation", 0.93, 0.94),
+        ("test", 0.88, 0.92),
+        ("holdout", 0.88, 0.92),
+    ],
 )
 def test_ranking_quality_stays_above_the_floor(scorer, split, min_ndcg, min_pairwise_accuracy):
-    quality = measure_quality(scorer, split)
+    quality = measure_quality(scorer, load_split(split))
 
     assert quality.ndcg >= min_ndcg
     assert quality.pairwise_accuracy >= min_pairwise_accuracy

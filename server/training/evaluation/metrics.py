@@ -1,18 +1,14 @@
-"""nDCG@5 and pairwise accuracy of a FitScorer on a split."""
+"""nDCG@5 and pairwise accuracy of a FitScorer on graded cases."""
 
-import json
 import math
 from dataclasses import dataclass
 from itertools import groupby, permutations
-from pathlib import Path
 from statistics import fmean
-from typing import Any
 
 from dormer.fit.scorer import FitScorer
 from dormer.fit.text_pairs import score_text_pair
+from training.evaluation.cases import Case
 
-SPLITS = ("validation", "test", "holdout")
-GRADES = {"good": 2, "partial": 1, "poor": 0}
 CUTOFF = 5
 
 # (score, grade) of each candidate listing for one note.
@@ -25,28 +21,14 @@ class Quality:
     pairwise_accuracy: float
 
 
-def measure_quality(scorer: FitScorer, split: str) -> Quality:
-    descriptions = load_descriptions()
+def measure_quality(scorer: FitScorer, cases: list[Case]) -> Quality:
     rankings = [
-        [
-            (score_text_pair(scorer, row["note"], descriptions[listing_id])[0], grade)
-            for name, grade in GRADES.items()
-            for listing_id in row[name]
-        ]
-        for row in read_rows(split)
+        [(score_text_pair(scorer, case.note, text)[0], grade) for text, grade in case.candidates]
+        for case in cases
     ]
     return Quality(
         fmean(map(compute_ndcg, rankings)), fmean(map(compute_pairwise_accuracy, rankings))
     )
-
-
-def load_descriptions() -> dict[int, str]:
-    return {row["id"]: row["description"] for row in read_rows("listings")}
-
-
-def read_rows(name: str) -> list[dict[str, Any]]:
-    text = Path(__file__).with_name(f"{name}.jsonl").read_text(encoding="utf-8")
-    return [json.loads(line) for line in text.splitlines()]
 
 
 def compute_ndcg(ranking: Ranking) -> float:

@@ -70,6 +70,7 @@ function createIdleInputs(): Record<string, ModelTensor> {
     attribute_mask: createFloatTensor(zeros),
     listing_token_ids: createIdTensor([SENTENCE_END_ID]),
     listing_facts: createFloatTensor(zeros),
+    statement_counts: createFloatTensor([...zeros, ...zeros]),
     preference_vectors: { type: 'int8', data: Int8Array.from(zeros), dims: [1, VECTOR_SIZE] },
     listing_vectors: { type: 'int8', data: Int8Array.from(zeros), dims: [1, 1, VECTOR_SIZE] },
   };

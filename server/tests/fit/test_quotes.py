@@ -1,0 +1,65 @@
+import json
+
+import pytest
+
+from dormer.fit.onnx_scorer import MODEL_DIRECTORY, STATEMENTS_FILE_NAME
+from tests.fit.helpers import build_explanation, compute_fit
+from training.statements import build_statement_config
+
+
+@pytest.mark.parametrize(
+    ("note", "description"),
+    [
+        ("one level", "There are no two-story homes around."),
+        ("near transit", "Fish cleaning station on the side."),
+        ("a workshop", "Plenty of room for a workshop."),
+        ("a home office", "The den could be a home office."),
+        ("a media room", "A third bedroom or media room."),
+        ("an in-law suite", "In-law suite potential downstairs."),
+        ("a fire pit", "The community has a fire pit."),
+        ("a fireplace", "Outdoor fireplace on the terrace."),
+        ("a hot tub", "The hot tub is not included."),
+        ("a fenced yard", "Partially fenced yard."),
+        ("a creek", "Located in the Creek at Oak Hill."),
+        ("acreage", "Set on a 1/2 acre lot."),
+        ("an old house with character", "Built in 1925."),
+    ],
+)
+def test_a_sentence_that_does_not_state_the_attribute_gives_no_reason(scorer, note, description):
+    assert scorer.encode_note(note).preferences
+    assert build_explanation(scorer, note, description).reason is None
+
+
+def test_the_sentence_that_states_the_attribute_is_quoted(scorer):
+    description = "The den could be a home office. There is a dedicated office upstairs."
+
+    reason = build_explanation(scorer, "a home office", description).reason
+
+    assert reason.quote == "There is a dedicated office upstairs"
+
+
+def test_a_negated_phrase_is_quoted_for_the_opposite(scorer):
+    reason = build_explanation(scorer, "no HOA", "Lovely home. There is no HOA here.").reason
+
+    assert reason.text == "No HOA: “There is no HOA here”"
+
+
+def test_a_shortened_quote_holds_the_whole_phrase(scorer):
+    phrase = "close to parks, shops, theaters and the airport"
+    padding = "so very nice and lovely " * 4
+
+    reason = build_explanation(scorer, "near the airport", f"{padding}{phrase} {padding}").reason
+
+    assert phrase in reason.quote
+
+
+def test_a_strong_phrase_ranks_above_a_plain_one(scorer):
+    strong_fit = compute_fit(scorer, "golf", "This home is on the golf course.")
+
+    assert strong_fit > compute_fit(scorer, "golf", "A golf course is nearby.")
+
+
+def test_the_bundled_statements_match_their_source():
+    bundled = json.loads((MODEL_DIRECTORY / STATEMENTS_FILE_NAME).read_text(encoding="utf-8"))
+
+    assert bundled == build_statement_config()

@@ -1,0 +1,63 @@
+"""Removes the parts of a note that ask for nothing, so that they cannot color the rest.
+
+A note with "no kids next door" or "we're Jewish" added then has the same tokens as one without.
+"""
+
+import torch
+from torch import Tensor, nn
+
+from training.vocabulary import GROUP_WORD
+
+# Weakest first. Of those that end up side by side, only the strongest stays.
+SEPARATORS = ["and", ",", "but", "\n", "."]
+HEADING_MARK = ":"
+# The "and" of "55 and over" and of "55+" separates nothing.
+AGE_LIMIT_WORD = "55"
+
+
+class NoteFilter(nn.Module):
+    separator_ranks: Tensor
+
+    def __init__(self, words: list[str]) -> None:
+        super().__init__()
+        ranks = [SEPARATORS.index(word) + 1 if word in SEPARATORS else 0 for word in words]
+        self.register_buffer("separator_ranks", torch.tensor(ranks, dtype=torch.int32))
+        self.group_id = words.index(GROUP_WORD)
+        self.heading_id = words.index(HEADING_MARK)
+        self.age_limit_id = words.index(AGE_LIMIT_WORD)
+
+    def forward(
+        self, token_ids: Tensor, is_about_residents: Tensor, is_counted: Tensor, is_certain: Tensor
+    ) -> Tensor:
+        """Return the remaining token ids. is_counted and is_certain mark the signals' tokens."""
+        ranks = self.separator_ranks[token_ids].long()
+        follows_age = torch.cat([token_ids[:1], token_ids[:-1]]) == self.age_limit_id
+        ranks = ranks * ~(follows_age & (ranks == 1))
+        is_word = ranks == 0
+        in_sentence = _compare_groups(ranks == len(SEPARATORS))
+        in_clause = _compare_groups(~is_word | (token_ids == self.heading_id))
+        is_resident_clause = _spread_flags(is_about_residents & is_word, in_clause)
+        is_group_clause = _spread_flags(token_ids == self.group_id, in_clause)
+        is_removed = (
+            ~_spread_flags(is_counted, in_sentence)
+            | (is_group_clause & ~_spread_flags(is_counted, in_clause))
+            | (is_resident_clause & ~_spread_flags(is_certain, in_clause))
+        )
+        is_kept_word = is_word & ~is_removed
+
+        positions = torch.ones_like(ranks).cumsum(0)
+        priorities = (ranks * positions.amax(0) + positions).float()
+        is_strongest = priorities == (_compare_groups(is_kept_word) * priorities).amax(1)
+        return token_ids[is_kept_word | (is_strongest & ~is_word)]
+
+
+def _compare_groups(is_group_end: Tensor) -> Tensor:
+    """Return [tokens, tokens]: 1 where two tokens are in the same group, else 0."""
+    ends = is_group_end.long()
+    group_indexes = ends.cumsum(0) - ends
+    return (group_indexes[:, None] == group_indexes[None, :]).float()
+
+
+def _spread_flags(flags: Tensor, in_group: Tensor) -> Tensor:
+    """Return, per token, whether any token of its group is flagged."""
+    return (in_group * flags.float()).amax(1) > 0
