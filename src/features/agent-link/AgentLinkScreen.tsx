@@ -3,8 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { FormScreen, navigateBack, QueryView, SkeletonRows, Text } from '@/ui';
+import { FormScreen, navigateBack, QueryView, Text } from '@/ui';
 
+import { AgentCardSkeleton } from './AgentCardSkeleton';
 import { AgentCodeForm } from './AgentCodeForm';
 import { LinkConfirmationSheet, type LinkCandidate } from './LinkConfirmationSheet';
 import { LinkedAgent } from './LinkedAgent';
@@ -28,7 +29,7 @@ export function AgentLinkScreen() {
 
   return (
     <FormScreen title={t`Your agent`} backFallback="/profile">
-      <QueryView query={linkQuery} skeleton={<SkeletonRows count={2} />}>
+      <QueryView query={linkQuery} skeleton={<AgentCardSkeleton />}>
         {(link) =>
           link ? (
             <LinkedAgent link={link} />

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { usePreferenceSetsQuery } from '@/features/preferences/queries';
-import { Button, Card, Notice, PillTabs, QueryView, Section, SkeletonRows } from '@/ui';
+import { Button, Card, Notice, PillTabs, QueryView, Section } from '@/ui';
 
+import { AgentCardSkeleton } from './AgentCardSkeleton';
 import { AgentIdentity } from './AgentIdentity';
 import type { LinkCandidate } from './LinkConfirmationSheet';
 import { usePremiumAgentsQuery } from './queries';
@@ -17,7 +18,7 @@ function PremiumAgentCards({ setId, onChoose }: PremiumAgentsProps & { setId?: s
   const { t } = useLingui();
   const agentsQuery = usePremiumAgentsQuery(setId);
   return (
-    <QueryView query={agentsQuery} skeleton={<SkeletonRows count={3} />}>
+    <QueryView query={agentsQuery} skeleton={<AgentCardSkeleton />}>
       {({ items }) => (
         <View className="gap-3">
           {items.length === 0 && (

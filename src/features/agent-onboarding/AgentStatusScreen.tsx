@@ -73,6 +73,17 @@ function StatusCard({ profile }: { profile: AgentProfile }) {
   );
 }
 
+function StatusCardSkeleton() {
+  return (
+    <Card className="items-center gap-3 py-8">
+      <Skeleton className="mb-3 h-[72px] w-[72px] rounded-full" />
+      <Skeleton className="h-6 w-4/5" />
+      <Skeleton className="h-4 w-3/4" />
+      <Skeleton className="h-4 w-1/2" />
+    </Card>
+  );
+}
+
 function SubmittedDetails({ profile }: { profile: AgentProfile }) {
   const { t } = useLingui();
   const date = formatDate(profile.submittedAt);
@@ -119,10 +130,7 @@ export function AgentStatusScreen() {
   return (
     <Screen title={t`Your license`} showBack={false} actions={<AccountButton />}>
       <ScrollBody>
-        <QueryView
-          query={{ ...profileQuery, data: profile }}
-          skeleton={<Skeleton className="h-60 rounded-lg" />}
-        >
+        <QueryView query={{ ...profileQuery, data: profile }} skeleton={<StatusCardSkeleton />}>
           {(loadedProfile) => (
             <>
               <StatusCard profile={loadedProfile} />

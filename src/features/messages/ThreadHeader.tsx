@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
-import { Avatar, IconButton, navigateBack, Text } from '@/ui';
+import { Avatar, IconButton, navigateBack, Text, useIsLargeText } from '@/ui';
 
 import type { Thread } from './threadHistory';
 
@@ -12,11 +12,12 @@ interface ThreadHeaderProps {
 
 export function ThreadHeader({ thread: { counterpart }, onOpenActions }: ThreadHeaderProps) {
   const { t } = useLingui();
+  const isLargeText = useIsLargeText();
   return (
     <View className="min-h-14 flex-row items-center border-b border-border px-1 py-1.5">
       <IconButton icon="chevron-back" label={t`Back`} onPress={() => navigateBack('/messages')} />
-      <Avatar name={counterpart.displayName} />
-      <View className="flex-1 pl-3">
+      {!isLargeText && <Avatar name={counterpart.displayName} />}
+      <View className={`flex-1 ${isLargeText ? '' : 'pl-3'}`}>
         <Text variant="title3" accessibilityRole="header" numberOfLines={1}>
           {counterpart.displayName}
         </Text>

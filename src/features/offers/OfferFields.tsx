@@ -44,6 +44,8 @@ export function PriceFields({ control, listPrice }: OfferFieldsProps & { listPri
         name="price"
         label={t`Offer price`}
 
+        // Any larger, and a seven-digit price is wider than a small phone.
+        maxFontSizeMultiplier={1.35}
         style={{ fontSize: 28, fontFamily: fontFamilies.bold }}
       />
       <View className="mb-3 flex-row flex-wrap gap-x-2">
