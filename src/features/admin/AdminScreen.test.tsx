@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createPage, createProblem, renderRoute, stubApi } from '../../../test';
 import { createAgentProfile } from '../../../test/agentFactories';
@@ -103,22 +104,33 @@ test('hiding a listing can be undone', async () => {
   expect(requests.map(({ body }) => body.action)).toEqual(['hide', 'restore']);
 });
 
+const report = {
+  id: 'report-1',
+  reporter: { id: 'buyer-1', role: 'buyer', displayName: 'Ana Rivera' },
+  reportedUser: {
+    id: 'agent-1',
+    role: 'agent',
+    displayName: 'Theo Marsh',
+    phone: agent.phone,
+    email: null,
+  },
+  messageText: 'Wire me the deposit',
+  reason: 'scam',
+  note: '',
+  at,
+} as const;
+
+test('a reported user can be called from the report', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  stubApi('get', '/admin/conduct-reports', createPage([report]));
+  await renderRoute('/admin?tab=conduct', 'operator');
+
+  await pressButton('Call Theo Marsh');
+
+  expect(openUrl).toHaveBeenCalledWith(`tel:${agent.phone}`);
+});
+
 test('a reported message is closed with a note', async () => {
-  const report = {
-    id: 'report-1',
-    reporter: { id: 'buyer-1', role: 'buyer', displayName: 'Ana Rivera' },
-    reportedUser: {
-      id: 'agent-1',
-      role: 'agent',
-      displayName: 'Theo Marsh',
-      phone: agent.phone,
-      email: null,
-    },
-    messageText: 'Wire me the deposit',
-    reason: 'scam',
-    note: '',
-    at,
-  } as const;
   stubApi('get', '/admin/conduct-reports', createPage([report]));
   const requests = stubApi('post', '/admin/conduct-reports/{id}/resolution');
   await renderRoute('/admin?tab=conduct', 'operator');

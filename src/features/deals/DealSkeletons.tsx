@@ -36,6 +36,19 @@ function HomeRowSkeleton() {
   );
 }
 
+/** A round picture beside a name and one line. */
+export function AvatarRowSkeleton() {
+  return (
+    <View className="flex-row items-center gap-3">
+      <Skeleton className="h-11 w-11 rounded-full" />
+      <View className="flex-1 gap-2">
+        <Skeleton className="h-4 w-2/5" />
+        <Skeleton className="h-3 w-3/5" />
+      </View>
+    </View>
+  );
+}
+
 /** A status above a large time or amount. */
 export function SummaryCardSkeleton() {
   return (

@@ -1,25 +1,14 @@
 import { View } from 'react-native';
 
+import { AvatarRowSkeleton } from '@/features/deals/DealSkeletons';
 import { Card, Divider, Skeleton } from '@/ui';
-
-function CardHeaderSkeleton() {
-  return (
-    <View className="flex-row items-center gap-3">
-      <Skeleton className="h-11 w-11 rounded-full" />
-      <View className="flex-1 gap-2">
-        <Skeleton className="h-4 w-2/5" />
-        <Skeleton className="h-3 w-3/5" />
-      </View>
-    </View>
-  );
-}
 
 export function ClientCardSkeletons() {
   return (
     <View className="gap-3">
       {[0, 1, 2, 3].map((index) => (
         <Card key={index} className="gap-3">
-          <CardHeaderSkeleton />
+          <AvatarRowSkeleton />
           <Divider />
           <View className="flex-row justify-between py-0.5">
             <Skeleton className="h-3.5 w-3/5" />
@@ -34,7 +23,7 @@ export function ClientCardSkeletons() {
 export function SetCardSkeleton() {
   return (
     <Card className="gap-3">
-      <CardHeaderSkeleton />
+      <AvatarRowSkeleton />
       <Skeleton className="h-4 w-4/5" />
       <View className="flex-row gap-1.5">
         <Skeleton className="h-7 w-24 rounded-full" />

@@ -3,7 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { Showing } from '@/features/deals/types';
 
 import { createProblem, device, emitSocketEvent, renderRoute, stubApi } from '../../../test';
-import { createShowing, createSlot } from '../../../test/dealFactories';
+import { createHome, createShowing, createSlot } from '../../../test/dealFactories';
 
 async function openShowing(showing: Showing, role: 'buyer' | 'agent') {
   stubApi('get', '/showings/{showingId}', showing);
@@ -83,4 +83,14 @@ test('a showing that the agent may no longer see leaves the screen', async () =>
   await emitSocketEvent('showing.updated', {});
 
   expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+test('a declined showing of a sold home offers no other times', async () => {
+  await openShowing(
+    createShowing({ state: 'declined', property: createHome({ status: 'sold' }) }),
+    'buyer',
+  );
+
+  expect(screen.getByText('This home has sold.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Suggest other times' })).toBeNull();
 });
