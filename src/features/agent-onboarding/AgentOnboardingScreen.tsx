@@ -3,15 +3,8 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { IconIntro } from '@/features/auth/FormIntro';
-import {
-  ActionBar,
-  Button,
-  FormScreen,
-  FormTextField,
-  Notice,
-  PlaceholderScreen,
-  useIsLargeText,
-} from '@/ui';
+import { SubmissionBar } from '@/features/deals/SubmissionBar';
+import { Button, FormScreen, FormTextField, Notice, PlaceholderScreen, useIsLargeText } from '@/ui';
 
 import { AccountButton } from './AccountButton';
 import { MAX_BROKERAGE_LENGTH, MAX_LICENSE_NO_LENGTH } from './profileForm';
@@ -32,14 +25,14 @@ function ProfileForm({ profile }: { profile: AgentProfile | null }) {
       showBack={profile !== null}
       actions={profile ? undefined : <AccountButton />}
       footer={
-        <ActionBar error={form.formState.errors.root?.message}>
+        <SubmissionBar error={form.formState.errors.root?.message}>
           <Button
             label={isReviewRequest ? t`Send for review` : t`Save`}
             loading={isSaving}
             className="flex-1"
             onPress={submit}
           />
-        </ActionBar>
+        </SubmissionBar>
       }
     >
       {!profile && (
