@@ -102,7 +102,7 @@ test('a message refused because the link ended is shown in a notice', async () =
   await sendText('Hello');
 
   await screen.findByText('This conversation is closed');
-  expect(screen.getByText('Your message “Hello”')).toBeOnTheScreen();
+  expect(await screen.findByText('Your message “Hello”')).toBeOnTheScreen();
   expect(screen.getByText(/no longer linked/)).toBeOnTheScreen();
 });
 
