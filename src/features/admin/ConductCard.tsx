@@ -64,7 +64,8 @@ export function ConductCard({ report, onRequestReason }: ConductCardProps) {
       </Text>
       <Divider />
       <View className="flex-row flex-wrap items-center gap-2">
-        <ContactButtons name={name} phone={phone} email={email} />
+        {/* A report in the cache of 0.1.0 has no contact details. */}
+        {phone ? <ContactButtons name={name} phone={phone} email={email} /> : null}
         {role === 'agent' && (
           <Button
             label={t`Review agent`}
