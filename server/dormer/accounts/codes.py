@@ -67,14 +67,16 @@ def format_code_message(code: str) -> str:
     return f"{code} is your Dormer code. It expires in {CODE_LIFETIME_MINUTES} minutes."
 
 
-def send_sms_code(scope: CodeScope) -> None:
+def send_sms_code(scope: CodeScope, *, commits: bool = True) -> None:
     """Send a new code, and store it once the gateway has accepted it.
 
     Commits the session first, so that a slow gateway holds no connection. A write that must
-    depend on the gateway's answer therefore comes after this call.
+    depend on the gateway's answer therefore comes after this call. A route that honors
+    Idempotency-Key passes `commits=False`, because a commit would release the key's lock.
     """
     enforce_code_limit(scope.destination)
-    db.session.commit()
+    if commits:
+        db.session.commit()
     code = _generate_code()
     try:
         get_services().sms_sender.send(scope.destination, format_code_message(code))

@@ -25,7 +25,7 @@ REAUTHENTICATION_LIMIT = "10/15minutes"
 
 
 def send_reauthentication_code(user: User) -> None:
-    send_sms_code(CodeScope(CodePurpose.REAUTHENTICATION, user.phone, user.id))
+    send_sms_code(CodeScope(CodePurpose.REAUTHENTICATION, user.phone, user.id), commits=False)
 
 
 def reauthenticate_user(user: User, proof: ReauthenticationRequest) -> None:

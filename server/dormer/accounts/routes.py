@@ -45,7 +45,7 @@ def export_account_data(body: ReauthenticationRequest) -> DataExportResponse:
     return export_account(get_current_user(), body)
 
 
-@router.post("/me/reauthentication-codes", guard=require_user, stores_response=False)
+@router.post("/me/reauthentication-codes", guard=require_user)
 def send_reauthentication_code() -> None:
     """Send the code that an account without a password gives in its place."""
     credentials.send_reauthentication_code(get_current_user())
