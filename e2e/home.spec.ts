@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { createBuyer, createPhoneNumber, expect, readCode, test, unwrapResponse } from './support';
+import { createBuyer, expect, test, unwrapResponse } from './support';
+import { signUpBuyer } from './support/signUp';
 
 const SCORE_TEXT = /^\d+% match$/;
 
@@ -21,14 +22,8 @@ async function listMatches(buyer: Awaited<ReturnType<typeof createBuyer>>) {
 test('check 1: a new buyer verifies, creates a set and sees scored matches', async ({
   openApp,
 }) => {
-  const phone = createPhoneNumber();
   const page = await openApp(null);
-  await pressButton(page, 'Find a home');
-  await page.getByLabel('Full name').fill('Ana Rivera');
-  await page.getByLabel('Mobile number').fill(phone);
-  await page.getByRole('checkbox').click();
-  await pressButton(page, 'Create account');
-  await page.getByLabel('6-digit code').fill(await readCode(phone));
+  await signUpBuyer(page);
 
   await page.getByLabel('City or ZIP code').fill('60614');
   await pressButton(page, /^60614/);

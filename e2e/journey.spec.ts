@@ -1,17 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { createAgent, createPhoneNumber, expect, readCode, test } from './support';
+import { createAgent, expect, test } from './support';
 import { fillLetter } from './support/letterPhoto';
 import { findText, pressButton } from './support/locators';
+import { signUpBuyer } from './support/signUp';
 
 async function signUpAndSaveSet(page: Page) {
-  const phone = createPhoneNumber();
-  await pressButton(page, 'Find a home');
-  await page.getByLabel('Full name').fill('Ana Rivera');
-  await page.getByLabel('Mobile number').fill(phone);
-  await page.getByRole('checkbox').click();
-  await pressButton(page, 'Create account');
-  await page.getByLabel('6-digit code').fill(await readCode(phone));
+  await signUpBuyer(page);
   await page.getByLabel('City or ZIP code').fill('60647');
   await pressButton(page, /^60647/);
   await page.getByLabel('Max price').fill('$500k');
