@@ -2,6 +2,7 @@
 
 import json
 from dataclasses import asdict
+from functools import partial
 from pathlib import Path
 
 import click
@@ -11,14 +12,15 @@ from pydantic_core import to_jsonable_python
 
 from dormer.core.cli import require_database
 from dormer.core.database import db
+from dormer.core.services import get_now
 from dormer.geo import is_geo_verified
-from dormer.listings.feed import FeedError, ListingRecord, RejectedRow
-from dormer.listings.files.file_feed import DEFAULT_FEED_NAME, build_file_batch, read_file_rows
+from dormer.listings.feed import FeedError, ListingBatch, ListingRecord, RejectedRow
+from dormer.listings.files.file_feed import DEFAULT_FEED_NAME, prepare_file_rows, read_file_rows
 from dormer.listings.importer import RowFilter, import_batch
 from dormer.listings.tasks import process_imported_listings
 
-# Two parsers keep up with the process that reads the file and feeds PostgreSQL.
-PARSER_PROCESS_COUNT = 2
+# Three parsers keep up with the process that reads the file and feeds PostgreSQL.
+PARSER_PROCESS_COUNT = 3
 
 commands = AppGroup("listings", help="Import and check listing files.")
 file_argument = click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
@@ -36,7 +38,8 @@ def print_rejection(row: RejectedRow) -> None:
 def import_file(file: Path, feed: str, complete: bool, confirm_retirement: bool) -> None:
     """Store and encode the listings of FILE, and queue them for matching."""
     require_database()
-    batch = build_file_batch(file, feed, is_complete=complete, process_count=PARSER_PROCESS_COUNT)
+    read_rows = partial(prepare_file_rows, file, get_now(), PARSER_PROCESS_COUNT)
+    batch = ListingBatch(feed, key=file.name, read_rows=read_rows, is_complete=complete)
     try:
         result = import_batch(batch, print_rejection, is_retirement_confirmed=confirm_retirement)
     except FeedError as error:

@@ -3,7 +3,7 @@
 from collections.abc import Callable, Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
-from typing import Protocol
+from typing import NamedTuple, Protocol
 
 from dormer.listings.enums import Feature, PriceEventKind, PropertyStatus, PropertyType
 
@@ -56,6 +56,12 @@ class ListingRecord:
     updated_at: datetime | None = None
 
 
+class PreparedListing(NamedTuple):
+    """A record that its feed has already passed to `prepare_listing`, in another process."""
+
+    values: tuple[object, ...]
+
+
 @dataclass(frozen=True, slots=True)
 class RejectedRow:
     """A row that is left out while the rest of its batch loads."""
@@ -85,7 +91,7 @@ class ListingBatch:
     feed_name: str
     # Polling imports each key once.
     key: str
-    read_rows: Callable[[], Iterable[FeedRow]]
+    read_rows: Callable[[], Iterable[FeedRow | PreparedListing]]
     is_complete: bool = False
 
 

@@ -2,17 +2,20 @@
 
 from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass, field
+from typing import TypeVar
 
 from sqlalchemy import func, select
 
 from dormer.core.database import db
 from dormer.core.services import get_now
 from dormer.listings import retirement
-from dormer.listings.feed import FeedError, FeedRow, ListingBatch, ListingRecord, RejectedRow
+from dormer.listings.feed import FeedError, ListingBatch, NextPageNotice, RejectedRow
 from dormer.listings.staging import remove_repeated_rows, stage_records
 from dormer.listings.upsert import adopt_relisted_homes, remove_unneeded_rows, upsert_staged_rows
 
 IMPORT_LOCK_ID = func.hashtext("listing import")
+
+Listing = TypeVar("Listing")
 
 
 @dataclass
@@ -49,15 +52,17 @@ class RowFilter:
     # Why the batch may lack listings that its feed has.
     gap: str | None = None
 
-    def filter_records(self, rows: Iterable[FeedRow]) -> Iterator[ListingRecord]:
+    def filter_records(
+        self, rows: Iterable[Listing | RejectedRow | NextPageNotice]
+    ) -> Iterator[Listing]:
         for row in rows:
-            if isinstance(row, ListingRecord):
+            if isinstance(row, RejectedRow):
+                self.note_rejection(row)
+            elif isinstance(row, NextPageNotice):
+                self.gap = "the file links to a next page"
+            else:
                 self.record_count += 1
                 yield row
-            elif isinstance(row, RejectedRow):
-                self.note_rejection(row)
-            else:
-                self.gap = "the file links to a next page"
         if self.record_count == 0:
             raise FeedError("it has no valid listing")
 

@@ -23,9 +23,8 @@ from dormer.listings.enums import (
     SuspicionReason,
 )
 from dormer.listings.features import decode_features
+from dormer.listings.price_history import StoredPriceEvent
 
-# `[ISO date, PriceEventKind, price]`
-StoredPriceEvent = tuple[str, str, int]
 ZipCode = String(5, collation="C")
 
 
@@ -49,6 +48,11 @@ class Property(Base):
             "lat",
             "lng",
             postgresql_where=text("status = 'active' AND NOT geo_verified"),
+        ),
+        Index(
+            "ix_properties_unmatchable",
+            "id",
+            postgresql_where=text("status <> 'active' OR NOT geo_verified"),
         ),
         Index(None, "address_key"),
         Index(None, "fit_model_version"),

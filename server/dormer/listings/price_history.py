@@ -5,7 +5,9 @@ from datetime import date
 
 from dormer.listings.enums import PriceEventKind
 from dormer.listings.feed import PriceEvent
-from dormer.listings.models import StoredPriceEvent
+
+# `[ISO date, PriceEventKind, price]`
+StoredPriceEvent = tuple[str, str, int]
 
 
 def encode_price_events(events: Sequence[PriceEvent]) -> list[StoredPriceEvent]:

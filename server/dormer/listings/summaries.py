@@ -58,7 +58,7 @@ _SUMMARY_NAMES = _select_summaries.selected_columns.keys()
 def build_summary(row: Row[*tuple[Any, ...]], *, is_for_operator: bool = False) -> PropertySummary:
     """Build a card from a row that starts with `SUMMARY_COLUMNS`."""
     values = dict(zip(_SUMMARY_NAMES, row, strict=False))
-    values["features"] = decode_features(row.feature_mask)
+    values["features"] = decode_features(values["feature_mask"])
     summary = PropertySummary.model_validate(values)
     if summary.status is PropertyStatus.HIDDEN and not is_for_operator:
         summary.photos, summary.photo_count = [], 0

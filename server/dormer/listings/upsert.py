@@ -23,7 +23,8 @@ from dormer.core.database import db
 from dormer.listings.changes import build_change_insert, build_stale_zip_insert
 from dormer.listings.enums import ON_MARKET_STATUSES, PriceEventKind, PropertyStatus
 from dormer.listings.models import Property
-from dormer.listings.staging import FEED_COLUMN_NAMES, staged, staged_listings
+from dormer.listings.staged_rows import FEED_COLUMN_NAMES
+from dormer.listings.staging import staged, staged_listings
 
 # The inputs of the lifestyle encoding.
 ENCODED_COLUMN_NAMES = (

@@ -63,6 +63,7 @@ _select_alerted_homes = (
         Property.city,
         Property.price,
     )
+    .join(Property, Property.id == Match.property_id)
     .where(
         Match.set_id == MATCH_KEYS.c.set_id,
         Match.property_id == MATCH_KEYS.c.property_id,

@@ -21,8 +21,7 @@ from dormer.matching.tendencies import list_tendencies
 from dormer.preferences.models import PreferenceSet
 from dormer.triage.models import Triage, is_triage_of
 
-EXPLAINED_COLUMNS = (
-    *SUMMARY_COLUMNS,
+EXPLANATION_COLUMNS = (
     Property.description,
     Property.fit_vector,
     Property.fit_spans,
@@ -36,15 +35,16 @@ STORED_SCORE_COLUMNS = (
     Match.learned_weight,
     Match.is_lifted,
 )
-SELECT_EXPLAINED_HOMES = select(*EXPLAINED_COLUMNS).outerjoin_from(
+SELECT_EXPLAINED_HOMES = select(*SUMMARY_COLUMNS, *EXPLANATION_COLUMNS).outerjoin_from(
     Property, Triage, is_triage_of(bindparam("buyer_id"))
 )
+# A row's columns are several times faster to read by position than by name.
+_EXPLANATION_SLICE = slice(len(SUMMARY_COLUMNS), len(SUMMARY_COLUMNS) + len(EXPLANATION_COLUMNS))
 
 
 def read_stored_score(row: Row[*tuple[Any, ...]]) -> ScoredHome:
-    return ScoredHome(
-        row.id, row.score, row.must_have_share, row.fit, row.learned_weight, row.is_lifted
-    )
+    """`row` holds the columns of SELECT_EXPLAINED_HOMES, then STORED_SCORE_COLUMNS."""
+    return ScoredHome(row.id, *row[_EXPLANATION_SLICE.stop :][: len(STORED_SCORE_COLUMNS)])
 
 
 def _convert_evidence(evidence: Evidence) -> LifestyleEvidence:
@@ -74,13 +74,14 @@ class MatchExplainer:
         ]
 
     def build_item(self, row: Row[*tuple[Any, ...]], home: ScoredHome) -> MatchItem:
-        """`row` holds EXPLAINED_COLUMNS."""
+        """`row` starts with the columns of SELECT_EXPLAINED_HOMES."""
         summary = build_summary(row)
-        is_encoded = row.fit_model_version == self._model_version
+        description, fit_vector, spans, model_version, triage_state = row[_EXPLANATION_SLICE]
+        is_encoded = model_version == self._model_version
         # A quote would disclose the description of a hidden listing.
         is_quotable = is_encoded and summary.status is not PropertyStatus.HIDDEN
-        vector = row.fit_vector if is_quotable else NEUTRAL_VECTOR
-        fit = explain_fit(self._preferences, home.fit, vector, row.fit_spans, row.description)
+        vector = fit_vector if is_quotable else NEUTRAL_VECTOR
+        fit = explain_fit(self._preferences, home.fit, vector, spans, description)
         explanation = MatchExplanation(
             must_have_share=home.must_have_share,
             fit=home.fit,
@@ -97,7 +98,7 @@ class MatchExplainer:
         )
         return MatchItem(
             property=summary,
-            triage_state=row.triage_state,
+            triage_state=triage_state,
             score=home.score,
             reasons=list_reasons(self._preference_set, explanation, fit.reason),
             explanation=explanation,

@@ -20,7 +20,6 @@ from dormer.matching.candidates import (
     select_candidates,
 )
 from dormer.matching.explanations import (
-    EXPLAINED_COLUMNS,
     SELECT_EXPLAINED_HOMES,
     STORED_SCORE_COLUMNS,
     MatchExplainer,
@@ -29,17 +28,32 @@ from dormer.matching.explanations import (
 from dormer.matching.filters import SET_COLUMNS, build_filter_conditions
 from dormer.matching.match_store import MATCH_ORDER
 from dormer.matching.models import Match, MatchState
+from dormer.matching.packed_columns import BINARY_RESULTS
 from dormer.matching.schemas import MatchPage, PropertyMatch
 from dormer.matching.visibility import select_visible_matches
 from dormer.preferences.lookup import get_set_with_state
 from dormer.preferences.models import PreferenceSet
 from dormer.triage.models import TriageState
 
-_select_matches = KeysetStatement(
+# Sorted before the join, which then reads only the listings of one page.
+_matches = (
     select_visible_matches(
-        *EXPLAINED_COLUMNS, *STORED_SCORE_COLUMNS, func.count().over().label("remaining_count")
-    ).where(Match.set_id == bindparam("set_id")),
-    MATCH_ORDER,
+        Match.property_id,
+        Match.listed_at,
+        *STORED_SCORE_COLUMNS,
+        func.count().over().label("total_count"),
+    )
+    .where(Match.set_id == bindparam("set_id"))
+    .order_by(*(column.desc() for column in MATCH_ORDER))
+    .subquery()
+)
+_select_matches = KeysetStatement(
+    SELECT_EXPLAINED_HOMES.add_columns(
+        *(_matches.c[column.key] for column in STORED_SCORE_COLUMNS), _matches.c.total_count
+    )
+    .join_from(Property, _matches, _matches.c.property_id == Property.id)
+    .execution_options(**BINARY_RESULTS),
+    [_matches.c[column.key] for column in MATCH_ORDER],
 )
 _count_matches = (
     select_visible_matches(Match.set_id, func.count())
@@ -68,12 +82,14 @@ def count_matches(set_ids: Collection[UUID]) -> dict[UUID, int]:
 
 def list_matches(buyer_id: UUID, set_id: UUID, query: PageQuery) -> MatchPage:
     explainer = MatchExplainer(*get_set_with_state(buyer_id, set_id))
-    rows, cursor = _select_matches.fetch_page(db.session.connection(), query, set_id=set_id)
-    remaining_count = rows[0].remaining_count if rows else 0
+    rows, cursor = _select_matches.fetch_page(
+        db.session.connection(), query, set_id=set_id, buyer_id=buyer_id
+    )
+    total_count = rows[0].total_count if rows else 0
     return MatchPage(
         items=[explainer.build_item(row, read_stored_score(row)) for row in rows],
         next_cursor=cursor,
-        total_count=None if query.cursor else remaining_count,
+        total_count=None if query.cursor else total_count,
     )
 
 

@@ -3,13 +3,14 @@
 import csv
 import time
 from collections.abc import Iterator
+from datetime import datetime
 from functools import partial
 from pathlib import Path
 
-from dormer.listings.feed import FeedError, FeedRow, ListingBatch
+from dormer.listings.feed import FeedError, FeedRow, ListingBatch, PreparedListing
 from dormer.listings.files.csv_reader import read_csv_rows
 from dormer.listings.files.json_reader import read_json_rows
-from dormer.listings.files.parsing import parse_rows
+from dormer.listings.files.parsing import ReaderRow, parse_rows, prepare_in_processes
 
 DEFAULT_FEED_NAME = "default"
 FILE_SUFFIXES = {".csv", ".json", ".tsv", ".txt"}
@@ -18,25 +19,33 @@ COMPLETE_SUFFIX = ".complete"
 MIN_FILE_AGE_SECONDS = 10
 
 
-def read_file_rows(path: Path, process_count: int = 0) -> Iterator[FeedRow]:
-    """`process_count` must be 0 in a Celery worker, whose processes cannot have children."""
+def read_file_rows(path: Path) -> Iterator[FeedRow]:
+    return parse_rows(_read_source_rows(path))
+
+
+def prepare_file_rows(
+    path: Path, now: datetime, process_count: int
+) -> Iterator[FeedRow | PreparedListing]:
+    """Read a large file faster. Not for a Celery worker, whose processes cannot have children."""
+    return prepare_in_processes(_read_source_rows(path), now, process_count)
+
+
+def _read_source_rows(path: Path) -> Iterator[ReaderRow]:
     read_rows = read_json_rows if path.suffix.lower() == ".json" else read_csv_rows
     try:
-        yield from parse_rows(read_rows(path), process_count)
+        yield from read_rows(path)
     except UnicodeDecodeError:
         raise FeedError("the file is not UTF-8 text; save it as CSV UTF-8 or JSON") from None
     except (OSError, csv.Error) as error:
         raise FeedError(f"the file cannot be read: {error}") from None
 
 
-def build_file_batch(
-    path: Path, feed_name: str, *, is_complete: bool, process_count: int = 0
-) -> ListingBatch:
+def build_file_batch(path: Path, feed_name: str, *, is_complete: bool) -> ListingBatch:
     status = path.stat()
     return ListingBatch(
         feed_name=feed_name,
         key=f"{path.name} {status.st_size} {status.st_mtime_ns}",
-        read_rows=partial(read_file_rows, path, process_count),
+        read_rows=partial(read_file_rows, path),
         is_complete=is_complete,
     )
 

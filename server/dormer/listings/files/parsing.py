@@ -6,11 +6,13 @@ import threading
 from collections import deque
 from collections.abc import Iterable, Iterator
 from concurrent.futures import ProcessPoolExecutor
+from datetime import datetime
 from itertools import islice
 
-from dormer.listings.feed import FeedRow
+from dormer.listings.feed import FeedRow, ListingRecord, PreparedListing
 from dormer.listings.files.records import parse_row
 from dormer.listings.files.row import SourceRow
+from dormer.listings.staged_rows import prepare_listing
 
 # Starting the processes takes about as long as parsing this many rows.
 SERIAL_ROW_COUNT = 5000
@@ -20,24 +22,21 @@ CHUNK_SIZE = 500
 ReaderRow = SourceRow | FeedRow
 
 
-def parse_rows(rows: Iterable[ReaderRow], process_count: int = 0) -> Iterator[FeedRow]:
+def parse_rows(rows: Iterable[ReaderRow]) -> Iterator[FeedRow]:
+    return (parse_row(row) if isinstance(row, SourceRow) else row for row in rows)
+
+
+def prepare_chunk(rows: Iterable[ReaderRow], now: datetime) -> list[FeedRow | PreparedListing]:
+    return [
+        prepare_listing(row, now) if isinstance(row, ListingRecord) else row
+        for row in parse_rows(rows)
+    ]
+
+
+def prepare_in_processes(
+    rows: Iterator[ReaderRow], now: datetime, process_count: int
+) -> Iterator[FeedRow | PreparedListing]:
     """Keep the order of `rows`, and only a few chunks in memory."""
-    iterator = iter(rows)
-    if process_count:
-        yield from _parse_in_processes(iterator, process_count)
-    else:
-        yield from map(_parse_if_needed, iterator)
-
-
-def parse_chunk(rows: Iterable[ReaderRow]) -> list[FeedRow]:
-    return [_parse_if_needed(row) for row in rows]
-
-
-def _parse_if_needed(row: ReaderRow) -> FeedRow:
-    return parse_row(row) if isinstance(row, SourceRow) else row
-
-
-def _parse_in_processes(rows: Iterator[ReaderRow], process_count: int) -> Iterator[FeedRow]:
     first_rows = list(islice(rows, SERIAL_ROW_COUNT))
     # A forked process would share the parent's database connection.
     context = multiprocessing.get_context("spawn")
@@ -45,11 +44,12 @@ def _parse_in_processes(rows: Iterator[ReaderRow], process_count: int) -> Iterat
         chunks = iter(lambda: list(islice(rows, CHUNK_SIZE)), [])
         # The processes start with their first chunks, while this one parses `first_rows`.
         futures = deque(
-            executor.submit(parse_chunk, chunk) for chunk in islice(chunks, 2 * process_count)
+            executor.submit(prepare_chunk, chunk, now)
+            for chunk in islice(chunks, 2 * process_count)
         )
-        yield from map(_parse_if_needed, first_rows)
+        yield from prepare_chunk(first_rows, now)
         for chunk in chunks:
-            futures.append(executor.submit(parse_chunk, chunk))
+            futures.append(executor.submit(prepare_chunk, chunk, now))
             yield from futures.popleft().result()
         for future in futures:
             yield from future.result()
