@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, func, select, true
+from sqlalchemy import BigInteger, and_, bindparam, func, select, true
 
 from dormer.core.services import get_services
 from dormer.listings.features import encode_features
@@ -25,23 +25,35 @@ _is_candidate = and_(Property.geo_verified, PASSES_FACT_FILTERS, IS_NOT_DISMISSE
 _listings = select_area_listings(
     _is_candidate.label("is_candidate"), *CANDIDATE_COLUMNS, condition=true()
 ).subquery()
-# One scan gives both the area's count and its candidates.
+_must_have_mask = bindparam("must_have_mask", type_=BigInteger)
+_met_mask = _listings.c.feature_mask.bitwise_and(_must_have_mask)
+# A home with every must-have always reaches MIN_MATCH_SCORE, and one with none of them never does.
+# So one scan counts the area and the first kind, and loads only the homes between the two.
 _select_area = select(
     func.int8send(func.count()),
-    *pack_candidates(list(_listings.c)[1:], _listings.c.is_candidate),
+    func.int8send(func.count().filter(_listings.c.is_candidate, _met_mask == _must_have_mask)),
+    *pack_candidates(
+        list(_listings.c)[1:],
+        _met_mask != _must_have_mask,
+        _met_mask != 0,
+        _listings.c.is_candidate,
+    ),
 )
 
 
 def preview_draft(buyer_id: UUID, draft: PreviewRequest) -> Preview:
     state = get_set_with_state(buyer_id, draft.set_id)[1] if draft.set_id else None
     note = get_services().fit_scorer.encode_note(draft.lifestyle, draft.removed_attributes)
-    parameters = bind_area(draft) | bind_preference_vector(note.vector) | {"buyer_id": buyer_id}
-    area_count, *candidate_values = fetch_packed_columns(_select_area, parameters)
-    candidates = unpack_candidates(candidate_values)
-    parts = score_candidates(candidates, encode_features(draft.must_haves), note.vector, state)
+    must_have_mask = encode_features(draft.must_haves)
+    parameters = bind_area(draft) | bind_preference_vector(note.vector)
+    parameters |= {"buyer_id": buyer_id, "must_have_mask": must_have_mask}
+    area_count, certain_count, *candidate_values = fetch_packed_columns(_select_area, parameters)
+    parts = score_candidates(
+        unpack_candidates(candidate_values), must_have_mask, note.vector, state
+    )
     return Preview(
         area_count=int.from_bytes(area_count),
-        fit_count=int((parts.scores >= MIN_MATCH_SCORE).sum()),
+        fit_count=int.from_bytes(certain_count) + int((parts.scores >= MIN_MATCH_SCORE).sum()),
         attributes=[LifestyleAttribute.model_validate(item) for item in note.preferences],
         has_ignored_text=note.has_ignored_text,
     )

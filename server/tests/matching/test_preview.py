@@ -34,3 +34,12 @@ def test_preview_lists_recognized_attributes_except_removed_ones(buyer_client):
 
 def test_preview_says_when_text_about_residents_was_not_used(buyer_client):
     assert preview_draft(buyer_client, lifestyle="young neighbors")["hasIgnoredText"]
+
+
+def test_a_home_with_some_must_haves_counts_only_if_its_score_is_a_match(buyer_client):
+    PropertyFactory(features=["garage", "yard"])
+    PropertyFactory(features=["garage"])
+
+    preview = preview_draft(buyer_client, zips=["60614"], mustHaves=["garage", "yard", "pool"])
+
+    assert preview["fitCount"] == 1
