@@ -44,6 +44,8 @@ class ApiClient:
                 json=json,
                 query_string=query,
                 headers=authorization | (headers or {}),
+                # Closes the response as a server does, which sends its events and tasks.
+                buffered=True,
                 **options,
             )
 

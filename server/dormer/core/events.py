@@ -5,7 +5,7 @@ from uuid import UUID
 
 from flask_socketio import SocketIO
 
-from dormer.core.after_commit import run_after_commit
+from dormer.core.after_commit import run_after_response
 from dormer.core.schemas import ResponseModel
 
 socketio = SocketIO()
@@ -30,4 +30,4 @@ def get_user_room(user_id: UUID) -> str:
 
 def emit_after_commit(user_id: UUID, name: EventName, payload: ResponseModel) -> None:
     data = payload.model_dump(mode="json")
-    run_after_commit(lambda: socketio.emit(name, data, to=get_user_room(user_id)))
+    run_after_response(lambda: socketio.emit(name, data, to=get_user_room(user_id)))

@@ -9,7 +9,7 @@ from celery import Celery, Task, shared_task
 from celery.schedules import crontab
 from flask import Flask
 
-from dormer.core.after_commit import run_after_commit
+from dormer.core.after_commit import run_after_response
 from dormer.core.database import db
 from dormer.core.settings import Settings
 
@@ -36,7 +36,7 @@ def periodic_task(
 def enqueue_after_commit(
     task: "Task[Parameters, Any]", *args: Parameters.args, **kwargs: Parameters.kwargs
 ) -> None:
-    run_after_commit(lambda: task.apply_async(args, kwargs, retry=False))
+    run_after_response(lambda: task.apply_async(args, kwargs, retry=False))
 
 
 def create_celery(app: Flask, settings: Settings, task_modules: Iterable[str]) -> "Celery[Any]":

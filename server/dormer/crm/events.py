@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from dormer.accounts.models import User
 from dormer.agents.models import AgentLink
@@ -11,18 +11,20 @@ from dormer.crm.models import CrmConnection, CrmDelivery, CrmEvent
 from dormer.crm.schemas import CrmClient, CrmPayload
 from dormer.crm.tasks import start_delivery
 
+# The lock keeps a simultaneous disconnect from failing the insert of a delivery.
+_lock_connection = (
+    select(CrmConnection.agent_id)
+    .where(CrmConnection.agent_id == bindparam("agent_id"))
+    .with_for_update(read=True, key_share=True)
+)
+
 
 def queue_crm_event(link: AgentLink, event: CrmEvent, data: ResponseModel | None = None) -> None:
     """Add a delivery to the current transaction, if the agent of `link` has connected a CRM.
 
     The payload's `data` holds `client` and the fields of `data`.
     """
-    # The lock keeps a simultaneous disconnect from failing the insert below.
-    agent_id = db.session.scalar(
-        select(CrmConnection.agent_id)
-        .where(CrmConnection.agent_id == link.agent_id)
-        .with_for_update(read=True, key_share=True)
-    )
+    agent_id = db.session.connection().scalar(_lock_connection, {"agent_id": link.agent_id})
     if agent_id is None:
         return
     client = CrmClient.model_validate(db.session.get_one(User, link.buyer_id))

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import insert, select
 
 from dormer.accounts.models import User
 from dormer.agents.activity import record_client_activity
@@ -49,6 +49,8 @@ FIELD_PHRASES = {
     "alertsOn": "alerts",
 }
 
+_insert_change = insert(PreferenceChange)
+
 
 def record_change(
     buyer: User,
@@ -67,18 +69,18 @@ def record_change(
     else:
         kind = ChangeKind.CREATED if new_json else ChangeKind.DELETED
         changed_fields = [field for field, value in (new_json or {}).items() if value]
-    change = PreferenceChange(
-        id=uuid4(),
-        buyer_id=buyer.id,
-        set_id=set_id,
-        set_name=(new_json or old_json or {})["name"],
-        kind=kind,
-        changed_fields=changed_fields,
-        old_values=old_json,
-        new_values=new_json,
-        at=get_now(),
-    )
-    db.session.add(change)
+    change = {
+        "id": uuid4(),
+        "buyer_id": buyer.id,
+        "set_id": set_id,
+        "set_name": (new_json or old_json or {})["name"],
+        "kind": kind,
+        "changed_fields": changed_fields,
+        "old_values": old_json,
+        "new_values": new_json,
+        "at": get_now(),
+    }
+    db.session.connection().execute(_insert_change, change)
     _notify_agent(buyer, PreferenceChangeResponse.model_validate(change))
 
 

@@ -19,6 +19,9 @@ from dormer.listings.files.file_feed import DirectoryListingFeed
 from dormer.production.senders import Gateway, GatewayPushSender, GatewaySmsSender, SmtpMailer
 from dormer.production.settings import ProductionSettings, load_settings
 
+# At the default of 700, a request or a batch spends its time collecting objects that are in use.
+GC_ALLOCATION_THRESHOLD = 50_000
+
 
 def _is_gevent_worker() -> bool:
     """True under gunicorn; false under Celery and the `flask` command."""
@@ -49,14 +52,16 @@ def _create_services(settings: ProductionSettings, address_policy: AddressPolicy
 
 
 def create_production_app(address_policy: AddressPolicy | None = None) -> Flask:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     configure_json_logs()
     settings = load_settings()
     services = _create_services(settings, address_policy or PublicHttpsPolicy())
     app = create_app(settings, services, "gevent" if _is_gevent_worker() else "threading")
     if _is_gevent_worker():
         gevent.spawn(watch_revoked_sessions, app)
-    # Loaded now rather than in the first request. Freezing keeps full garbage collections, which
-    # pause every request, from walking the ZIP table and the imported modules.
-    load_zip_index()
+        # Otherwise the first request would load it.
+        load_zip_index()
+    # Keeps full garbage collections, which pause every request, from walking the ZIP table and the
+    # imported modules.
     gc.freeze()
     return app
