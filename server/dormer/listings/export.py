@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from pydantic import JsonValue
 from sqlalchemy import select
 
 from dormer.core.database import db
@@ -8,7 +7,7 @@ from dormer.listings.models import Report
 from dormer.listings.schemas import ReportDetail
 
 
-def export_user_data(user_id: UUID) -> dict[str, JsonValue]:
+def export_user_data(user_id: UUID) -> dict[str, object]:
     reports = db.session.scalars(
         select(Report).where(Report.buyer_id == user_id).order_by(Report.at)
     )

@@ -1,20 +1,13 @@
 from uuid import UUID
 
-from pydantic import JsonValue
 from sqlalchemy import select
 
-from dormer.core.database import db
+from dormer.core.exports import fetch_records
 from dormer.notifications.models import Notification
 from dormer.notifications.schemas import NotificationResponse
 
 
-def export_user_data(user_id: UUID) -> dict[str, JsonValue]:
-    notifications = db.session.scalars(
-        select(Notification).where(Notification.user_id == user_id).order_by(Notification.sequence)
-    )
-    return {
-        "notifications": [
-            NotificationResponse.model_validate(notification).model_dump(mode="json")
-            for notification in notifications
-        ]
-    }
+def export_user_data(user_id: UUID) -> dict[str, object]:
+    columns = [getattr(Notification, name) for name in NotificationResponse.model_fields]
+    statement = select(*columns).where(Notification.user_id == user_id)
+    return {"notifications": fetch_records(statement.order_by(Notification.sequence))}
