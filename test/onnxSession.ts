@@ -4,9 +4,9 @@ import { Worker } from 'node:worker_threads';
 
 import type { ModelSession } from '@/device';
 
-/** Runs the bundled lifestyle model on onnxruntime-web. Call `stop` when the suite ends. */
-export function startOnnxSession(): ModelSession & { stop(): Promise<unknown> } {
-  const modelPath = path.join(__dirname, '../server/dormer/fit/model/lifestyle.onnx');
+/** Runs one graph of the lifestyle model on onnxruntime-web. Call `stop` when the suite ends. */
+export function startOnnxSession(fileName: string): ModelSession & { stop(): Promise<unknown> } {
+  const modelPath = path.join(__dirname, '../server/dormer/fit/model', fileName);
   const worker = new Worker(path.join(__dirname, 'onnxWorker.js'), { workerData: { modelPath } });
   return {
     async run(inputs, outputNames) {

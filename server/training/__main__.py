@@ -20,18 +20,17 @@ from training.network import Network
 from training.optimization import configure_process, train_network
 from training.shared_vectors import write_shared_vectors
 from training.vocabulary import load_vocabulary
-from training.word_shares import compute_word_shares
 
 logger = logging.getLogger(__name__)
 
-# Descriptions have far fewer phrases to learn.
-STEP_SHARES = {Side.NOTE: 1.0, Side.LISTING: 0.6}
+# Descriptions have fewer phrases to learn.
+STEP_SHARES = {Side.NOTE: 1.0, Side.LISTING: 0.8}
 
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m training", description=__doc__)
     parser.add_argument("--seed", type=int, default=0)
-    parser.add_argument("--steps", type=int, default=7000, help="for the notes' network")
+    parser.add_argument("--steps", type=int, default=11000, help="for the notes' network")
     parser.add_argument("--output-directory", type=Path, default=MODEL_DIRECTORY)
     return parser.parse_args()
 
@@ -40,8 +39,8 @@ def train_side(side: Side, seed: int, step_count: int) -> Network:
     """Return the trained network of side, ready for export."""
     torch.manual_seed(seed)
     catalog, vocabulary = load_catalog(), load_vocabulary()
-    embeddings = TrainableEmbeddings(vocabulary, compute_word_shares(catalog, vocabulary, side))
-    network = Network(embeddings, len(catalog.detectors[side]))
+    embeddings = TrainableEmbeddings(vocabulary)
+    network = Network(embeddings)
     generator = ExampleGenerator(side, catalog, load_carriers(), Random(f"{side} {seed}"))
     train_network(network, generator, vocabulary.words, step_count)
     network.embeddings = QuantizedEmbeddings(embeddings)

@@ -1,4 +1,4 @@
-"""Concepts, which the phrase files define, and the detectors that the network has for them.
+"""Concepts, which the phrase files define, and their phrases.
 
 A concept is an attribute ("basement"), an attribute's opposite ("-basement"), or a situation that
 points to several attributes ("dog").
@@ -7,11 +7,10 @@ points to several attributes ("dog").
 from dataclasses import dataclass
 from enum import IntEnum, StrEnum, auto
 from functools import cache
-from typing import NamedTuple
 
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
 from training.phrase_files import PHRASE_DIRECTORY, Block, expand_pattern, read_blocks
-from training.sentences import Sentence, SentencePart, read_sentences
+from training.sentences import Sentence, read_sentences
 from training.text_rules import Words, split_words
 
 RESIDENTS = "residents"
@@ -71,11 +70,6 @@ class Concept:
     is_always_unwelcome: bool
 
 
-class Detector(NamedTuple):
-    concept_key: str
-    form: Form
-
-
 @dataclass(frozen=True)
 class PhraseGroup:
     """The expansions of one pattern. form is None for look-alikes that must not be detected."""
@@ -96,8 +90,6 @@ class PhraseGroup:
 class Catalog:
     concepts: dict[str, Concept]
     groups: list[PhraseGroup]
-    # Per side, in the order of its network's outputs.
-    detectors: dict[Side, list[Detector]]
     # Per side, the expansions of each pattern that expresses nothing.
     background: dict[Side, list[list[Words]]]
     sentences: dict[Side, list[Sentence]]
@@ -113,41 +105,19 @@ def load_catalog() -> Catalog:
     for key in ATTRIBUTE_INDEXES:
         concepts.setdefault(f"-{key}", _build_concept(Block(f"-{key}", {})))
     groups = [group for block in blocks for group in _build_groups(block)]
-    sentences = {side: read_sentences(f"{side}.txt") for side in Side}
-    parts = [(part, side) for side in Side for line in sentences[side] for part in line]
-    marked_groups = [group for part, side in parts for group in build_marked_groups(part, side)]
-    if unknown_keys := {group.concept_key for group in marked_groups} - concepts.keys():
+    sentences = {side: read_sentences(side) for side in Side}
+    parts = [part for lines in sentences.values() for line in lines for part in line]
+    if unknown_keys := {key for part in parts for key, _ in part.concepts} - concepts.keys():
         raise ValueError(f"phrases/sentences names unknown concepts {sorted(unknown_keys)}")
-    groups += marked_groups
-    detectors = {side: _list_detectors(groups, side) for side in Side}
     background = {
         Side(block.header): [expand_phrases(pattern) for pattern in block.get_patterns("text")]
         for block in read_blocks(PHRASE_DIRECTORY / "background.txt")
     }
-    for part, side in parts:
-        if not part.concept_keys:
-            background[side].append([part.words])
-    return Catalog(concepts, groups, detectors, background, sentences)
-
-
-def build_marked_groups(part: SentencePart, side: Side) -> list[PhraseGroup]:
-    """Return part as a phrase of each concept that its mark names."""
-    if "hint" in part.modifiers:
-        form = Form.HINT
-    elif part.modifiers & {"no", "any", "shared"}:
-        form = Form.NAME
-    else:
-        form = Form.IDIOM if _holds_negation(part.words) else Form.STATEMENT
-    return [PhraseGroup(key, "sentence", form, (side,), [part.words]) for key in part.concept_keys]
+    return Catalog(concepts, groups, background, sentences)
 
 
 def expand_phrases(pattern: str) -> list[Words]:
     return [words for words in map(split_words, expand_pattern(pattern)) if words]
-
-
-def _list_detectors(groups: list[PhraseGroup], side: Side) -> list[Detector]:
-    detectors = [Detector(g.concept_key, g.form) for g in groups if g.form and side in g.sides]
-    return list(dict.fromkeys(detectors))
 
 
 def _build_concept(block: Block) -> Concept:

@@ -3,47 +3,39 @@
 import torch
 from torch import Tensor, nn
 
+from dormer.fit.tokenizer import UNKNOWN_ID
 from training.vocabulary import Vocabulary
-from training.word_shares import WordShares
+from training.word_vectors import WORD_VECTOR_SIZE, load_word_vectors
 
-EMBEDDING_SIZE = 64
-CUE_SIZE = 24
-CONCEPTS_PER_WORD = 3
+EMBEDDING_SIZE = 96
+# Hiding a word's learned embedding makes the network use its pretrained vector too.
+LEARNED_DROPOUT = 0.35
+PRETRAINED_SCALE = 5
 MAX_INT8 = 127
 
 
 class TrainableEmbeddings(nn.Module):
-    """A word's embedding is the sum of its own, its stem's and those of the concepts that use it.
-
-    The concept term lets "zinnias" profit from every example with "tulips", so a rare word needs
-    few examples of its own.
-    """
+    """An embedding is a projection of the word's pretrained vector, plus one for its stem."""
 
     stem_ids: Tensor
-    cue_ids: Tensor
-    concept_columns: Tensor
-    concept_shares: Tensor
+    word_vectors: Tensor
 
-    def __init__(self, vocabulary: Vocabulary, shares: WordShares) -> None:
+    def __init__(self, vocabulary: Vocabulary) -> None:
         super().__init__()
-        columns, values = shares.select_largest(CONCEPTS_PER_WORD)
         self.register_buffer("stem_ids", torch.tensor(vocabulary.stem_ids))
-        self.register_buffer("cue_ids", torch.tensor(vocabulary.cue_ids))
-        self.register_buffer("concept_columns", torch.from_numpy(columns))
-        self.register_buffer("concept_shares", torch.from_numpy(values))
-        self.words = nn.Embedding(len(vocabulary.words), EMBEDDING_SIZE)
-        self.concepts = nn.Embedding(shares.values.shape[1], EMBEDDING_SIZE)
-        self.cues = nn.Embedding(max(vocabulary.cue_ids) + 1, CUE_SIZE)
-        nn.init.normal_(self.words.weight, std=0.1)
-        nn.init.normal_(self.concepts.weight, std=0.4)
-        nn.init.normal_(self.cues.weight, std=0.2)
+        word_vectors = torch.from_numpy(load_word_vectors(vocabulary.words))
+        self.register_buffer("word_vectors", PRETRAINED_SCALE * word_vectors)
+        self.projection = nn.Linear(WORD_VECTOR_SIZE, EMBEDDING_SIZE)
+        self.stems = nn.Embedding(len(vocabulary.words), EMBEDDING_SIZE)
+        nn.init.normal_(self.stems.weight, std=0.05)
 
-    def forward(self, token_ids: Tensor) -> tuple[Tensor, Tensor]:
-        """Return the embeddings for the convolutions and for the LSTM."""
-        words = self.words(torch.stack([token_ids, self.stem_ids[token_ids]], -1)).sum(-2)
-        concepts = self.concepts(self.concept_columns[token_ids])
-        topics = (concepts * self.concept_shares[token_ids][..., None]).sum(-2)
-        return words + topics, self.cues(self.cue_ids[token_ids])
+    def forward(self, token_ids: Tensor) -> Tensor:
+        stem_ids, word_vectors = self.stem_ids[token_ids], self.word_vectors[token_ids]
+        if self.training:
+            is_hidden = (torch.rand(stem_ids.shape) < LEARNED_DROPOUT) & word_vectors.any(-1)
+            stem_ids = stem_ids.masked_fill(is_hidden, UNKNOWN_ID)
+        embeddings: Tensor = self.projection(word_vectors) + self.stems(stem_ids)
+        return embeddings
 
 
 class QuantizedEmbeddings(nn.Module):
@@ -51,17 +43,13 @@ class QuantizedEmbeddings(nn.Module):
 
     table: Tensor
     scales: Tensor
-    cue_ids: Tensor
 
     def __init__(self, trained: TrainableEmbeddings) -> None:
         super().__init__()
-        embeddings = trained(torch.arange(len(trained.stem_ids)))[0].detach()
+        embeddings = trained.eval()(torch.arange(len(trained.stem_ids))).detach()
         scales = embeddings.abs().amax(1, keepdim=True) / MAX_INT8
         self.register_buffer("table", (embeddings / scales).round().to(torch.int8))
         self.register_buffer("scales", scales)
-        self.register_buffer("cue_ids", trained.cue_ids.int())
-        self.cues = trained.cues
 
-    def forward(self, token_ids: Tensor) -> tuple[Tensor, Tensor]:
-        embeddings = self.table[token_ids].float() * self.scales[token_ids]
-        return embeddings, self.cues(self.cue_ids[token_ids].long())
+    def forward(self, token_ids: Tensor) -> Tensor:
+        return self.table[token_ids].float() * self.scales[token_ids]

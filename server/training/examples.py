@@ -1,4 +1,4 @@
-"""Generates labelled notes and descriptions from phrases, carriers and background text."""
+"""Generates labelled notes and descriptions from whole sentences, phrases and carriers."""
 
 from collections import Counter
 from dataclasses import replace
@@ -6,19 +6,10 @@ from random import Random
 
 from dormer.fit.scorer import Strength
 from training.carriers import LIST_SLOT, STRENGTHS, Carrier, Polarity, select_headings
-from training.concepts import (
-    RESIDENTS,
-    Catalog,
-    Detector,
-    Form,
-    PhraseGroup,
-    Side,
-    build_marked_groups,
-)
-from training.labels import UNSUPERVISED, Labeler, Segment
+from training.concepts import RESIDENTS, Catalog, Form, PhraseGroup, Side
+from training.labels import DETECTOR_INDEXES, UNSUPERVISED, Labeler, Segment
 from training.negatives import NegativeGenerator
 from training.sampling import WeightedItems, weigh_groups
-from training.sentences import SentencePart
 from training.text_rules import Words, split_words
 from training.vocabulary import GROUP_WORD, UNKNOWN_WORD
 
@@ -30,15 +21,13 @@ CLAUSE_JOINS = {
     Side.LISTING: [".", ".", ".", ".", ",", ",", ",", "and", "and", "with", "with", "\n", "", ""],
 }
 # The share of clauses, and of a carrier's slots, that express nothing.
-NEGATIVE_CLAUSE_SHARES = {Side.NOTE: 0.22, Side.LISTING: 0.32}
+NEGATIVE_CLAUSE_SHARES = {Side.NOTE: 0.15, Side.LISTING: 0.25}
 NEGATIVE_SLOT_SHARE = 0.08
 TERSE_SEQUEL_SHARE = 0.25
 SUBSTITUTION_SHARE = 0.25
 MAX_CLAUSE_ATTEMPTS = 20
 NEXT_HEADING_SHARE = 0.5
-WHOLE_SENTENCE_SHARES = {Side.NOTE: 0.14, Side.LISTING: 0.08}
-POLARITY_MODIFIERS = {"no": Polarity.NEGATED, "any": Polarity.IGNORED, "shared": Polarity.SHARED}
-STRENGTH_MODIFIERS = {"must": Strength.ESSENTIAL, "nice": Strength.NICE_TO_HAVE}
+WHOLE_SENTENCE_SHARES = {Side.NOTE: 0.55, Side.LISTING: 0.42}
 
 
 class ExampleGenerator:
@@ -56,6 +45,7 @@ class ExampleGenerator:
         # Each side's first carrier holds plain names.
         self._plain_names = side_carriers[0], self._select_fillers(side_carriers[0])
         self._negatives = NegativeGenerator(side, catalog, self._labeler, random)
+        self._sentences = list(map(self._labeler.label_sentence, catalog.sentences[side]))
         # A clause that did not fit in one text starts the next.
         self._deferred_clause: list[Segment] = []
 
@@ -73,7 +63,9 @@ class ExampleGenerator:
                 join = self._random.choice([".", "\n"])
             elif previous_is_heading:
                 join = "."
-            joined = [Segment(split_words(join)), *clause] if length > 1 else clause
+            if segments[-1].words[-1] == ".":
+                join = ""
+            joined = [Segment(split_words(join)), *clause] if join else clause
             clause_length = sum(len(segment.words) for segment in joined)
             if length + clause_length < max_length:
                 segments += joined
@@ -90,8 +82,7 @@ class ExampleGenerator:
         if follows_heading and self._flip_coin(NEXT_HEADING_SHARE):
             return self._fill_carrier(*self._headings.choose_item(self._random))
         if self._flip_coin(WHOLE_SENTENCE_SHARES[self.side]):
-            sentence = self._random.choice(self._catalog.sentences[self.side])
-            return [self._generate_sentence_part(part) for part in sentence]
+            return self._random.choice(self._sentences)
         if self._flip_coin(NEGATIVE_CLAUSE_SHARES[self.side]):
             return [self._negatives.generate_segment()]
         return self._fill_carrier(*self._carriers.choose_item(self._random))
@@ -107,20 +98,7 @@ class ExampleGenerator:
                 segments += self._fill_slot(part, carrier, fillers)
         if carrier.polarity is not Polarity.PLAIN and LIST_SLOT not in frame:
             segments += self._generate_terse_sequel()
-        return segments
-
-    def _generate_sentence_part(self, part: SentencePart) -> Segment:
-        if not part.concept_keys:
-            return Segment(tuple(UNKNOWN_WORD if self._flip_coin(0.04) else w for w in part.words))
-        polarities = [value for key, value in POLARITY_MODIFIERS.items() if key in part.modifiers]
-        strengths = [value for key, value in STRENGTH_MODIFIERS.items() if key in part.modifiers]
-        group = build_marked_groups(part, self.side)[0]
-        if group.form is Form.NAME and self._flip_coin(0.5):
-            # Any name can be negated or dismissed in the same words.
-            group = self._plain_names[1].choose_item(self._random)
-        return self._generate_phrase(
-            group, next(iter(polarities), Polarity.PLAIN), next(iter(strengths), Strength.NORMAL)
-        )
+        return [segment for segment in segments if segment.words]
 
     def _generate_terse_sequel(self) -> list[Segment]:
         """Sometimes continue as in "no HOA, big yard", where the negation ends at the comma."""
@@ -160,24 +138,24 @@ class ExampleGenerator:
                 segments.append(self._generate_phrase(group, carrier.polarity, carrier.strength))
         return segments
 
-    def _generate_phrase(self, group: PhraseGroup, polarity: int, strength: Strength) -> Segment:
+    def _generate_phrase(
+        self, group: PhraseGroup, polarity: Polarity, strength: Strength
+    ) -> Segment:
         phrase = self._random.choice(group.phrases)
-        if group.concept_key == RESIDENTS:
-            polarity = Polarity.IGNORED
-        elif group.form is Form.IDIOM:
-            # "can't climb stairs" also reads correctly as a negated "stairs".
-            is_literal = self._labeler.has_nested_opposite(phrase, group.concept_key)
-            polarity = UNSUPERVISED if is_literal else Polarity.IGNORED
-        label = self._labeler.label_phrase(phrase, group)
-        return self._vary_segment(Segment(phrase, label, polarity, STRENGTHS.index(strength)))
+        targets = self._labeler.label_phrase(phrase, group, polarity)
+        is_negated = int(polarity is Polarity.NEGATED)
+        # An idiom ("can't climb stairs") and a complaint ("traffic noise") read either way.
+        is_complaint = self._catalog.concepts[group.concept_key].is_always_unwelcome
+        if group.form is Form.IDIOM or is_complaint or group.concept_key == RESIDENTS:
+            is_negated = UNSUPERVISED
+        return self._vary_segment(Segment(phrase, targets, is_negated, STRENGTHS.index(strength)))
 
     def _vary_segment(self, segment: Segment) -> Segment:
         words = segment.words
         if self.side is Side.NOTE and words[-1] in PLACE_WORDS and self._flip_coin(0.25):
             # "quiet Christian neighborhood" is still a quiet neighborhood.
-            index = self._labeler.get_index(Detector(RESIDENTS, Form.STATEMENT))
-            label = replace(segment.label, positive=(*segment.label.positive, index))
-            return replace(segment, words=(*words[:-1], GROUP_WORD, words[-1]), label=label)
+            targets = segment.targets | {DETECTOR_INDEXES[RESIDENTS]: 1}
+            return replace(segment, words=(*words[:-1], GROUP_WORD, words[-1]), targets=targets)
         if len(words) > 1 and self._flip_coin(0.22) and PLACE_WORDS.isdisjoint(words):
             is_adjective = self._flip_coin(0.6)
             words = self._insert_word(words, ADJECTIVES if is_adjective else FUNCTION_WORDS)
@@ -233,6 +211,8 @@ class ExampleGenerator:
         if carrier.filler == "statements":
             is_plain = carrier.polarity is Polarity.PLAIN
             return group.form is not Form.NAME and (is_plain or group.form is Form.STATEMENT)
+        if carrier.filler == "main":
+            return group.is_main_name
         if carrier.filler == "names":
             return group.form is Form.NAME or (group.form is Form.HINT and not carrier.concept_keys)
         is_unwelcome = self._catalog.concepts[group.concept_key].is_unwelcome

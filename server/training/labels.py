@@ -1,130 +1,166 @@
-"""Decides which detectors must fire on a phrase, and which the phrase says nothing about."""
+"""Turns a phrase's concepts into targets for the network's detectors."""
 
 from collections import defaultdict
-from dataclasses import dataclass
+from collections.abc import Iterable
+from dataclasses import dataclass, field, replace
 from functools import cache
 
-from training.concepts import RESIDENTS, Catalog, Detector, Form, PhraseGroup, Side
+from dormer.fit.attributes import ATTRIBUTE_INDEXES
+from dormer.fit.scorer import Strength
+from training.carriers import STRENGTHS, Polarity
+from training.concepts import RESIDENTS, UNQUALIFIED_POOL, Catalog, Concept, Form, PhraseGroup, Side
+from training.sentences import Grade, Sentence, SentencePart
 from training.text_rules import Words
 
-MAX_NESTED_PHRASE_LENGTH = 6
-# The other detectors of its concept that a phrase may fire. An idiom counts under any polarity, so
-# firing it on a name would turn "no basement" into a request for one.
-EQUIVALENT_FORMS = {
-    Form.NAME: (Form.NAME, Form.STATEMENT),
-    Form.STATEMENT: (Form.NAME, Form.STATEMENT, Form.IDIOM),
-    Form.IDIOM: (Form.NAME, Form.STATEMENT, Form.IDIOM),
-    Form.HINT: (),
+SIGNED_KEYS = [*ATTRIBUTE_INDEXES, *(f"-{key}" for key in ATTRIBUTE_INDEXES)]
+DETECTOR_INDEXES = {
+    key: index for index, key in enumerate([*SIGNED_KEYS, UNQUALIFIED_POOL, RESIDENTS])
 }
-
-
-@dataclass(frozen=True)
-class Label:
-    """Detector indexes. A detector in neither tuple must stay silent."""
-
-    positive: tuple[int, ...] = ()
-    unsupervised: tuple[int, ...] = ()
-
-
-SILENT = Label()
+GRADE_TARGETS = {
+    Side.NOTE: {Grade.PARTIAL: 0.5, Grade.PLAIN: 1.0, Grade.OUTSTANDING: 1.0},
+    Side.LISTING: {Grade.PARTIAL: 0.45, Grade.PLAIN: 0.85, Grade.OUTSTANDING: 1.0},
+}
+# "Room to add a workshop" is partial evidence for these.
+ADDABLE_KEYS = {"ev_charging", "fenced_yard", "generator", "guest_suite", "hot_tub", "workshop"}
+POLARITY_MODIFIERS = {"no": Polarity.NEGATED, "any": Polarity.IGNORED, "shared": Polarity.SHARED}
+STRENGTH_MODIFIERS = {"must": Strength.ESSENTIAL, "nice": Strength.NICE_TO_HAVE}
+MAX_NESTED_PHRASE_LENGTH = 6
 UNSUPERVISED = -1
+
+# By detector index: from 0 to 1, or UNSUPERVISED. A detector that is not listed must stay silent.
+Targets = dict[int, float]
 
 
 @dataclass(frozen=True)
 class Segment:
-    """Consecutive words with one label, and the classes of Polarity and Strength that apply."""
+    """Consecutive words, and what the network should find in them."""
 
     words: Words
-    label: Label = SILENT
-    polarity: int = UNSUPERVISED
+    targets: Targets = field(default_factory=dict)
+    # 1, 0 or UNSUPERVISED.
+    is_negated: int = UNSUPERVISED
+    # An index into STRENGTHS, or UNSUPERVISED.
     strength: int = UNSUPERVISED
 
 
 class Labeler:
     """Labels phrases for one side.
 
-    A phrase often contains another concept's phrase ("walk to the beach bars"). The nested
-    detector is left unsupervised, unless its concept is the opposite or lists a look-alike.
+    A phrase often contains another concept's phrase ("walk to the beach bars"). That concept is
+    left unsupervised, unless it lists the longer phrase as a look-alike.
     """
 
     def __init__(self, catalog: Catalog, side: Side) -> None:
-        self._catalog = catalog
+        self._concepts = catalog.concepts
         self._side = side
-        self._indexes = {d: index for index, d in enumerate(catalog.detectors[side])}
-        self._detectors_by_phrase: dict[Words, set[Detector]] = defaultdict(set)
+        self._keys_by_phrase: dict[Words, set[str]] = defaultdict(set)
         self._look_alikes: dict[Words, set[str]] = defaultdict(set)
-        self._find_nested_detectors = cache(self._search_nested_detectors)
+        self._find_nested_keys = cache(self._search_nested_keys)
+        self._compute_concept_targets = cache(self._build_concept_targets)
         for group in catalog.groups:
+            keys_by_phrase = self._keys_by_phrase if group.form else self._look_alikes
             for phrase in group.phrases if side in group.sides else ():
-                if group.form:
-                    self._detectors_by_phrase[phrase].add(Detector(group.concept_key, group.form))
-                else:
-                    self._look_alikes[phrase].add(group.concept_key)
+                keys_by_phrase[phrase].add(group.concept_key)
 
-    def is_known_phrase(self, phrase: Words) -> bool:
-        return phrase in self._detectors_by_phrase
+    def label_sentence(self, sentence: Sentence) -> list[Segment]:
+        """The rest of a sentence may support a marked need: "we have a dog, so [a fence]"."""
+        segments = list(map(self._label_part, sentence))
+        indexes = {index for segment in segments for index in segment.targets}
+        supported = dict.fromkeys(indexes - {DETECTOR_INDEXES[RESIDENTS]}, UNSUPERVISED)
+        return [replace(segment, targets=supported | segment.targets) for segment in segments]
 
-    def get_index(self, detector: Detector) -> int:
-        return self._indexes[detector]
+    def _label_part(self, part: SentencePart) -> Segment:
+        if not part.concepts:
+            return Segment(part.words)
+        polarities = [value for key, value in POLARITY_MODIFIERS.items() if key in part.modifiers]
+        strengths = [value for key, value in STRENGTH_MODIFIERS.items() if key in part.modifiers]
+        polarity = next(iter(polarities), Polarity.PLAIN)
+        # A plain mark can hold its own negation ("can't do stairs"), which reads either way.
+        is_negated = 1 if polarity is Polarity.NEGATED else UNSUPERVISED
+        strength = STRENGTHS.index(next(iter(strengths), Strength.NORMAL))
+        return Segment(
+            part.words, self._label_concepts(part.concepts, polarity), is_negated, strength
+        )
 
-    def label_context(self, words: Words) -> Label:
+    def _label_concepts(self, concepts: Iterable[tuple[str, Grade]], polarity: Polarity) -> Targets:
+        targets: Targets = {}
+        for key, grade in concepts:
+            for index, target in self._compute_concept_targets(key, grade, polarity).items():
+                targets[index] = max(target, targets.get(index, 0))
+        return targets
+
+    def label_context(self, words: Words) -> Targets:
         """Label words that are not meant to express anything, but may by chance."""
-        return self._build_label(set(), self._find_nested_detectors(words))
+        return self._leave_unsupervised(self._find_nested_keys(words))
 
-    def label_foreign_phrase(self, phrase: Words, concept_key: str) -> Label:
-        """Label a phrase that only the other side learns. It expresses at most its own concept."""
-        own_detectors = {Detector(concept_key, form) for form in Form}
-        return self._build_label(set(), self._find_nested_detectors(phrase) | own_detectors)
+    def label_background(self, words: Words) -> Targets:
+        return self._leave_unsupervised(self._keys_by_phrase.get(words, ()))
 
-    def label_affirmed_idiom(self, words: Words, concept_key: str) -> Label:
-        """Label an idiom without its negation: "very handy" is not "not very handy"."""
-        opposite_key = self._catalog.concepts[concept_key].opposite_key or concept_key
-        related = {Detector(key, form) for key in (concept_key, opposite_key) for form in Form}
-        unsupervised = related | self._find_nested_detectors(words)
-        return self._build_label(set(), unsupervised - {Detector(concept_key, Form.IDIOM)})
-
-    def label_phrase(self, phrase: Words, group: PhraseGroup) -> Label:
+    def label_phrase(self, phrase: Words, group: PhraseGroup, polarity: Polarity) -> Targets:
         key = group.concept_key
-        positives = self._detectors_by_phrase.get(phrase, set())
         if group.form is None:
-            others = {d for d in self._find_nested_detectors(phrase) if d.concept_key != key}
-            return self._build_label(positives, others)
-
-        equivalents = {Detector(key, form) for form in EQUIVALENT_FORMS[group.form]}
+            return self._leave_unsupervised(self._find_nested_keys(phrase) - {key})
         if key == RESIDENTS:
             # Text about people must not express an attribute, whatever words it contains.
-            return self._build_label({Detector(key, group.form)}, equivalents)
-        if group.form is Form.IDIOM:
-            return self._build_label(positives, equivalents | self._find_nested_detectors(phrase))
-        # In a note the longer phrase wins: "fenced yard" does not also ask for a big yard.
+            return {DETECTOR_INDEXES[RESIDENTS]: 1}
+        # In a note the longer name wins: "fenced yard" does not also ask for a big yard.
         is_request = self._side is Side.NOTE and group.form is Form.NAME
-        nested = self._find_nested_detectors(phrase, 2 if is_request else 1)
-        compatible = {detector for detector in nested if not self._is_opposite(detector, key)}
-        return self._build_label(positives, equivalents | compatible)
+        nested_keys = self._find_nested_keys(phrase, 2 if is_request else 1)
+        if is_request and polarity is Polarity.PLAIN and self._concepts[key].is_always_unwelcome:
+            polarity = Polarity.NEGATED
+        other_keys = (nested_keys | self._keys_by_phrase[phrase]) - {key}
+        other_keys -= {self._concepts[key].opposite_key}
+        grade = Grade.PARTIAL if group.form is Form.HINT else Grade.PLAIN
+        own_targets = self._compute_concept_targets(key, grade, polarity)
+        return self._leave_unsupervised(other_keys, polarity) | own_targets
 
-    def has_nested_opposite(self, phrase: Words, concept_key: str) -> bool:
-        return any(self._is_opposite(d, concept_key) for d in self._find_nested_detectors(phrase))
+    def _leave_unsupervised(
+        self, keys: Iterable[str], polarity: Polarity = Polarity.PLAIN
+    ) -> Targets:
+        concepts = [(key, Grade.PLAIN) for key in keys]
+        return dict.fromkeys(self._label_concepts(concepts, polarity), UNSUPERVISED)
 
-    def _is_opposite(self, detector: Detector, concept_key: str) -> bool:
-        return self._catalog.concepts[detector.concept_key].opposite_key == concept_key
+    def _build_concept_targets(self, key: str, grade: Grade, polarity: Polarity) -> Targets:
+        if key == RESIDENTS:
+            return {DETECTOR_INDEXES[RESIDENTS]: 1}
+        is_listing = self._side is Side.LISTING
+        if is_listing and polarity is Polarity.IGNORED and key in ADDABLE_KEYS:
+            grade, polarity = Grade.PARTIAL, Polarity.PLAIN
+        concept = self._resolve_concept(self._concepts[key], polarity)
+        if concept is None:
+            return {}
+        target = GRADE_TARGETS[self._side][grade]
+        if is_listing and concept.key in DETECTOR_INDEXES:
+            # The graph adds what this concept implies.
+            return {DETECTOR_INDEXES[concept.key]: target}
+        weights = concept.implications if is_listing else concept.preferences
+        return {
+            DETECTOR_INDEXES[name if weight > 0 else f"-{name}"]: target * abs(weight)
+            for name, weight in weights.items()
+        }
 
-    def _search_nested_detectors(self, words: Words, min_length: int = 1) -> set[Detector]:
-        """Return the detectors of the phrases in words that no look-alike covers."""
-        detectors: set[Detector] = set()
+    def _resolve_concept(self, concept: Concept, polarity: Polarity) -> Concept | None:
+        """Return the concept that a mention under polarity affirms, if any."""
+        if polarity is Polarity.IGNORED:
+            return None
+        if polarity is Polarity.NEGATED:
+            return self._concepts[concept.opposite_key] if concept.opposite_key else None
+        if polarity is Polarity.SHARED:
+            if concept.key in (UNQUALIFIED_POOL, "private_pool"):
+                return self._concepts["community_pool"]
+            if self._side is Side.LISTING and concept.is_private:
+                return None
+        return concept
+
+    def _search_nested_keys(self, words: Words, min_length: int = 1) -> set[str]:
+        """Return the concepts of the phrases in words that no look-alike covers."""
+        keys: set[str] = set()
         look_alikes: list[tuple[int, int, str]] = []
         for length in range(min(len(words), MAX_NESTED_PHRASE_LENGTH), min_length - 1, -1):
             for start in range(len(words) - length + 1):
                 end = start + length
                 part = words[start:end]
                 look_alikes += [(start, end, key) for key in self._look_alikes.get(part, ())]
-                for detector in self._detectors_by_phrase.get(part, ()):
-                    keys = [key for first, last, key in look_alikes if first <= start < end <= last]
-                    if detector.concept_key not in keys:
-                        detectors.add(detector)
-        return detectors
-
-    def _build_label(self, positives: set[Detector], unsupervised: set[Detector]) -> Label:
-        return Label(
-            tuple(self._indexes[detector] for detector in positives),
-            tuple(self._indexes[d] for d in unsupervised if d in self._indexes),
-        )
+                covered = {key for first, last, key in look_alikes if first <= start < end <= last}
+                keys |= self._keys_by_phrase.get(part, set()) - covered
+        return keys

@@ -1,4 +1,4 @@
-"""The network: per token, which concepts it names and how its sentence qualifies them.
+"""The network: per token, which attributes it expresses and how strongly a note asks for them.
 
 Notes and listings each have their own network.
 """
@@ -9,65 +9,62 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from training.carriers import STRENGTHS, Polarity
-from training.embeddings import CUE_SIZE, EMBEDDING_SIZE
+from dormer.fit.scorer import VECTOR_SIZE
+from training.carriers import STRENGTHS
+from training.embeddings import EMBEDDING_SIZE
+from training.labels import DETECTOR_INDEXES
 
-HIDDEN_SIZE = 160
-SUMMARY_SIZE = 16
-SCOPE_SIZE = 32
-QUALIFIER_SIZE = 64
-EMBEDDING_NOISE = 0.12
-DETECTOR_DROPOUT = 0.1
+HIDDEN_SIZE = 192
+QUALIFIER_SIZE = 48
+DROPOUT = 0.15
 
 
 class TokenLogits(NamedTuple):
     """Each is [texts, tokens, classes]."""
 
     detectors: Tensor
-    polarity: Tensor
+    negation: Tensor
     strength: Tensor
 
 
 class Network(nn.Module):
-    """Two convolutions detect phrases within nine tokens; an LSTM reads negation and emphasis.
+    """A convolution reads each token's neighbors, and an LSTM its whole context.
 
-    The LSTM sees function words and only a narrow summary of the rest, so what it learns about
-    "no" holds for every attribute.
+    A negation swaps the detectors of each attribute and its opposite, and a dismissal ("we don't
+    need") lowers both. What the network learns about either therefore holds for every attribute.
     """
 
-    def __init__(self, embeddings: nn.Module, detector_count: int) -> None:
+    def __init__(self, embeddings: nn.Module) -> None:
         super().__init__()
         self.embeddings = embeddings
-        # Conv2d with a height of 1 accepts channels-last input, which Conv1d would copy.
-        self.narrow = nn.Conv2d(EMBEDDING_SIZE, HIDDEN_SIZE, (1, 5), padding=(0, 2))
-        self.wide = nn.Conv2d(HIDDEN_SIZE, HIDDEN_SIZE, (1, 3), padding=(0, 2), dilation=(1, 2))
-        self.detectors = nn.Linear(HIDDEN_SIZE + EMBEDDING_SIZE, detector_count)
-        nn.init.constant_(self.detectors.bias, -6)
-        self.summary = nn.Linear(HIDDEN_SIZE, SUMMARY_SIZE)
-        self.scope = nn.LSTM(
-            CUE_SIZE + SUMMARY_SIZE, SCOPE_SIZE, batch_first=True, bidirectional=True
+        self.neighbors = nn.Conv1d(EMBEDDING_SIZE, HIDDEN_SIZE, 3, padding=1)
+        self.context = nn.LSTM(
+            EMBEDDING_SIZE, HIDDEN_SIZE // 2, batch_first=True, bidirectional=True
         )
+        self.detectors = nn.Linear(HIDDEN_SIZE + EMBEDDING_SIZE, len(DETECTOR_INDEXES))
+        nn.init.constant_(self.detectors.bias, -6)
         # "no X is a dealbreaker" depends on both directions at once, which needs a hidden layer.
-        self.qualifier = nn.Linear(2 * SCOPE_SIZE, QUALIFIER_SIZE)
-        self.polarity = nn.Linear(QUALIFIER_SIZE, len(Polarity))
+        self.qualifier = nn.Linear(HIDDEN_SIZE, QUALIFIER_SIZE)
+        self.negation = nn.Linear(QUALIFIER_SIZE, 2)
+        self.dismissal = nn.Linear(QUALIFIER_SIZE, 1)
         self.strength = nn.Linear(QUALIFIER_SIZE, len(STRENGTHS))
 
     def forward(self, token_ids: Tensor) -> TokenLogits:
-        features, polarity, strength = self.encode_tokens(token_ids)
-        return TokenLogits(self.detectors(features), polarity, strength)
+        embeddings = self._drop_channels(self.embeddings(token_ids))
+        neighbors = functional.relu(self.neighbors(embeddings.transpose(1, 2))).transpose(1, 2)
+        context, _ = self.context(embeddings)
+        qualifier = functional.relu(self.qualifier(context))
+        negation = self.negation(qualifier)
 
-    def encode_tokens(self, token_ids: Tensor) -> tuple[Tensor, Tensor, Tensor]:
-        """Return the input of the detectors, and the logits of polarity and strength."""
-        embeddings, cues = self.embeddings(token_ids)
-        if self.training:
-            embeddings = embeddings + EMBEDDING_NOISE * torch.randn(embeddings.shape)
-        hidden = functional.relu(self.narrow(embeddings[:, None].permute(0, 3, 1, 2)))
-        hidden = (hidden + functional.relu(self.wide(hidden))).permute(0, 2, 3, 1).squeeze(1)
-        scope, _ = self.scope(torch.cat([cues, self.summary(hidden).tanh()], 2))
-        qualifier = functional.relu(self.qualifier(scope))
-        features = torch.cat([hidden, embeddings], 2)
-        if self.training:
-            # One mask per text is far cheaper than one per token.
-            mask = torch.ones(len(features), 1, features.shape[2])
-            features = features * functional.dropout(mask, DETECTOR_DROPOUT)
-        return features, self.polarity(qualifier), self.strength(qualifier)
+        features = torch.cat([self._drop_channels(neighbors + context), embeddings], 2)
+        present, opposite, others = self.detectors(features).split(VECTOR_SIZE, 2)
+        exchange = negation.softmax(2)[..., 1:] * (opposite - present)
+        dismissal = functional.softplus(self.dismissal(qualifier))
+        detectors = [present + exchange - dismissal, opposite - exchange - dismissal, others]
+        return TokenLogits(torch.cat(detectors, 2), negation, self.strength(qualifier))
+
+    def _drop_channels(self, values: Tensor) -> Tensor:
+        """One mask per text is far cheaper than one per token."""
+        if not self.training:
+            return values
+        return values * functional.dropout(torch.ones(len(values), 1, values.shape[2]), DROPOUT)

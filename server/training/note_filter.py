@@ -29,7 +29,7 @@ class NoteFilter(nn.Module):
     def forward(
         self, token_ids: Tensor, is_about_residents: Tensor, is_counted: Tensor, is_certain: Tensor
     ) -> Tensor:
-        """Return the remaining token ids. is_counted and is_certain mark the signals' tokens."""
+        """Return the remaining token ids. is_counted and is_certain mark the tokens of needs."""
         ranks = self.separator_ranks[token_ids].long()
         follows_age = torch.cat([token_ids[:1], token_ids[:-1]]) == self.age_limit_id
         ranks = ranks * ~(follows_age & (ranks == 1))

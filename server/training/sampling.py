@@ -7,9 +7,6 @@ from typing import Generic, TypeVar
 from training.concepts import PhraseGroup, Side
 
 MAIN_NAME_WEIGHT = 14
-# These are also drawn within their sentences.
-MARKED_PHRASE_WEIGHT = 2
-MIN_MARKED_WORD_COUNT = 4
 
 Item = TypeVar("Item")
 
@@ -31,9 +28,6 @@ def weigh_groups(groups: list[PhraseGroup], side: Side) -> WeightedItems[PhraseG
         weight = 2 + min(word_count, 45) ** 0.8
         if group.is_main_name:
             weight = MAIN_NAME_WEIGHT
-        elif group.field_name == "sentence":
-            is_self_contained = word_count >= MIN_MARKED_WORD_COUNT
-            weight = MARKED_PHRASE_WEIGHT if is_self_contained else 0
         is_borrowed = side is Side.NOTE and group.field_name == "listing"
         weights.append(0.2 * weight if is_borrowed else weight)
     return WeightedItems(groups, weights)

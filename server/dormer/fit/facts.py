@@ -22,7 +22,7 @@ FEATURE_EVIDENCE: dict[str, dict[str, float]] = {
     "fencedYard": {"fenced_yard": 1},
     "fireplace": {"fireplace": 1},
     "garage": {"garage": 1},
-    "hardwoodFloors": {"hard_floors": 1},
+    "hardwoodFloors": {"hard_floors": 1, "hardwood": 1},
     "homeOffice": {"home_office": 1},
     "hotTub": {"hot_tub": 1},
     "inUnitLaundry": {"laundry": 1},
@@ -41,9 +41,9 @@ FEATURE_EVIDENCE: dict[str, dict[str, float]] = {
 }
 
 TYPE_EVIDENCE: dict[str, dict[str, float]] = {
-    "house": {"condo": -1},
+    "house": {"condo": -1, "townhouse": -1},
     "condo": {"condo": 1},
-    "townhouse": {"condo": 1},
+    "townhouse": {"condo": 1, "townhouse": 1},
     "multiFamily": {"multi_unit": 1},
     "manufactured": {"manufactured": 1},
     "land": {"buildable_land": 1},

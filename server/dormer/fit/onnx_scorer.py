@@ -13,7 +13,6 @@ from dormer.fit.attributes import ATTRIBUTES
 from dormer.fit.facts import encode_facts
 from dormer.fit.quotes import select_spans
 from dormer.fit.scorer import (
-    VECTOR_SIZE,
     ListingEncoding,
     ListingInput,
     NoteEncoding,
@@ -21,24 +20,27 @@ from dormer.fit.scorer import (
 )
 from dormer.fit.spans import NO_SENTENCE, pack_spans
 from dormer.fit.statements import StatementFinder, count_statements
-from dormer.fit.tokenizer import SENTENCE_END_ID, Tokenizer, TokenizerRules
+from dormer.fit.tokenizer import Tokenizer, TokenizerRules
 
 MODEL_DIRECTORY = Path(__file__).parent / "model"
-MODEL_FILE_NAME = "lifestyle.onnx"
+NOTE_FILE_NAME = "note.onnx"
+LISTING_FILE_NAME = "listing.onnx"
+FIT_FILE_NAME = "fit.onnx"
 TOKENIZER_FILE_NAME = "tokenizer.json"
 STATEMENTS_FILE_NAME = "statements.json"
 MAX_DESCRIPTION_LENGTH = 10_000
 
-# The runtime requires every input on every run. These make the unused branches trivial.
-IDLE_INPUTS: dict[str, NDArray[Any]] = {
-    "note_token_ids": np.array([SENTENCE_END_ID], np.int32),
-    "attribute_mask": np.ones(VECTOR_SIZE, np.float32),
-    "listing_token_ids": np.array([SENTENCE_END_ID], np.int32),
-    "listing_facts": np.zeros(VECTOR_SIZE, np.float32),
-    "statement_counts": np.zeros(2 * VECTOR_SIZE, np.float32),
-    "preference_vectors": np.zeros((1, VECTOR_SIZE), np.int8),
-    "listing_vectors": np.zeros((1, 1, VECTOR_SIZE), np.int8),
-}
+
+def _load_graph(path: Path) -> onnxruntime.InferenceSession:
+    options = onnxruntime.SessionOptions()
+    # Runs are short, and requests already run in parallel.
+    options.intra_op_num_threads = 1
+    return onnxruntime.InferenceSession(path, options, providers=["CPUExecutionProvider"])
+
+
+def _run_graph(graph: onnxruntime.InferenceSession, **inputs: NDArray[Any]) -> list[NDArray[Any]]:
+    outputs: list[NDArray[Any]] = graph.run(None, inputs)
+    return outputs
 
 
 class OnnxFitScorer:
@@ -53,21 +55,18 @@ class OnnxFitScorer:
         self.tokenizer = Tokenizer(rules, config["vocabulary"])
         statements_text = (model_directory / STATEMENTS_FILE_NAME).read_text(encoding="utf-8")
         self._statement_finder = StatementFinder(json.loads(statements_text))
-        options = onnxruntime.SessionOptions()
-        # Runs are short, and requests already run in parallel.
-        options.intra_op_num_threads = 1
-        self._session = onnxruntime.InferenceSession(
-            model_directory / MODEL_FILE_NAME, options, providers=["CPUExecutionProvider"]
-        )
+        self._note_graph = _load_graph(model_directory / NOTE_FILE_NAME)
+        self._listing_graph = _load_graph(model_directory / LISTING_FILE_NAME)
+        self._fit_graph = _load_graph(model_directory / FIT_FILE_NAME)
 
     def encode_listings(self, listings: Sequence[ListingInput]) -> list[ListingEncoding]:
         return [self._encode_listing(listing) for listing in listings]
 
     def encode_note(self, note: str, removed_keys: Collection[str] = ()) -> NoteEncoding:
         mask = [attribute.key not in removed_keys for attribute in ATTRIBUTES]
-        vector, has_ignored_text = self._run_model(
-            ["preference_vector", "has_ignored_text"],
-            note_token_ids=np.array(self.tokenizer.tokenize_note(note).ids, np.int32),
+        vector, has_ignored_text = _run_graph(
+            self._note_graph,
+            token_ids=np.array(self.tokenizer.tokenize_note(note).ids, np.int32),
             attribute_mask=np.array(mask, np.float32),
         )
         return NoteEncoding(vector.tobytes(), bool(has_ignored_text.item()), self.model_version)
@@ -87,8 +86,8 @@ class OnnxFitScorer:
         """Score preference vector i with every listing vector in listing_groups[i]."""
         if listing_groups.size == 0:
             return np.empty(0, np.float32)
-        (fits,) = self._run_model(
-            ["fits"],
+        (fits,) = _run_graph(
+            self._fit_graph,
             preference_vectors=unpack_vectors(preference_vectors),
             listing_vectors=listing_groups,
         )
@@ -99,10 +98,10 @@ class OnnxFitScorer:
         tokens = self.tokenizer.tokenize_description(description)
         statements = self._statement_finder.find_statements(description, tokens)
         facts = encode_facts(listing)
-        vector, stated_signs, is_about_residents = self._run_model(
-            ["listing_vector", "stated_signs", "is_about_residents"],
-            listing_token_ids=np.array(tokens.ids, np.int32),
-            listing_facts=facts,
+        vector, stated_signs, is_about_residents = _run_graph(
+            self._listing_graph,
+            token_ids=np.array(tokens.ids, np.int32),
+            facts=facts,
             statement_counts=count_statements(statements),
         )
         confirmed = [item for item in statements if item.sign == stated_signs[item.attribute_index]]
@@ -110,7 +109,3 @@ class OnnxFitScorer:
         spans = dict.fromkeys(np.flatnonzero(is_listed).tolist(), NO_SENTENCE)
         spans |= select_spans(confirmed, tokens, np.flatnonzero(is_about_residents).tolist())
         return ListingEncoding(vector.tobytes(), pack_spans(spans), self.model_version)
-
-    def _run_model(self, output_names: list[str], **inputs: NDArray[Any]) -> list[NDArray[Any]]:
-        outputs: list[NDArray[Any]] = self._session.run(output_names, IDLE_INPUTS | inputs)
-        return outputs

@@ -7,6 +7,7 @@ const libraries = [
   { names: 'DM Sans', license: 'SIL Open Font License 1.1' },
   { names: 'React Native, Expo, ONNX Runtime, Ionicons', license: 'MIT' },
   { names: 'TanStack Query, Socket.IO, NativeWind, Lingui', license: 'MIT' },
+  { names: 'GloVe word vectors, Stanford NLP', license: 'PDDL 1.0' },
   { names: 'Leaflet', license: 'BSD 2-Clause' },
   { names: 'Protomaps, PMTiles', license: 'BSD 3-Clause' },
 ];

@@ -1,8 +1,9 @@
 import { getDevice, type ModelSession, type ModelTensor } from '@/device';
 
-import modelAsset from '../../../server/dormer/fit/model/lifestyle.onnx';
+import fitAsset from '../../../server/dormer/fit/model/fit.onnx';
+import noteAsset from '../../../server/dormer/fit/model/note.onnx';
 import config from '../../../server/dormer/fit/model/tokenizer.json';
-import { createNoteTokenizer, SENTENCE_END_ID } from './tokenizer';
+import { createNoteTokenizer } from './tokenizer';
 
 export const MODEL_VERSION = config.modelVersion;
 const VECTOR_SIZE = config.attributeKeys.length;
@@ -15,7 +16,8 @@ export interface NoteScores {
 }
 
 interface LoadedModel {
-  session: ModelSession;
+  noteSession: ModelSession;
+  fitSession: ModelSession;
   tokenizeNote(note: string): number[];
 }
 
@@ -28,17 +30,18 @@ export async function scoreNote(
   listingVectors: readonly string[],
 ): Promise<NoteScores> {
   loadedModel ??= {
-    session: await getDevice().loadModel(modelAsset),
+    noteSession: await getDevice().loadModel(noteAsset),
+    fitSession: await getDevice().loadModel(fitAsset),
     tokenizeNote: createNoteTokenizer(config),
   };
-  const { session, tokenizeNote } = loadedModel;
+  const { noteSession, fitSession, tokenizeNote } = loadedModel;
 
   const mask = config.attributeKeys.map((key) => (removedKeys.includes(key) ? 0 : 1));
-  const weights = await computeOutput(session, 'preference_vector', {
-    note_token_ids: createIdTensor(tokenizeNote(note)),
+  const weights = await computeOutput(noteSession, 'preference_vector', {
+    token_ids: createIdTensor(tokenizeNote(note)),
     attribute_mask: createFloatTensor(mask),
   });
-  const fits = await computeOutput(session, 'fits', {
+  const fits = await computeOutput(fitSession, 'fits', {
     preference_vectors: { type: 'int8', data: Int8Array.from(weights), dims: [1, VECTOR_SIZE] },
     listing_vectors: {
       type: 'int8',
@@ -56,24 +59,10 @@ async function computeOutput(
   outputName: string,
   inputs: Record<string, ModelTensor>,
 ): Promise<number[]> {
-  const outputs = await session.run({ ...createIdleInputs(), ...inputs }, [outputName]);
+  const outputs = await session.run(inputs, [outputName]);
   const output = outputs[outputName];
   if (!output) throw new Error(`The model has no output ${outputName}`);
   return Array.from(output.data);
-}
-
-/** The runtime requires every input on every run. These make the unused branches trivial. */
-function createIdleInputs(): Record<string, ModelTensor> {
-  const zeros = new Array<number>(VECTOR_SIZE).fill(0);
-  return {
-    note_token_ids: createIdTensor([SENTENCE_END_ID]),
-    attribute_mask: createFloatTensor(zeros),
-    listing_token_ids: createIdTensor([SENTENCE_END_ID]),
-    listing_facts: createFloatTensor(zeros),
-    statement_counts: createFloatTensor([...zeros, ...zeros]),
-    preference_vectors: { type: 'int8', data: Int8Array.from(zeros), dims: [1, VECTOR_SIZE] },
-    listing_vectors: { type: 'int8', data: Int8Array.from(zeros), dims: [1, 1, VECTOR_SIZE] },
-  };
 }
 
 function createIdTensor(ids: number[]): ModelTensor {

@@ -15,9 +15,12 @@ import { scoreNote } from './lifestyleModel';
 import type { RankingCriteria } from './matchScore';
 import { rerankCachedMatches } from './rerankCachedMatches';
 
-const session = startOnnxSession();
-beforeEach(() => device.loadModel.mockResolvedValue(session));
-afterAll(session.stop);
+const noteSession = startOnnxSession('note.onnx');
+const fitSession = startOnnxSession('fit.onnx');
+beforeEach(() => {
+  device.loadModel.mockResolvedValueOnce(noteSession).mockResolvedValueOnce(fitSession);
+});
+afterAll(() => Promise.all([noteSession.stop(), fitSession.stop()]));
 
 function editSet(criteria: Partial<RankingCriteria>) {
   return rerankCachedMatches(MATCHES_KEY, createCriteria(criteria));

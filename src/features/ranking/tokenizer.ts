@@ -9,7 +9,7 @@ export interface TokenizerConfig {
 }
 
 const UNKNOWN_ID = 0;
-export const SENTENCE_END_ID = 1;
+const SENTENCE_END_ID = 1;
 
 const MIN_CORRECTED_LENGTH = 6;
 const INFLECTIONS = [
