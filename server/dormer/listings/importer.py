@@ -14,6 +14,8 @@ from dormer.listings.staging import remove_repeated_rows, stage_records
 from dormer.listings.upsert import adopt_relisted_homes, remove_unneeded_rows, upsert_staged_rows
 
 IMPORT_LOCK_ID = func.hashtext("listing import")
+# Sorts and joins 100,000 staged rows without temporary files. Only one import runs at a time.
+IMPORT_WORK_MEMORY = "256MB"
 
 Listing = TypeVar("Listing")
 
@@ -83,6 +85,7 @@ def import_batch(
 ) -> ImportResult:
     """Store the batch, or raise FeedError. `process_imported_listings` follows the commit."""
     db.session.execute(select(func.pg_advisory_xact_lock(IMPORT_LOCK_ID)))
+    db.session.execute(select(func.set_config("work_mem", IMPORT_WORK_MEMORY, True)))
     now, feed_name = get_now(), batch.feed_name
     rows = RowFilter(report_rejection)
     stage_records(rows.filter_records(batch.read_rows()), now)
