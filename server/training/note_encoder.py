@@ -1,5 +1,7 @@
 """The graph that turns a note into a preference vector."""
 
+from typing import NamedTuple
+
 import torch
 from torch import Tensor, nn
 
@@ -12,10 +14,17 @@ from training.network import Network
 from training.note_filter import NoteFilter
 from training.vocabulary import GROUP_WORD
 
-# A detection counts above SUFFICIENT_PROBABILITY. In a note without a clear one, the best count
-# down to MIN_PROBABILITY, so a vague note gets a guess.
-SUFFICIENT_PROBABILITY = 0.2
-MIN_RELATIVE_PROBABILITY = 0.4
+
+class Threshold(NamedTuple):
+    probability: float
+    share_of_best: float
+
+
+# A detection counts above a probability, or else above a share of the note's best one, so that a
+# vague note gets a guess. It never counts below MIN_PROBABILITY.
+NEED_THRESHOLD = Threshold(probability=0.2, share_of_best=0.4)
+# A whole sentence needs more: a weak reading of one is often a euphemism about residents.
+SENTENCE_THRESHOLD = Threshold(probability=0.5, share_of_best=0.6)
 MIN_PROBABILITY = 0.12
 # A detection has its full weight from here. Below, it is a lesser need or a less certain reading.
 # In a note without one, the best detection has it, down to MIN_FULL_PROBABILITY.
@@ -54,7 +63,7 @@ class NoteEncoder(nn.Module):
         kept_ids = self.note_filter(
             token_ids,
             is_about_residents,
-            is_counted=_find_counted(strongest),
+            is_counted=_find_counted(strongest, SENTENCE_THRESHOLD),
             is_certain=strongest > MIN_OVERRIDING_PROBABILITY,
         )
 
@@ -62,7 +71,9 @@ class NoteEncoder(nn.Module):
         probabilities, token_indexes = needs.max(0)
         full_probability = probabilities.amax(0).clamp(MIN_FULL_PROBABILITY, CERTAIN_PROBABILITY)
         shares = (probabilities / full_probability).clamp(max=1)
-        weights = _find_counted(probabilities) * shares * strength_factors[token_indexes]
+        weights = (
+            _find_counted(probabilities, NEED_THRESHOLD) * shares * strength_factors[token_indexes]
+        )
         # The more probable direction wins: "we have a dog, but no big yard" avoids big yards.
         is_positive = probabilities[:VECTOR_SIZE] >= probabilities[VECTOR_SIZE:]
         weight = torch.where(is_positive, weights[:VECTOR_SIZE], -weights[VECTOR_SIZE:])
@@ -80,6 +91,6 @@ class NoteEncoder(nn.Module):
         )
 
 
-def _find_counted(probabilities: Tensor) -> Tensor:
-    relative_threshold = MIN_RELATIVE_PROBABILITY * probabilities.amax(0)
-    return probabilities > relative_threshold.clamp(MIN_PROBABILITY, SUFFICIENT_PROBABILITY)
+def _find_counted(probabilities: Tensor, threshold: Threshold) -> Tensor:
+    relative_threshold = threshold.share_of_best * probabilities.amax(0)
+    return probabilities > relative_threshold.clamp(MIN_PROBABILITY, threshold.probability)
