@@ -13,9 +13,9 @@ SHARED_VECTORS = json.loads((MODEL_DIRECTORY / "test_vectors.json").read_text(en
 @pytest.mark.parametrize(
     ("split", "min_ndcg", "min_pairwise_accuracy"),
     [
-        ("independent", 0.74, 0.81),
-        ("validation", 0.93, 0.94),
-        ("test", 0.88, 0.92),
+        ("independent", 0.77, 0.84),
+        ("validation", 0.93, 0.95),
+        ("test", 0.91, 0.93),
         ("holdout", 0.88, 0.92),
     ],
 )
