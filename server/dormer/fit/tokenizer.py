@@ -62,7 +62,7 @@ class Tokenizer:
 
     def tokenize_description(self, description: str) -> Tokens:
         """Leave spelling alone: most unknown words in a description are place names."""
-        return self._tokenize_text(description, corrects_spelling=False)
+        return _remove_repeated_sentences(self._tokenize_text(description, corrects_spelling=False))
 
     def _tokenize_text(self, text: str, corrects_spelling: bool) -> Tokens:
         ids, words, offsets = [SENTENCE_END_ID], ["."], [-1]
@@ -90,6 +90,25 @@ class Tokenizer:
             self._ids_by_deletion[key] for key in deletions if key in self._ids_by_deletion
         ]
         return min(candidates, default=UNKNOWN_ID)
+
+
+def _remove_repeated_sentences(tokens: Tokens) -> Tokens:
+    """Keep each sentence once, because the network takes repetition for emphasis."""
+    kept_indexes = [0]
+    seen_sentences = set()
+    start = 1
+    for end, token_id in enumerate(tokens.ids[1:], start=1):
+        if token_id in (SENTENCE_END_ID, LINE_BREAK_ID):
+            sentence = tuple(tokens.words[start:end])
+            if not sentence or sentence not in seen_sentences:
+                kept_indexes += range(start, end + 1)
+            seen_sentences.add(sentence)
+            start = end + 1
+    return Tokens(
+        [tokens.ids[index] for index in kept_indexes],
+        [tokens.words[index] for index in kept_indexes],
+        [tokens.offsets[index] for index in kept_indexes],
+    )
 
 
 def list_inflections(word: str) -> list[str]:

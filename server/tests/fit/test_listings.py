@@ -4,6 +4,7 @@ import pytest
 from dormer.fit.facts import FEATURE_EVIDENCE, TYPE_EVIDENCE
 from dormer.fit.scorer import NEUTRAL_FIT, NEUTRAL_VECTOR, ListingInput
 from dormer.listings.enums import Feature, PropertyType
+from tests.fit.attribute_names import ATTRIBUTE_NAMES
 from tests.fit.helpers import build_explanation, compute_fit, get_evidence
 
 BOILERPLATE = "Welcome home! This charming property has so much to offer. Schedule a showing. " * 20
@@ -25,6 +26,14 @@ def test_repeating_a_sentence_does_not_raise_the_fit(scorer):
     repeated_fit = compute_fit(scorer, "a porch", "Front porch. " * 30)
 
     assert repeated_fit <= compute_fit(scorer, "a porch", "Front porch.")
+
+
+def test_repeating_a_sentence_changes_no_attributes_evidence(scorer):
+    sentences = [f"{name}. " for name in ATTRIBUTE_NAMES.values()]
+
+    repeated = scorer.encode_listings([ListingInput(sentence * 10) for sentence in sentences])
+
+    assert repeated == scorer.encode_listings([ListingInput(sentence) for sentence in sentences])
 
 
 def test_a_short_description_with_the_need_beats_a_long_one_without(scorer):
