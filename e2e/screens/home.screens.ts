@@ -49,6 +49,13 @@ declareScreen({
 });
 declareScreen({ name: 'set-editor', account: 'buyer', path: getSetPath });
 declareScreen({
+  name: 'set-editor-attributes',
+  account: 'buyer',
+  path: getSetPath,
+  states: ['loaded'],
+  interact: (page) => page.getByText('Great kitchen').scrollIntoViewIfNeeded(),
+});
+declareScreen({
   name: 'set-editor-invalid',
   account: 'buyer',
   path: '/sets/new',

@@ -24,6 +24,13 @@ declareScreen({
   states: ['loaded'],
 });
 declareScreen({ name: 'credits', account: null, path: '/legal/credits', states: ['loaded'] });
+declareScreen({
+  name: 'credits-software',
+  account: null,
+  path: '/legal/credits',
+  states: ['loaded'],
+  interact: (page) => page.getByText('Protomaps, PMTiles').scrollIntoViewIfNeeded(),
+});
 declareScreen({ name: 'wrong-role', account: 'buyer', path: '/agent-status', states: ['loaded'] });
 
 for (const form of ['name', 'phone', 'email', 'password', 'export', 'delete']) {

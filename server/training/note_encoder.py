@@ -16,12 +16,21 @@ from training.vocabulary import GROUP_WORD
 
 
 class Threshold(NamedTuple):
+    """A detection counts above the lower of the two, but never below MIN_PROBABILITY."""
+
     probability: float
+    # Of the note's most probable detection, so that a vague note still has a reading.
     share_of_best: float
 
 
-# A detection counts above a probability, or else above a share of the note's best one, so that a
-# vague note gets a guess. It never counts below MIN_PROBABILITY.
+class Reading(NamedTuple):
+    """Each has one row per token."""
+
+    need_probabilities: Tensor
+    is_about_residents: Tensor
+    strength_factors: Tensor
+
+
 NEED_THRESHOLD = Threshold(probability=0.2, share_of_best=0.4)
 # A whole sentence needs more: a weak reading of one is often a euphemism about residents.
 SENTENCE_THRESHOLD = Threshold(probability=0.5, share_of_best=0.6)
@@ -56,23 +65,25 @@ class NoteEncoder(nn.Module):
 
     def forward(self, token_ids: Tensor, attribute_mask: Tensor) -> tuple[Tensor, Tensor]:
         token_ids = token_ids.long()
-        _, is_about_residents, _ = self._read_note(token_ids)
+        is_about_residents = self._read_note(token_ids).is_about_residents
         # Needs never depend on a group's name: "a quiet Catholic street" is a quiet street.
-        needs, _, _ = self._read_note(token_ids.masked_fill(token_ids == self.group_id, UNKNOWN_ID))
-        strongest = needs.amax(1)
+        masked_ids = token_ids.masked_fill(token_ids == self.group_id, UNKNOWN_ID)
+        best_probabilities = self._read_note(masked_ids).need_probabilities.amax(1)
         kept_ids = self.note_filter(
             token_ids,
             is_about_residents,
-            is_counted=_find_counted(strongest, SENTENCE_THRESHOLD),
-            is_certain=strongest > MIN_OVERRIDING_PROBABILITY,
+            is_counted=_find_counted(best_probabilities, SENTENCE_THRESHOLD),
+            is_certain=best_probabilities > MIN_OVERRIDING_PROBABILITY,
         )
 
-        needs, _, strength_factors = self._read_note(kept_ids[kept_ids != self.group_id])
-        probabilities, token_indexes = needs.max(0)
+        reading = self._read_note(kept_ids[kept_ids != self.group_id])
+        probabilities, token_indexes = reading.need_probabilities.max(0)
         full_probability = probabilities.amax(0).clamp(MIN_FULL_PROBABILITY, CERTAIN_PROBABILITY)
         shares = (probabilities / full_probability).clamp(max=1)
         weights = (
-            _find_counted(probabilities, NEED_THRESHOLD) * shares * strength_factors[token_indexes]
+            _find_counted(probabilities, NEED_THRESHOLD)
+            * shares
+            * reading.strength_factors[token_indexes]
         )
         # The more probable direction wins: "we have a dog, but no big yard" avoids big yards.
         is_positive = probabilities[:VECTOR_SIZE] >= probabilities[VECTOR_SIZE:]
@@ -80,11 +91,10 @@ class NoteEncoder(nn.Module):
         vector = (NORMAL_WEIGHT * weight * attribute_mask).round().to(torch.int8)
         return vector, is_about_residents.int().amax(0, keepdim=True)
 
-    def _read_note(self, token_ids: Tensor) -> tuple[Tensor, Tensor, Tensor]:
-        """Return, per token: the needs' probabilities, a flag for residents, a strength factor."""
+    def _read_note(self, token_ids: Tensor) -> Reading:
         logits = self.network(token_ids[None])
         probabilities = logits.detectors[0].sigmoid()
-        return (
+        return Reading(
             probabilities[:, : len(SIGNED_KEYS)] * self.is_allowed,
             probabilities[:, DETECTOR_INDEXES[RESIDENTS]] > MIN_RESIDENT_PROBABILITY,
             self.strength_factors[logits.strength[0].argmax(1)],

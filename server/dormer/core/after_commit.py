@@ -32,7 +32,7 @@ def run_after_response(callback: Callable[[], object]) -> None:
     """
 
     def add_to_response(response: Response) -> Response:
-        response.call_on_close(partial(_run_callback, callback))
+        response.call_on_close(partial(_run_and_log_failure, callback))
         return response
 
     if has_request_context():
@@ -41,7 +41,7 @@ def run_after_response(callback: Callable[[], object]) -> None:
         run_after_commit(callback)
 
 
-def _run_callback(callback: Callable[[], object]) -> None:
+def _run_and_log_failure(callback: Callable[[], object]) -> None:
     try:
         callback()
     except Exception:
@@ -54,7 +54,7 @@ def _run_callbacks(session: Session) -> None:
     if session.in_nested_transaction():
         return
     for callback in session.info.pop("after_commit", []):
-        _run_callback(callback)
+        _run_and_log_failure(callback)
 
 
 @event.listens_for(Session, "after_transaction_end")

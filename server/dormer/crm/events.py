@@ -12,7 +12,7 @@ from dormer.crm.schemas import CrmClient, CrmPayload
 from dormer.crm.tasks import start_delivery
 
 # The lock keeps a simultaneous disconnect from failing the insert of a delivery.
-_lock_connection = (
+_lock_crm_connection = (
     select(CrmConnection.agent_id)
     .where(CrmConnection.agent_id == bindparam("agent_id"))
     .with_for_update(read=True, key_share=True)
@@ -24,7 +24,7 @@ def queue_crm_event(link: AgentLink, event: CrmEvent, data: ResponseModel | None
 
     The payload's `data` holds `client` and the fields of `data`.
     """
-    agent_id = db.session.connection().scalar(_lock_connection, {"agent_id": link.agent_id})
+    agent_id = db.session.connection().scalar(_lock_crm_connection, {"agent_id": link.agent_id})
     if agent_id is None:
         return
     client = CrmClient.model_validate(db.session.get_one(User, link.buyer_id))

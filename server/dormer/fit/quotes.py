@@ -5,7 +5,7 @@ from collections.abc import Sequence
 
 from dormer.fit.spans import MAX_PHRASE_LENGTH, NO_SENTENCE, Span
 from dormer.fit.statements import Statement
-from dormer.fit.tokenizer import LINE_BREAK_ID, SENTENCE_END_ID, Tokens
+from dormer.fit.tokenizer import Tokens
 
 
 def select_spans(
@@ -13,7 +13,7 @@ def select_spans(
 ) -> dict[int, Span]:
     """Return a span per attribute index. A sentence about residents is never quoted."""
     offsets = tokens.offsets
-    boundaries = [i for i, id_ in enumerate(tokens.ids) if id_ in (SENTENCE_END_ID, LINE_BREAK_ID)]
+    boundaries = tokens.list_sentence_ends()
     resident_sentence_indexes = {bisect_left(boundaries, i) for i in resident_token_indexes}
     spans: dict[int, Span] = {}
     for statement in sorted(statements, key=lambda item: -item.weight):

@@ -7,6 +7,7 @@ whole known phrase confirms its detection, and only such a phrase is quoted.
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
+from itertools import pairwise
 from typing import Any, NamedTuple
 
 import numpy as np
@@ -15,7 +16,7 @@ from numpy.typing import NDArray
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
 from dormer.fit.phrase_set import PhraseSet
 from dormer.fit.scorer import VECTOR_SIZE
-from dormer.fit.tokenizer import LINE_BREAK_ID, SENTENCE_END_ID, Tokens
+from dormer.fit.tokenizer import Tokens
 
 # In a phrase, stands for up to MAX_GAP_LENGTH words.
 GAP = "*"
@@ -101,14 +102,12 @@ class StatementFinder:
 
     def find_statements(self, text: str, tokens: Tokens) -> list[Statement]:
         statements = []
-        start = 0
-        for end, token_id in enumerate(tokens.ids):
-            if token_id in (SENTENCE_END_ID, LINE_BREAK_ID):
-                sentence = _Sentence(text, [*tokens.words[start:end], "."], tokens.offsets, start)
-                for match in self._match_phrases(sentence.words):
-                    if statement := self._interpret_match(match, sentence):
-                        statements.append(statement)
-                start = end + 1
+        for previous_end, end in pairwise(tokens.list_sentence_ends()):
+            start = previous_end + 1
+            sentence = _Sentence(text, [*tokens.words[start:end], "."], tokens.offsets, start)
+            for match in self._match_phrases(sentence.words):
+                if statement := self._interpret_match(match, sentence):
+                    statements.append(statement)
         return statements
 
     def _match_phrases(self, words: list[str]) -> Iterator[_Match]:

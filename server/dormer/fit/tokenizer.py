@@ -8,6 +8,7 @@ import re
 from bisect import bisect_right
 from dataclasses import dataclass
 from functools import lru_cache
+from itertools import pairwise
 from typing import NamedTuple
 
 UNKNOWN_ID = 0
@@ -44,6 +45,11 @@ class Tokens(NamedTuple):
     ids: list[int]
     words: list[str]
     offsets: list[int]
+
+    def list_sentence_ends(self) -> list[int]:
+        """Return the indexes of the tokens that end a sentence. The first token is one."""
+        end_ids = (SENTENCE_END_ID, LINE_BREAK_ID)
+        return [index for index, token_id in enumerate(self.ids) if token_id in end_ids]
 
 
 class Tokenizer:
@@ -96,14 +102,11 @@ def _remove_repeated_sentences(tokens: Tokens) -> Tokens:
     """Keep each sentence once, because the network takes repetition for emphasis."""
     kept_indexes = [0]
     seen_sentences = set()
-    start = 1
-    for end, token_id in enumerate(tokens.ids[1:], start=1):
-        if token_id in (SENTENCE_END_ID, LINE_BREAK_ID):
-            sentence = tuple(tokens.words[start:end])
-            if not sentence or sentence not in seen_sentences:
-                kept_indexes += range(start, end + 1)
-            seen_sentences.add(sentence)
-            start = end + 1
+    for previous_end, end in pairwise(tokens.list_sentence_ends()):
+        sentence = tuple(tokens.words[previous_end + 1 : end])
+        if not sentence or sentence not in seen_sentences:
+            kept_indexes += range(previous_end + 1, end + 1)
+        seen_sentences.add(sentence)
     return Tokens(
         [tokens.ids[index] for index in kept_indexes],
         [tokens.words[index] for index in kept_indexes],

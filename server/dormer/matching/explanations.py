@@ -40,11 +40,12 @@ SELECT_EXPLAINED_HOMES = select(*SUMMARY_COLUMNS, *EXPLANATION_COLUMNS).outerjoi
 )
 # A row's columns are several times faster to read by position than by name.
 _EXPLANATION_SLICE = slice(len(SUMMARY_COLUMNS), len(SUMMARY_COLUMNS) + len(EXPLANATION_COLUMNS))
+_SCORE_SLICE = slice(_EXPLANATION_SLICE.stop, _EXPLANATION_SLICE.stop + len(STORED_SCORE_COLUMNS))
 
 
 def read_stored_score(row: Row[*tuple[Any, ...]]) -> ScoredHome:
     """`row` holds the columns of SELECT_EXPLAINED_HOMES, then STORED_SCORE_COLUMNS."""
-    return ScoredHome(row.id, *row[_EXPLANATION_SLICE.stop :][: len(STORED_SCORE_COLUMNS)])
+    return ScoredHome(row.id, *row[_SCORE_SLICE])
 
 
 def _convert_evidence(evidence: Evidence) -> LifestyleEvidence:
