@@ -5,6 +5,7 @@ from uuid import uuid4
 
 import redis
 import requests
+from celery import Celery
 
 from dev.cluster.process import wait_until
 from tests.faults.clients import list_payloads
@@ -45,6 +46,19 @@ def test_write_without_redis_succeeds_and_its_crm_event_follows(deployment, pair
     pair.create_set()
 
     deployment.start_all()
+
+    wait_until(lambda: crm_receiver.requests)
+    assert [payload["event"] for payload in list_payloads(crm_receiver)] == ["preferences.changed"]
+
+
+def test_worker_that_holds_a_task_survives_a_redis_restart(deployment, pair, crm_receiver):
+    with Celery(broker=deployment.redis_url, set_as_current=False) as celery:
+        celery.send_task("dormer.crm.tasks.enqueue_due_deliveries", countdown=3600)
+    wait_until(lambda: redis.Redis.from_url(deployment.redis_url).exists("unacked"))
+
+    deployment.redis.stop()
+    deployment.start_all()
+    pair.create_set()
 
     wait_until(lambda: crm_receiver.requests)
     assert [payload["event"] for payload in list_payloads(crm_receiver)] == ["preferences.changed"]
