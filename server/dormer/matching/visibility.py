@@ -5,7 +5,7 @@ Background jobs remove a match a moment after its home is sold or dismissed; rea
 
 from typing import Any
 
-from sqlalchemy import Select, SQLColumnExpression, exists, select
+from sqlalchemy import Select, SQLColumnExpression, select
 
 from dormer.listings.models import Property
 from dormer.matching.filters import IS_MATCHABLE
@@ -13,16 +13,20 @@ from dormer.matching.models import Match
 from dormer.preferences.models import PreferenceSet
 from dormer.triage.models import Triage, TriageState
 
-# ix_properties_unmatchable answers this, so counting matches reads no listing.
-_is_unmatchable = exists().where(Property.id == Match.property_id, ~IS_MATCHABLE).correlate(Match)
-_is_dismissed = (
-    exists()
-    .where(
-        Triage.buyer_id == PreferenceSet.buyer_id,
-        Triage.property_id == Match.property_id,
-        Triage.state == TriageState.DISMISSED,
-    )
+# Each is one index lookup per match. As NOT EXISTS, a low row estimate makes PostgreSQL compare
+# every match with every unmatchable listing and every dismissal.
+# ix_properties_unmatchable answers the first, so counting matches reads no listing.
+_unmatchable_id = (
+    select(Property.id)
+    .where(Property.id == Match.property_id, ~IS_MATCHABLE)
+    .correlate(Match)
+    .scalar_subquery()
+)
+_triage_state = (
+    select(Triage.state)
+    .where(Triage.buyer_id == PreferenceSet.buyer_id, Triage.property_id == Match.property_id)
     .correlate(Match, PreferenceSet)
+    .scalar_subquery()
 )
 
 
@@ -32,5 +36,5 @@ def select_visible_matches(*columns: SQLColumnExpression[Any]) -> Select[*tuple[
         select(*columns)
         .select_from(Match)
         .join(PreferenceSet, PreferenceSet.id == Match.set_id)
-        .where(~_is_unmatchable, ~_is_dismissed)
+        .where(_unmatchable_id.is_(None), _triage_state.is_distinct_from(TriageState.DISMISSED))
     )
