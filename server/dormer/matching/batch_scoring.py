@@ -12,7 +12,7 @@ from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
 from dormer.core.services import get_services
 from dormer.listings.models import Property
-from dormer.matching.candidates import CANDIDATE_COLUMNS, ScoreParts, get_current_vector
+from dormer.matching.candidates import ScoreParts, coalesce_vector, get_current_vector
 from dormer.matching.filters import IS_MATCHABLE, SET_PASSES_FILTERS
 from dormer.matching.learning import TRAIT_COUNT, build_trait_matrix, compute_learned_weights
 from dormer.matching.match_store import MatchRow
@@ -83,7 +83,13 @@ _select_pairs = (
         ),
     )
 )
-_select_listings = select(*CANDIDATE_COLUMNS).where(Property.id == any_(ID_ARRAY))
+_select_listings = select(
+    Property.id,
+    Property.listed_at,
+    Property.feature_mask,
+    Property.price,
+    coalesce_vector(Property.fit_vector).label("vector"),
+).where(Property.id == any_(ID_ARRAY))
 
 
 def list_qualifying_pairs(property_ids: Collection[UUID]) -> list[QualifyingPair]:

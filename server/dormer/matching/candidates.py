@@ -33,17 +33,7 @@ from dormer.matching.models import MatchState
 from dormer.matching.score import compute_must_have_shares, compute_scores, select_top_indexes
 from dormer.triage.models import Triage, TriageState
 
-# A listing that is not encoded yet, or by a model of another size, scores as neutral.
-LISTING_VECTOR = case(
-    (func.length(Property.fit_vector) == VECTOR_SIZE, Property.fit_vector), else_=NEUTRAL_VECTOR
-)
-CANDIDATE_COLUMNS: tuple[SQLColumnExpression[Any], ...] = (
-    Property.id,
-    Property.listed_at,
-    Property.feature_mask,
-    Property.price,
-    LISTING_VECTOR.label("vector"),
-)
+SCORING_COLUMNS = (Property.feature_mask, Property.price, Property.fit_vector)
 IS_NOT_DISMISSED = Property.id.not_in(
     select(Triage.property_id).where(
         Triage.buyer_id == bindparam("buyer_id"), Triage.state == TriageState.DISMISSED
@@ -52,9 +42,7 @@ IS_NOT_DISMISSED = Property.id.not_in(
 
 
 @dataclass(frozen=True)
-class Candidates:
-    ids: NDArray[np.bytes_]
-    listed_times: NDArray[np.int64]
+class ScoringInputs:
     feature_masks: NDArray[np.int64]
     prices: NDArray[np.int64]
     vectors: bytes
@@ -62,6 +50,12 @@ class Candidates:
     @cached_property
     def traits(self) -> NDArray[np.uint8]:
         return build_trait_matrix(self.feature_masks, self.prices)
+
+
+@dataclass(frozen=True)
+class Candidates(ScoringInputs):
+    ids: NDArray[np.bytes_]
+    listed_times: NDArray[np.int64]
 
 
 @dataclass(frozen=True)
@@ -88,18 +82,21 @@ class ScoredHome(NamedTuple):
     is_lifted: bool = False
 
 
-def pack_candidates(
+def coalesce_vector(fit_vector: SQLColumnExpression[Any]) -> ColumnElement[bytes]:
+    """A listing that is not encoded yet, or by a model of another size, scores as neutral."""
+    return case((func.length(fit_vector) == VECTOR_SIZE, fit_vector), else_=NEUTRAL_VECTOR)
+
+
+def pack_scoring_inputs(
     columns: Sequence[SQLColumnExpression[Any]], *conditions: ColumnElement[bool]
 ) -> list[ColumnElement[bytes]]:
-    """Return the aggregates for unpack_candidates. `columns` correspond to CANDIDATE_COLUMNS."""
-    property_id, listed_at, feature_mask, price, vector = columns
-    pack_column = packed_columns.pack_column
+    """Return the aggregates for unpack_scoring_inputs. `columns` correspond to SCORING_COLUMNS."""
+    feature_mask, price, fit_vector = columns
+    needs_vectors = bindparam("needs_vectors", type_=Boolean)
     return [
-        pack_column(func.uuid_send(property_id)).filter(*conditions),
-        pack_column(func.timestamptz_send(listed_at)).filter(*conditions),
-        pack_column(func.int8send(feature_mask)).filter(*conditions),
-        pack_column(func.int4send(price)).filter(*conditions),
-        pack_column(vector).filter(*conditions, bindparam("needs_vectors", type_=Boolean)),
+        packed_columns.pack_column(func.int8send(feature_mask)).filter(*conditions),
+        packed_columns.pack_column(func.int4send(price)).filter(*conditions),
+        packed_columns.pack_column(coalesce_vector(fit_vector)).filter(*conditions, needs_vectors),
     ]
 
 
@@ -108,11 +105,9 @@ def bind_preference_vector(preference_vector: bytes) -> dict[str, object]:
     return {"needs_vectors": preference_vector != NEUTRAL_VECTOR}
 
 
-def unpack_candidates(values: Sequence[bytes]) -> Candidates:
-    ids, listed_times, feature_masks, prices, vectors = values
-    return Candidates(
-        ids=packed_columns.unpack_ids(ids),
-        listed_times=packed_columns.unpack_integers(listed_times, 8),
+def unpack_scoring_inputs(values: Sequence[bytes]) -> ScoringInputs:
+    feature_masks, prices, vectors = values
+    return ScoringInputs(
         feature_masks=packed_columns.unpack_integers(feature_masks, 8),
         prices=packed_columns.unpack_integers(prices, 4),
         vectors=vectors,
@@ -121,14 +116,23 @@ def unpack_candidates(values: Sequence[bytes]) -> Candidates:
 
 def select_candidates(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
     """Return a statement for load_candidates."""
-    return select(*pack_candidates(CANDIDATE_COLUMNS)).where(*conditions)
+    return select(
+        packed_columns.pack_column(func.uuid_send(Property.id)),
+        packed_columns.pack_column(func.timestamptz_send(Property.listed_at)),
+        *pack_scoring_inputs(SCORING_COLUMNS),
+    ).where(*conditions)
 
 
 def load_candidates(
     statement: Select[*tuple[Any, ...]], parameters: Mapping[str, object], preference_vector: bytes
 ) -> Candidates:
     parameters = {**parameters, **bind_preference_vector(preference_vector)}
-    return unpack_candidates(packed_columns.fetch_packed_columns(statement, parameters))
+    ids, listed_times, *values = packed_columns.fetch_packed_columns(statement, parameters)
+    return Candidates(
+        **vars(unpack_scoring_inputs(values)),
+        ids=packed_columns.unpack_ids(ids),
+        listed_times=packed_columns.unpack_integers(listed_times, 8),
+    )
 
 
 def get_current_vector(state: MatchState | Row[*tuple[Any, ...]], model_version: str) -> bytes:
@@ -138,19 +142,19 @@ def get_current_vector(state: MatchState | Row[*tuple[Any, ...]], model_version:
 
 
 def score_candidates(
-    candidates: Candidates, must_have_mask: int, preference_vector: bytes, state: MatchState | None
+    inputs: ScoringInputs, must_have_mask: int, preference_vector: bytes, state: MatchState | None
 ) -> ScoreParts:
     """`state` supplies what the set has learned."""
-    fits = np.full(len(candidates.ids), NEUTRAL_FIT)
-    if candidates.vectors:
-        fits[:] = get_services().fit_scorer.score_listings(preference_vector, candidates.vectors)
-    learned_weights = np.full(len(candidates.ids), NEUTRAL_LEARNED_WEIGHT)
+    fits = np.full(len(inputs.prices), NEUTRAL_FIT)
+    if inputs.vectors:
+        fits[:] = get_services().fit_scorer.score_listings(preference_vector, inputs.vectors)
+    learned_weights = np.full(len(inputs.prices), NEUTRAL_LEARNED_WEIGHT)
     if state and state.learned_coefficients:
         coefficients = np.frombuffer(state.learned_coefficients, np.float32)
         learned_weights = compute_learned_weights(
-            candidates.traits, coefficients, state.learned_intercept
+            inputs.traits, coefficients, state.learned_intercept
         )
-    shares = compute_must_have_shares(candidates.feature_masks, must_have_mask)
+    shares = compute_must_have_shares(inputs.feature_masks, must_have_mask)
     return ScoreParts(shares, fits, learned_weights)
 
 
