@@ -1,5 +1,6 @@
 """Explains a fit from stored encodings, without running the model."""
 
+import re
 from collections.abc import Sequence
 from enum import StrEnum
 from typing import NamedTuple
@@ -10,6 +11,7 @@ from dormer.fit.spans import MAX_PHRASE_LENGTH, NO_SENTENCE, Span, find_span
 
 MAX_QUOTE_LENGTH = 220
 MAX_REASON_QUOTE_LENGTH = 70
+_WORD_PATTERN = re.compile(r"[$\d][\d.,/]*\d|[\w'\u2019]+")
 
 
 class EvidenceStatus(StrEnum):
@@ -81,15 +83,24 @@ def extract_quote(description: str, span: Span, max_length: int) -> str | None:
     lead_length = min(max_length // 2, max_length - MAX_PHRASE_LENGTH)
     start = max(span.start, min(span.focus - lead_length, span.end - max_length))
     end = min(span.end, start + max_length)
-    if start > span.start:
-        # A cut reads better at a comma.
-        comma_offset = description.rfind(", ", start, span.focus)
-        start = comma_offset + 2 if comma_offset >= 0 else start
-    words = description[start:end].split()
     is_start_cut, is_end_cut = start > span.start, end < span.end
-    if is_start_cut and not description[start - 1].isspace():
-        words = words[1:]
-    if is_end_cut and not description[end].isspace():
-        words = words[:-1]
-    text = " ".join(words).strip(" ,;:-")
+    if is_start_cut:
+        start = _align_quote_start(description, start, span.focus)
+    if is_end_cut:
+        end = _align_quote_end(description, end, span)
+    text = " ".join(description[start:end].split()).strip(" ,;:-/")
     return f"{'…' if is_start_cut else ''}{text}{'…' if is_end_cut else ''}"
+
+
+def _align_quote_start(description: str, start: int, focus: int) -> int:
+    """Advance start past a comma, where a cut reads best, or a space, but not beyond focus."""
+    if (comma_offset := description.rfind(", ", start, focus)) >= 0:
+        return comma_offset + 2
+    space_offset = description.find(" ", start - 1, focus)
+    return space_offset + 1 if space_offset >= 0 else focus
+
+
+def _align_quote_end(description: str, end: int, span: Span) -> int:
+    """Move end back to the start of the word or number that it splits, if any."""
+    words = _WORD_PATTERN.finditer(description, span.focus, span.end)
+    return next((word.start() for word in words if word.start() < end < word.end()), end)

@@ -7,7 +7,7 @@ whole known phrase confirms its detection, and only such a phrase is quoted.
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
-from itertools import pairwise
+from itertools import pairwise, takewhile
 from typing import Any, NamedTuple
 
 import numpy as np
@@ -26,6 +26,27 @@ NEAR_RADIUS = 4
 HYPOTHETICAL_RADIUS = 10
 OPTION_RADIUS = 3
 OPTION_LIST_RADIUS = 8
+CLAUSE_SEPARATORS = frozenset([",", ":", "(", ")", "-", "\u2013", "\u2014", "and", "with"])
+# Being near one of these states the attribute: "next to a golf course", unlike "next to a duplex".
+AREA_ATTRIBUTE_KEYS = (
+    "airport",
+    "beach",
+    "community_amenities",
+    "community_pool",
+    "downtown",
+    "golf",
+    "highway",
+    "near_campus",
+    "near_hospital",
+    "near_school",
+    "near_shopping",
+    "parks_trails",
+    "ski",
+    "sport_courts",
+    "transit",
+    "walkable",
+    "water_access",
+)
 
 
 class PhraseKind(StrEnum):
@@ -54,6 +75,7 @@ class Rule:
     sign: int
     exceptions: PhraseSet
     is_about_home: bool
+    is_about_area: bool
 
 
 class Statement(NamedTuple):
@@ -62,8 +84,8 @@ class Statement(NamedTuple):
     phrase: str
     # How many plain statements this one counts as.
     weight: float
-    # False for a loose phrase, for one of several options, and where the sentence may be
-    # hypothetical or about the community or the area instead of the home.
+    # False for a loose phrase, for one of several options, and where the feature may be
+    # hypothetical, removed, or part of another property, the community or the area.
     is_quotable: bool
     first_token_index: int
     last_token_index: int
@@ -90,7 +112,8 @@ class StatementFinder:
         self._entries_by_phrase: dict[str, list[tuple[Rule, PhraseKind]]] = {}
         for key, item in config["rules"].items():
             index, sign = ATTRIBUTE_INDEXES[key.removeprefix("-")], -1 if key[0] == "-" else 1
-            rule = Rule(index, sign, PhraseSet(item["exceptions"]), item["isAboutHome"])
+            exceptions = PhraseSet(item["exceptions"])
+            rule = Rule(index, sign, exceptions, item["isAboutHome"], key in AREA_ATTRIBUTE_KEYS)
             for kind in PhraseKind:
                 for phrase in item[kind]:
                     self._entries_by_phrase.setdefault(phrase, []).append((rule, kind))
@@ -134,6 +157,8 @@ class StatementFinder:
             return None
         if rule.exceptions.occurs_in(words[max(0, start - NEAR_RADIUS) : end + NEAR_RADIUS]):
             return None
+        if context["contrast"].occurs_in(words[start:end]):
+            return None
         # A phrase can end in punctuation, which has no bearing on what follows.
         end -= words[end - 1] in ",."
         negation_length = context["negation"].measure_suffix(words[:start])
@@ -151,6 +176,7 @@ class StatementFinder:
             or sentence.is_question
             or context["before"].occurs_in(before)
             or (rule.is_about_home and context["elsewhere"].occurs_in(before + after))
+            or self._is_doubtful_in_clause(rule, words, start, end)
         )
         return Statement(
             rule.attribute_index,
@@ -161,6 +187,22 @@ class StatementFinder:
             first_token_index=sentence.first_token_index + start,
             last_token_index=sentence.first_token_index + end - 1,
         )
+
+    def _is_doubtful_in_clause(self, rule: Rule, words: list[str], start: int, end: int) -> bool:
+        """Return whether the adjacent words of its clause prevent quoting words[start:end]."""
+        context = self._context
+        before = _take_clause(words[:start][::-1])[::-1]
+        return (
+            # The first word of the phrase can be the article of "for a".
+            context["doubt_before"].occurs_in([*before, words[start]])
+            or context["doubt_after"].occurs_in(_take_clause(words[end:]))
+            or (not rule.is_about_area and context["proximity"].occurs_in(before))
+        )
+
+
+def _take_clause(words: list[str]) -> list[str]:
+    """Return up to NEAR_RADIUS leading words, stopping at the first of CLAUSE_SEPARATORS."""
+    return list(takewhile(lambda word: word not in CLAUSE_SEPARATORS, words[:NEAR_RADIUS]))
 
 
 def _is_option(before: list[str], after: list[str]) -> bool:

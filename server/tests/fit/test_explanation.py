@@ -1,3 +1,5 @@
+import pytest
+
 from dormer.fit.attributes import ATTRIBUTES
 from dormer.fit.explanation import (
     MAX_REASON_QUOTE_LENGTH,
@@ -74,6 +76,33 @@ def test_a_long_sentence_is_cut_at_words_around_the_evidence():
     quote = extract_quote(sentence, Span(0, len(sentence), sentence.index("sauna")), 60)
 
     assert quote == f"…word sauna{' word' * 9}…"
+
+
+@pytest.mark.parametrize(
+    ("remainder", "expected_ending"),
+    [
+        ("airport terminal", "airport…"),
+        ("airports, shops", "airports…"),
+        ("airport/downtown", "airport…"),
+        ("international airport", "the…"),
+        ("$125,000,000 airport", "the…"),
+    ],
+)
+def test_a_cut_removes_only_the_word_that_it_splits(remainder, expected_ending):
+    prefix = "Close to parks, shops, cafes, theaters, museums and the "
+    sentence = prefix + remainder
+
+    quote = extract_quote(sentence, Span(0, len(sentence), 0), len(prefix) + len("airport "))
+
+    assert quote.endswith(f" {expected_ending}")
+
+
+def test_a_cut_keeps_a_phrase_that_is_joined_to_the_preceding_words():
+    sentence = "Has a living/dining/kitchen/laundry/pantry " + "word " * 40
+
+    quote = extract_quote(sentence, Span(0, len(sentence), sentence.index("pantry")), 70)
+
+    assert quote.startswith("…pantry word")
 
 
 def test_a_shortened_quote_alone_still_shows_its_attribute(scorer):

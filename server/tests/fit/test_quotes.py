@@ -23,11 +23,43 @@ from training.statements import build_statement_config
         ("a creek", "Located in the Creek at Oak Hill."),
         ("acreage", "Set on a 1/2 acre lot."),
         ("an old house with character", "Built in 1925."),
+        ("EV charging", "Conduit has been run for a car charger."),
+        ("a sauna", "Seller is taking the sauna."),
+        ("a duplex", "Originally a duplex, now a single home."),
+        ("off-street parking", "Carport was enclosed for living space."),
+        ("a dining room", "The dining room is now a bedroom."),
+        ("seller financing", "Seller financing unavailable."),
+        ("a gated community", "Next to a gated community."),
+        ("a big yard", "The house next door has a huge yard."),
+        ("an art studio", "Steps from a pottery studio."),
+        ("near the highway", "Close to town yet far from the highway."),
+        ("near shops", "Close to nature, far from shopping."),
+        ("near a college", "Close to College Street."),
+        ("an updated bathroom", "Updated bath fixtures."),
+        ("a kitchen island", "Dressing room with center island."),
     ],
 )
 def test_a_sentence_that_does_not_state_the_attribute_gives_no_reason(scorer, note, description):
     assert scorer.encode_note(note).preferences
     assert build_explanation(scorer, note, description).reason is None
+
+
+@pytest.mark.parametrize(
+    ("note", "description"),
+    [
+        ("a gated community", "Close to shops, in a gated community."),
+        ("a pantry", "Walk-in pantry, and the old carport was enclosed."),
+        ("a sauna", "Bring your towel and enjoy the sauna."),
+    ],
+)
+def test_a_word_in_another_clause_does_not_prevent_the_quote(scorer, note, description):
+    assert build_explanation(scorer, note, description).reason.quote == description.rstrip(".")
+
+
+def test_proximity_states_an_attribute_of_the_area(scorer):
+    reason = build_explanation(scorer, "golf", "Next to a golf course.").reason
+
+    assert reason.quote == "Next to a golf course"
 
 
 def test_the_sentence_that_states_the_attribute_is_quoted(scorer):
