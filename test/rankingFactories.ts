@@ -38,7 +38,7 @@ export function createEncodedMatch(
     score: 80,
     reasons: ['In your search area'],
     explanation: createExplanation(),
-    fitVector: Buffer.from(evidence).toString('base64'),
+    fitVector: Buffer.concat([Buffer.from(evidence)], config.vectorSize).toString('base64'),
     fitModelVersion: MODEL_VERSION,
   };
 }

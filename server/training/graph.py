@@ -1,13 +1,15 @@
-"""The exported ONNX graphs, which hold all pooling and scoring. A is the number of attributes.
+"""The exported ONNX graphs, which hold all pooling and scoring.
+
+A is the number of attributes, and V the size of a vector.
 
 | Graph   | Inputs                                 | Outputs                                 |
-| note    | token_ids int32 [tokens]               | preference_vector int8 [A]              |
+| note    | token_ids int32 [tokens]               | preference_vector int8 [V]              |
 |         | attribute_mask float [A], 0 if removed | has_ignored_text int32 [1]              |
-| listing | token_ids int32 [tokens]               | listing_vector int8 [A]                 |
+| listing | token_ids int32 [tokens]               | listing_vector int8 [V]                 |
 |         | facts float [A]                        | stated_signs int32 [A], 0 unless stated |
 |         | statement_counts float [2 * A]         | is_about_residents int32 [tokens]       |
-| fit     | preference_vectors int8 [groups, A]    | fits float [groups, rows]               |
-|         | listing_vectors int8 [groups, rows, A] |                                         |
+| fit     | preference_vectors int8 [groups, V]    | fits float [groups, rows]               |
+|         | listing_vectors int8 [groups, rows, V] |                                         |
 
 A runtime computes all of a graph on every run, so each task has its own.
 """
@@ -16,7 +18,6 @@ import hashlib
 import json
 import warnings
 from pathlib import Path
-from typing import Any
 
 import torch
 from torch import Tensor, nn
@@ -29,8 +30,9 @@ from dormer.fit.onnx_scorer import (
     STATEMENTS_FILE_NAME,
     TOKENIZER_FILE_NAME,
 )
-from dormer.fit.scorer import FULL_EVIDENCE, NEUTRAL_FIT, NORMAL_WEIGHT, VECTOR_SIZE
+from dormer.fit.scorer import ATTRIBUTE_COUNT, VECTOR_SIZE
 from training.concepts import Catalog, Side
+from training.fit_graph import FitGraph
 from training.listing_encoder import ListingEncoder
 from training.network import Network
 from training.note_encoder import NoteEncoder
@@ -47,29 +49,6 @@ DYNAMIC_AXES = {
 }
 
 
-class IntegerMatrixProduct(torch.autograd.Function):
-    """Exports as MatMulInteger, which is exact on every device and needs no float copy."""
-
-    @staticmethod
-    def forward(context: Any, left: Tensor, right: Tensor) -> Tensor:
-        return left.int() @ right.int()
-
-    @staticmethod
-    def symbolic(graph: Any, left: Any, right: Any) -> Any:
-        product = graph.op("MatMulInteger", left, right)
-        return product.setType(left.type().with_dtype(torch.int32).with_sizes([None, None, 1]))
-
-
-class FitGraph(nn.Module):
-    def forward(self, preference_vectors: Tensor, listing_vectors: Tensor) -> Tensor:
-        """Return the weighted mean of the evidence, mapped from -1..1 to 0..1."""
-        agreement = IntegerMatrixProduct.apply(listing_vectors, preference_vectors[:, :, None])
-        # The floor keeps a lone nice-to-have from counting as much as a plain preference.
-        weights = preference_vectors.float().abs()
-        total_weight = weights.sum(1, keepdim=True).clamp(min=NORMAL_WEIGHT)
-        return NEUTRAL_FIT + agreement.float().squeeze(2) / (2 * FULL_EVIDENCE * total_weight)
-
-
 def export_model(
     networks: dict[Side, Network], catalog: Catalog, vocabulary: Vocabulary, directory: Path
 ) -> None:
@@ -79,16 +58,16 @@ def export_model(
     _export_graph(
         NoteEncoder(networks[Side.NOTE], vocabulary.words),
         directory / NOTE_FILE_NAME,
-        {"token_ids": token_ids, "attribute_mask": torch.ones(VECTOR_SIZE)},
+        {"token_ids": token_ids, "attribute_mask": torch.ones(ATTRIBUTE_COUNT)},
         ["preference_vector", "has_ignored_text"],
     )
     _export_graph(
-        ListingEncoder(networks[Side.LISTING], catalog),
+        ListingEncoder(networks[Side.LISTING], catalog, vocabulary.words),
         directory / LISTING_FILE_NAME,
         {
             "token_ids": token_ids,
-            "facts": torch.zeros(VECTOR_SIZE),
-            "statement_counts": torch.zeros(2 * VECTOR_SIZE),
+            "facts": torch.zeros(ATTRIBUTE_COUNT),
+            "statement_counts": torch.zeros(2 * ATTRIBUTE_COUNT),
         },
         ["listing_vector", "stated_signs", "is_about_residents"],
     )
@@ -127,6 +106,7 @@ def _write_text_rules(vocabulary: Vocabulary, directory: Path) -> None:
     rules = load_rules()
     config = {
         "attributeKeys": list(ATTRIBUTE_INDEXES),
+        "vectorSize": VECTOR_SIZE,
         "pattern": rules.pattern,
         "replacements": rules.replacements,
         "numberBounds": rules.number_bounds,

@@ -3,9 +3,10 @@
 import torch
 from torch import Tensor, nn
 
-from dormer.fit.scorer import FULL_EVIDENCE, VECTOR_SIZE
+from dormer.fit.scorer import ATTRIBUTE_COUNT, FULL_EVIDENCE
 from dormer.fit.statements import STATEMENT_WEIGHTS, PhraseKind
 from training.concepts import RESIDENTS, UNQUALIFIED_POOL, Catalog
+from training.details import DetailEncoder
 from training.labels import DETECTOR_INDEXES, SIGNED_KEYS
 from training.network import Network
 
@@ -28,6 +29,7 @@ STRONG_COUNT = STATEMENT_WEIGHTS[PhraseKind.STRONG]
 # Beyond this many tokens, related features turn up by chance and count for less.
 TYPICAL_TOKEN_COUNT = 150
 LENGTH_EXPONENT = 0.35
+MIN_RESIDENT_PROBABILITY = 0.3
 
 
 class ListingEncoder(nn.Module):
@@ -36,9 +38,10 @@ class ListingEncoder(nn.Module):
     source_indexes: Tensor
     source_weights: Tensor
 
-    def __init__(self, network: Network, catalog: Catalog) -> None:
+    def __init__(self, network: Network, catalog: Catalog, words: list[str]) -> None:
         super().__init__()
         self.network = network
+        self.detail_encoder = DetailEncoder(words)
         sources: dict[str, list[tuple[int, float]]] = {key: [] for key in SIGNED_KEYS}
         for source_key, index in DETECTOR_INDEXES.items():
             for key, weight in catalog.concepts[source_key].implications.items():
@@ -52,8 +55,10 @@ class ListingEncoder(nn.Module):
     def forward(
         self, token_ids: Tensor, facts: Tensor, statement_counts: Tensor
     ) -> tuple[Tensor, Tensor, Tensor]:
-        token_logits = self.network(token_ids.long()[None]).detectors[0]
-        is_about_residents = token_logits[:, DETECTOR_INDEXES[RESIDENTS]] > 0
+        logits = self.network(token_ids.long()[None])
+        token_logits = logits.detectors[0]
+        resident_logits = token_logits[:, DETECTOR_INDEXES[RESIDENTS]]
+        is_about_residents = resident_logits.sigmoid() > MIN_RESIDENT_PROBABILITY
         probabilities = token_logits.amax(0).sigmoid()
 
         padding = torch.zeros(len(DETECTOR_INDEXES) - len(SIGNED_KEYS))
@@ -81,8 +86,9 @@ class ListingEncoder(nn.Module):
 
         certainty = _subtract_opposites(torch.maximum(detected, listed.floor()))
         is_stated = (certainty.abs() >= MIN_STATED_CONFIDENCE) & (certainty * evidence > 0)
+        details = self.detail_encoder(token_ids.long(), ~logits.is_negated[0])
         return (
-            (FULL_EVIDENCE * evidence).round().to(torch.int8),
+            torch.cat([(FULL_EVIDENCE * evidence).round(), details]).to(torch.int8),
             (certainty.sign() * is_stated).int(),
             is_about_residents.int(),
         )
@@ -103,7 +109,7 @@ def _resolve_pool(detected: Tensor, listed: Tensor, counts: Tensor) -> tuple[Ten
 
 
 def _resolve_contradictions(concepts: Tensor) -> Tensor:
-    present, opposite = concepts[: len(SIGNED_KEYS)].split(VECTOR_SIZE)
+    present, opposite = concepts[: len(SIGNED_KEYS)].split(ATTRIBUTE_COUNT)
     weaker = torch.minimum(present, opposite)
     return (present - opposite).sign() * (
         torch.maximum(present, opposite) - weaker * (weaker >= MIN_CONTRADICTION)
@@ -115,4 +121,4 @@ def _stretch_values(values: Tensor, low: float, high: float) -> Tensor:
 
 
 def _subtract_opposites(values: Tensor) -> Tensor:
-    return values[:VECTOR_SIZE] - values[VECTOR_SIZE : 2 * VECTOR_SIZE]
+    return values[:ATTRIBUTE_COUNT] - values[ATTRIBUTE_COUNT : 2 * ATTRIBUTE_COUNT]

@@ -9,7 +9,7 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from dormer.fit.scorer import VECTOR_SIZE
+from dormer.fit.scorer import ATTRIBUTE_COUNT
 from training.carriers import STRENGTHS
 from training.embeddings import EMBEDDING_SIZE
 from training.labels import DETECTOR_INDEXES
@@ -25,6 +25,10 @@ class TokenLogits(NamedTuple):
     detectors: Tensor
     negation: Tensor
     strength: Tensor
+
+    @property
+    def is_negated(self) -> Tensor:
+        return self.negation[..., 1] > self.negation[..., 0]
 
 
 class Network(nn.Module):
@@ -57,7 +61,7 @@ class Network(nn.Module):
         negation = self.negation(qualifier)
 
         features = torch.cat([self._drop_channels(neighbors + context), embeddings], 2)
-        present, opposite, others = self.detectors(features).split(VECTOR_SIZE, 2)
+        present, opposite, others = self.detectors(features).split(ATTRIBUTE_COUNT, 2)
         exchange = negation.softmax(2)[..., 1:] * (opposite - present)
         dismissal = functional.softplus(self.dismissal(qualifier))
         detectors = [present + exchange - dismissal, opposite - exchange - dismissal, others]

@@ -30,12 +30,10 @@ class NoteFilter(nn.Module):
         self, token_ids: Tensor, is_about_residents: Tensor, is_counted: Tensor, is_certain: Tensor
     ) -> Tensor:
         """Return the remaining token ids. is_counted and is_certain mark the tokens of needs."""
-        ranks = self.separator_ranks[token_ids].long()
-        follows_age = torch.cat([token_ids[:1], token_ids[:-1]]) == self.age_limit_id
-        ranks = ranks * ~(follows_age & (ranks == 1))
+        ranks = self._rank_separators(token_ids)
         is_word = ranks == 0
         in_sentence = _compare_groups(ranks == len(SEPARATORS))
-        in_clause = _compare_groups(~is_word | (token_ids == self.heading_id))
+        in_clause = self._compare_clauses(token_ids)
         is_resident_clause = _spread_flags(is_about_residents & is_word, in_clause)
         is_group_clause = _spread_flags(token_ids == self.group_id, in_clause)
         is_removed = (
@@ -49,6 +47,19 @@ class NoteFilter(nn.Module):
         priorities = (ranks * positions.amax(0) + positions).float()
         is_strongest = priorities == (_compare_groups(is_kept_word) * priorities).amax(1)
         return token_ids[is_kept_word | (is_strongest & ~is_word)]
+
+    def compute_clause_maxima(self, token_ids: Tensor, probabilities: Tensor) -> Tensor:
+        """Return, per token, the highest probability in its clause."""
+        return (self._compare_clauses(token_ids) * probabilities).amax(1)
+
+    def _rank_separators(self, token_ids: Tensor) -> Tensor:
+        ranks = self.separator_ranks[token_ids].long()
+        follows_age = torch.cat([token_ids[:1], token_ids[:-1]]) == self.age_limit_id
+        return ranks * ~(follows_age & (ranks == 1))
+
+    def _compare_clauses(self, token_ids: Tensor) -> Tensor:
+        is_separator = self._rank_separators(token_ids) > 0
+        return _compare_groups(is_separator | (token_ids == self.heading_id))
 
 
 def _compare_groups(is_group_end: Tensor) -> Tensor:

@@ -4,7 +4,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
-from dormer.fit.scorer import VECTOR_SIZE, ListingInput
+from dormer.fit.scorer import ATTRIBUTE_COUNT, ListingInput
 
 SQFT_PER_ACRE = 43_560
 # Fixed, because a stored vector must not depend on the day it was encoded.
@@ -56,7 +56,7 @@ def encode_facts(listing: ListingInput) -> NDArray[np.float32]:
     evidence |= TYPE_EVIDENCE.get(listing.property_type or "", {})
     for feature in listing.features:
         evidence = FEATURE_EVIDENCE[feature] | evidence
-    facts = np.zeros(VECTOR_SIZE, np.float32)
+    facts = np.zeros(ATTRIBUTE_COUNT, np.float32)
     for key, value in evidence.items():
         facts[ATTRIBUTE_INDEXES[key]] = value
     return facts

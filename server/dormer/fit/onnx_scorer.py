@@ -2,6 +2,7 @@
 
 import json
 from collections.abc import Collection, Sequence
+from functools import partial
 from pathlib import Path
 from typing import Any
 
@@ -19,8 +20,8 @@ from dormer.fit.scorer import (
     unpack_vectors,
 )
 from dormer.fit.spans import NO_SENTENCE, pack_spans
-from dormer.fit.statements import StatementFinder, count_statements
-from dormer.fit.tokenizer import Tokenizer, TokenizerRules
+from dormer.fit.statements import Statement, StatementFinder, count_statements
+from dormer.fit.tokenizer import Tokenizer, TokenizerRules, Tokens
 
 MODEL_DIRECTORY = Path(__file__).parent / "model"
 NOTE_FILE_NAME = "note.onnx"
@@ -41,6 +42,18 @@ def _load_graph(path: Path) -> onnxruntime.InferenceSession:
 def _run_graph(graph: onnxruntime.InferenceSession, **inputs: NDArray[Any]) -> list[NDArray[Any]]:
     outputs: list[NDArray[Any]] = graph.run(None, inputs)
     return outputs
+
+
+def _find_ignored_tokens(
+    tokens: Tokens, statements: Sequence[Statement], is_about_residents: NDArray[np.int32]
+) -> NDArray[np.bool_]:
+    """Mark the sentences that are about residents and state no attribute."""
+    sentence_indexes = np.searchsorted(tokens.list_sentence_ends(), np.arange(len(tokens.ids)))
+    is_ignored = np.zeros(sentence_indexes[-1] + 1, np.bool_)
+    is_ignored[sentence_indexes[is_about_residents > 0]] = True
+    # Token 0 is the sentence end that every text starts with.
+    is_ignored[sentence_indexes[[0, *(item.first_token_index for item in statements)]]] = False
+    return is_ignored[sentence_indexes]
 
 
 class OnnxFitScorer:
@@ -98,12 +111,17 @@ class OnnxFitScorer:
         tokens = self.tokenizer.tokenize_description(description)
         statements = self._statement_finder.find_statements(description, tokens)
         facts = encode_facts(listing)
-        vector, stated_signs, is_about_residents = _run_graph(
+        run_graph = partial(
+            _run_graph,
             self._listing_graph,
-            token_ids=np.array(tokens.ids, np.int32),
             facts=facts,
             statement_counts=count_statements(statements),
         )
+        token_ids = np.array(tokens.ids, np.int32)
+        vector, stated_signs, is_about_residents = run_graph(token_ids=token_ids)
+        is_ignored = _find_ignored_tokens(tokens, statements, is_about_residents)
+        if is_ignored.any():
+            vector, stated_signs, _ = run_graph(token_ids=token_ids[~is_ignored])
         confirmed = [item for item in statements if item.sign == stated_signs[item.attribute_index]]
         is_listed = (stated_signs != 0) & (facts == stated_signs)
         spans = dict.fromkeys(np.flatnonzero(is_listed).tolist(), NO_SENTENCE)

@@ -1,7 +1,8 @@
 """The FitScorer protocol and the values that cross it.
 
 A vector holds one signed byte per attribute. In a listing's vector it is the evidence (positive:
-present, negative: contradicted, 0: not mentioned); in a preference vector it is the weight.
+present, negative: contradicted, 0: not mentioned); in a preference vector it is the weight. The
+last DETAIL_COUNT bytes are codes of the details that the text names (training/details.py).
 """
 
 from collections.abc import Collection, Sequence
@@ -14,7 +15,9 @@ from numpy.typing import NDArray
 
 from dormer.fit.attributes import ATTRIBUTES
 
-VECTOR_SIZE = len(ATTRIBUTES)
+ATTRIBUTE_COUNT = len(ATTRIBUTES)
+DETAIL_COUNT = 12
+VECTOR_SIZE = ATTRIBUTE_COUNT + DETAIL_COUNT
 NEUTRAL_VECTOR = bytes(VECTOR_SIZE)
 NEUTRAL_FIT = 0.5
 FULL_EVIDENCE = 100
@@ -98,7 +101,7 @@ def classify_strength(weight: int) -> Strength:
 
 def list_preferences(preference_vector: bytes) -> list[Preference]:
     """Return the attributes that preference_vector weighs, the heaviest first."""
-    weights: list[int] = unpack_vectors(preference_vector)[0].tolist()
+    weights: list[int] = unpack_vectors(preference_vector)[0, :ATTRIBUTE_COUNT].tolist()
     indexes = [index for index, weight in enumerate(weights) if weight]
     preferences = []
     for index in sorted(indexes, key=lambda index: -abs(weights[index])):

@@ -15,7 +15,7 @@ from numpy.typing import NDArray
 
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
 from dormer.fit.phrase_set import PhraseSet
-from dormer.fit.scorer import VECTOR_SIZE
+from dormer.fit.scorer import ATTRIBUTE_COUNT
 from dormer.fit.tokenizer import Tokens
 
 # In a phrase, stands for up to MAX_GAP_LENGTH words.
@@ -213,10 +213,10 @@ def _is_option(before: list[str], after: list[str]) -> bool:
 
 def count_statements(statements: Sequence[Statement]) -> NDArray[np.float32]:
     """Count the distinct statements of each attribute, then those of each opposite."""
-    counts = np.zeros(2 * VECTOR_SIZE, np.float32)
+    counts = np.zeros(2 * ATTRIBUTE_COUNT, np.float32)
     counted: dict[int, list[Statement]] = {}
     for statement in sorted(statements, key=lambda item: -item.weight):
-        index = statement.attribute_index + (VECTOR_SIZE if statement.sign < 0 else 0)
+        index = statement.attribute_index + (ATTRIBUTE_COUNT if statement.sign < 0 else 0)
         others = counted.setdefault(index, [])
         if not any(statement.is_duplicate_of(other) for other in others):
             others.append(statement)

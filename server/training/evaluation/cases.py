@@ -5,10 +5,10 @@ from pathlib import Path
 from typing import Any, NamedTuple
 
 DIRECTORY = Path(__file__).parent
-# Its author never saw the training phrases.
+# Its rows hold their descriptions.
 INDEPENDENT_SPLIT = "independent"
 # The other splits refer to the descriptions in listings.jsonl.
-SPLITS = (INDEPENDENT_SPLIT, "validation", "test", "holdout")
+SPLITS = (INDEPENDENT_SPLIT, "sealed", "tuning", "validation", "test", "holdout")
 GRADES = {"good": 2, "partial": 1, "poor": 0}
 
 

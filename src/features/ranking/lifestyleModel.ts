@@ -6,7 +6,7 @@ import config from '../../../server/dormer/fit/model/tokenizer.json';
 import { createNoteTokenizer } from './tokenizer';
 
 export const MODEL_VERSION = config.modelVersion;
-const VECTOR_SIZE = config.attributeKeys.length;
+const VECTOR_SIZE = config.vectorSize;
 
 export interface NoteScores {
   /** The sign of each attribute that the note asks for (1) or rules out (-1). */
