@@ -24,7 +24,7 @@ from training.vocabulary import load_vocabulary
 logger = logging.getLogger(__name__)
 
 # Descriptions have fewer phrases to learn.
-STEP_SHARES = {Side.NOTE: 1.0, Side.LISTING: 0.5}
+STEP_SHARES = {Side.NOTE: 1.0, Side.LISTING: 0.7}
 
 
 def parse_arguments() -> argparse.Namespace:

@@ -13,7 +13,8 @@ SHARED_VECTORS = json.loads((MODEL_DIRECTORY / "test_vectors.json").read_text(en
 @pytest.mark.parametrize(
     ("split", "min_ndcg", "min_pairwise_accuracy"),
     [
-        ("independent", 0.77, 0.84),
+        ("sealed", 0.77, 0.84),
+        ("independent", 0.80, 0.86),
         ("validation", 0.93, 0.95),
         ("test", 0.91, 0.93),
         ("holdout", 0.88, 0.92),
