@@ -4,13 +4,18 @@ from dormer.core.after_commit import run_after_response
 from dormer.core.database import db
 
 
-def test_a_request_runs_the_callback_only_once_its_response_is_closed(app):
-    calls = []
+def run_request(app, callback, end_transaction):
+    """Return the unclosed response of a request that registers `callback`."""
     with app.test_request_context():
         app.preprocess_request()
-        run_after_response(lambda: calls.append("callback"))
-        db.session.commit()
-        response = app.process_response(Response())
+        run_after_response(callback)
+        end_transaction()
+        return app.process_response(Response())
+
+
+def test_a_request_runs_the_callback_only_once_its_response_is_closed(app):
+    calls = []
+    response = run_request(app, lambda: calls.append("callback"), db.session.commit)
     calls.append("sent")
 
     response.close()
@@ -20,11 +25,7 @@ def test_a_request_runs_the_callback_only_once_its_response_is_closed(app):
 
 def test_a_rollback_discards_the_callback(app):
     calls = []
-    with app.test_request_context():
-        app.preprocess_request()
-        run_after_response(lambda: calls.append("callback"))
-        db.session.rollback()
-        response = app.process_response(Response())
+    response = run_request(app, lambda: calls.append("callback"), db.session.rollback)
 
     response.close()
 
