@@ -55,7 +55,7 @@ export function Sheet({ visible, onClosed, ...props }: SheetProps) {
 
   if (phase !== 'presented') return null;
   return (
-    <ModalWindow onClose={props.onClose}>
+    <ModalWindow isClosing={!visible} onClose={props.onClose}>
       <SheetPanel visible={visible} {...props} />
     </ModalWindow>
   );

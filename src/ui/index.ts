@@ -20,7 +20,7 @@ export { ModalWindow } from './ModalWindow';
 export { MoneyField } from './MoneyField';
 export { Notice } from './Notice';
 export { OfflineBanner } from './OfflineBanner';
-export { OverlayHost } from './OverlayHost';
+export { DialogHost, ToastHost } from './overlayHosts';
 export { confirmAction, showErrorToast, showToast } from './overlayStore';
 export { PagedList } from './PagedList';
 export { Photo } from './Photo';

@@ -22,8 +22,9 @@ export interface ConfirmationOptions {
 interface OverlayState {
   toast: ToastOptions | null;
   confirmation: (ConfirmationOptions & { resolve: (isConfirmed: boolean) => void }) | null;
-  /** The mounted OverlayHosts, outermost first. */
-  hostIds: string[];
+  /** The mounted hosts of each kind, outermost first. */
+  toastHostIds: string[];
+  dialogHostIds: string[];
   /** The heights of the bars at the bottom of the screen, by the id of their component. */
   bottomBarHeights: Record<string, number>;
 }
@@ -31,7 +32,8 @@ interface OverlayState {
 export const useOverlayStore = create<OverlayState>(() => ({
   toast: null,
   confirmation: null,
-  hostIds: [],
+  toastHostIds: [],
+  dialogHostIds: [],
   bottomBarHeights: {},
 }));
 

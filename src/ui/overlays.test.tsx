@@ -104,6 +104,20 @@ test('a toast shown while a full-screen window is open is drawn in that window',
   expect(within(screen.UNSAFE_getByType(Modal)).getByText('Saved')).toBeOnTheScreen();
 });
 
+test('a toast shown as a sheet closes stays mounted after the sheet is gone', async () => {
+  const onClosed = jest.fn();
+  renderInApp(<OpenSheet onClosed={onClosed} />);
+  act(() => {
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    showToast({ message: 'Sent' });
+  });
+  const toast = screen.getByText('Sent');
+
+  await waitFor(() => expect(onClosed).toHaveBeenCalled());
+
+  expect(toast).toBeOnTheScreen();
+});
+
 test('a toast’s action runs and dismisses the toast', async () => {
   const onPress = jest.fn();
   renderInApp();

@@ -9,7 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { i18n } from '@/i18n';
 import { palettes, ThemeScope } from '@/theme';
 import { useAppliedColorScheme } from '@/theme/appearance';
-import { OverlayHost } from '@/ui';
+import { DialogHost, ToastHost } from '@/ui';
 
 const navigatorThemes = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palettes.light.page } },
@@ -30,8 +30,9 @@ export function AppProviders({ children }: PropsWithChildren) {
           <ThemeProvider value={navigatorThemes[scheme]}>
             <ThemeScope scheme={scheme}>
               <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-              {/* First, so that it registers as the outermost host. */}
-              <OverlayHost />
+              {/* First, so that they register as the outermost hosts. */}
+              <ToastHost />
+              <DialogHost />
               {children}
             </ThemeScope>
           </ThemeProvider>

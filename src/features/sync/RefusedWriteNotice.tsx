@@ -13,7 +13,7 @@ export function RefusedWriteNotice() {
   const writes = useRefusedWrites();
   // iOS cannot present a second modal from the root, so this one waits for the other to close.
   const isModalOpen = useOverlayStore(
-    ({ hostIds, confirmation }) => hostIds.length > 1 || confirmation !== null,
+    ({ dialogHostIds, confirmation }) => dialogHostIds.length > 1 || confirmation !== null,
   );
   const [step, setStep] = useState<'closed' | 'open' | 'closing'>('closed');
   const shouldOpen = step === 'closed' && writes.length > 0 && !isModalOpen;
