@@ -39,7 +39,7 @@ def write_shared_vectors(model_directory: Path) -> None:
             "tokenIds": scorer.tokenizer.tokenize_note(note).ids,
             "fits": scorer.score_listings(
                 scorer.encode_note(note).vector, b"".join(listing_vectors)
-            ).tolist(),
+            ).values.tolist(),
         }
         for note in notes
     ]

@@ -6,12 +6,12 @@ from concurrent.futures import Executor, Future
 from typing import TypeVar
 
 import numpy as np
-from numpy.typing import NDArray
 
 from dormer.fit.scorer import (
     NEUTRAL_FIT,
     NEUTRAL_VECTOR,
     VECTOR_SIZE,
+    Fits,
     FitScorer,
     ListingEncoding,
     ListingInput,
@@ -64,15 +64,13 @@ class FallbackFitScorer:
         future = self._executor.submit(self._scorer.encode_note, note, removed_keys)
         return self._await_result(future, neutral)
 
-    def score_listings(
-        self, preference_vector: bytes, listing_vectors: bytes
-    ) -> NDArray[np.float32]:
+    def score_listings(self, preference_vector: bytes, listing_vectors: bytes) -> Fits:
         future = self._executor.submit(
             self._scorer.score_listings, preference_vector, listing_vectors
         )
         return self._await_result(future, _build_neutral_fits(listing_vectors))
 
-    def score_pairs(self, preference_vectors: bytes, listing_vectors: bytes) -> NDArray[np.float32]:
+    def score_pairs(self, preference_vectors: bytes, listing_vectors: bytes) -> Fits:
         future = self._executor.submit(
             self._scorer.score_pairs, preference_vectors, listing_vectors
         )
@@ -87,8 +85,9 @@ class FallbackFitScorer:
             return fallback
 
 
-def _build_neutral_fits(listing_vectors: bytes) -> NDArray[np.float32]:
-    return np.full(len(listing_vectors) // VECTOR_SIZE, NEUTRAL_FIT, np.float32)
+def _build_neutral_fits(listing_vectors: bytes) -> Fits:
+    values = np.full(len(listing_vectors) // VECTOR_SIZE, NEUTRAL_FIT, np.float32)
+    return Fits(values, is_fallback=True)
 
 
 def _split_sequence(items: Sequence[Item], size: int) -> list[Sequence[Item]]:

@@ -14,6 +14,7 @@ from dormer.fit.attributes import ATTRIBUTES
 from dormer.fit.facts import encode_facts
 from dormer.fit.quotes import select_spans
 from dormer.fit.scorer import (
+    Fits,
     ListingEncoding,
     ListingInput,
     NoteEncoding,
@@ -84,27 +85,23 @@ class OnnxFitScorer:
         )
         return NoteEncoding(vector.tobytes(), bool(has_ignored_text.item()), self.model_version)
 
-    def score_listings(
-        self, preference_vector: bytes, listing_vectors: bytes
-    ) -> NDArray[np.float32]:
+    def score_listings(self, preference_vector: bytes, listing_vectors: bytes) -> Fits:
         return self._score_groups(preference_vector, unpack_vectors(listing_vectors)[np.newaxis])
 
-    def score_pairs(self, preference_vectors: bytes, listing_vectors: bytes) -> NDArray[np.float32]:
+    def score_pairs(self, preference_vectors: bytes, listing_vectors: bytes) -> Fits:
         groups = unpack_vectors(listing_vectors)[:, np.newaxis]
         return self._score_groups(preference_vectors, groups)
 
-    def _score_groups(
-        self, preference_vectors: bytes, listing_groups: NDArray[np.int8]
-    ) -> NDArray[np.float32]:
+    def _score_groups(self, preference_vectors: bytes, listing_groups: NDArray[np.int8]) -> Fits:
         """Score preference vector i with every listing vector in listing_groups[i]."""
         if listing_groups.size == 0:
-            return np.empty(0, np.float32)
+            return Fits(np.empty(0, np.float32))
         (fits,) = _run_graph(
             self._fit_graph,
             preference_vectors=unpack_vectors(preference_vectors),
             listing_vectors=listing_groups,
         )
-        return fits.ravel()
+        return Fits(fits.ravel())
 
     def _encode_listing(self, listing: ListingInput) -> ListingEncoding:
         description = listing.description[:MAX_DESCRIPTION_LENGTH]

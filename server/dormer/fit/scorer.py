@@ -69,6 +69,13 @@ class NoteEncoding:
         return list_preferences(self.vector)
 
 
+@dataclass(frozen=True)
+class Fits:
+    values: NDArray[np.float32]
+    # True if the model failed, so that every value is NEUTRAL_FIT.
+    is_fallback: bool = False
+
+
 class FitScorer(Protocol):
     @property
     def model_version(self) -> str:
@@ -79,12 +86,10 @@ class FitScorer(Protocol):
     def encode_note(self, note: str, removed_keys: Collection[str] = ()) -> NoteEncoding:
         """Encode note, giving no weight to the attributes in removed_keys."""
 
-    def score_listings(
-        self, preference_vector: bytes, listing_vectors: bytes
-    ) -> NDArray[np.float32]:
+    def score_listings(self, preference_vector: bytes, listing_vectors: bytes) -> Fits:
         """Return the fit (0-1) of each of the concatenated listing_vectors."""
 
-    def score_pairs(self, preference_vectors: bytes, listing_vectors: bytes) -> NDArray[np.float32]:
+    def score_pairs(self, preference_vectors: bytes, listing_vectors: bytes) -> Fits:
         """Return the fit (0-1) of row i of preference_vectors with row i of listing_vectors."""
 
 

@@ -8,7 +8,7 @@ def score_text_pair(scorer: FitScorer, note: str, description: str) -> tuple[flo
     """Return the fit and the reason of a listing that has only a description."""
     note_encoding = scorer.encode_note(note)
     (listing,) = scorer.encode_listings([ListingInput(description)])
-    fit = float(scorer.score_listings(note_encoding.vector, listing.vector)[0])
+    fit = float(scorer.score_listings(note_encoding.vector, listing.vector).values[0])
     explanation = explain_fit(
         note_encoding.preferences, fit, listing.vector, listing.spans, description
     )

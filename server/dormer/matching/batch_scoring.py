@@ -15,7 +15,7 @@ from dormer.listings.models import Property
 from dormer.matching.candidates import ScoreParts, coalesce_vector, get_current_vector
 from dormer.matching.filters import IS_MATCHABLE, SET_PASSES_FILTERS
 from dormer.matching.learning import TRAIT_COUNT, build_trait_matrix, compute_learned_weights
-from dormer.matching.match_store import MatchRow
+from dormer.matching.match_store import MatchRow, add_rematch_requests
 from dormer.matching.models import MatchState
 from dormer.matching.packed_columns import BINARY_RESULTS
 from dormer.matching.score import MIN_MATCH_SCORE, compute_must_have_shares
@@ -93,7 +93,10 @@ _select_listings = select(
 
 
 def list_qualifying_pairs(property_ids: Collection[UUID]) -> list[QualifyingPair]:
-    """Return the pairs that score 60 or more and do not rank below their set's cutoff."""
+    """Return the pairs that score 60 or more and do not rank below their set's cutoff.
+
+    If the model fails, the fits are neutral and a rematch of each set is requested.
+    """
     connection = db.session.connection()
     parameters = {"ids": list(property_ids)}
     pairs = connection.execute(_select_pairs, parameters, execution_options=BINARY_RESULTS).all()
@@ -102,6 +105,8 @@ def list_qualifying_pairs(property_ids: Collection[UUID]) -> list[QualifyingPair
     listings_by_id = {row.id: row for row in connection.execute(_select_listings, parameters)}
     listings = [listings_by_id[pair.property_id] for pair in pairs]
     parts = _score_pairs(pairs, listings)
+    if parts.is_fit_fallback:
+        add_rematch_requests({pair.set_id for pair in pairs})
 
     qualifying_pairs = []
     for index in np.flatnonzero(parts.scores >= MIN_MATCH_SCORE).tolist():
@@ -140,4 +145,4 @@ def _score_pairs(
         [pair.learned_intercept for pair in pairs],
     )
     shares = compute_must_have_shares(feature_masks, [pair.must_have_mask for pair in pairs])
-    return ScoreParts(shares, fits.astype(np.float64), learned_weights)
+    return ScoreParts(shares, fits.values.astype(np.float64), learned_weights, fits.is_fallback)

@@ -21,7 +21,7 @@ from sqlalchemy import (
 )
 
 from dormer.core.services import get_services
-from dormer.fit.scorer import NEUTRAL_FIT, NEUTRAL_VECTOR, VECTOR_SIZE
+from dormer.fit.scorer import NEUTRAL_FIT, NEUTRAL_VECTOR, VECTOR_SIZE, Fits
 from dormer.listings.models import Property
 from dormer.matching import packed_columns
 from dormer.matching.learning import (
@@ -63,6 +63,7 @@ class ScoreParts:
     must_have_shares: NDArray[np.float64]
     fits: NDArray[np.float64]
     learned_weights: NDArray[np.float64]
+    is_fit_fallback: bool
 
     @cached_property
     def scores(self) -> NDArray[np.int64]:
@@ -116,11 +117,13 @@ def unpack_scoring_inputs(values: Sequence[bytes]) -> ScoringInputs:
 
 def select_candidates(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
     """Return a statement for load_candidates."""
-    return select(
+    statement = select(
         packed_columns.pack_column(func.uuid_send(Property.id)),
         packed_columns.pack_column(func.timestamptz_send(Property.listed_at)),
         *pack_scoring_inputs(SCORING_COLUMNS),
-    ).where(*conditions)
+    )
+    # The index is in ZIP order, so PostgreSQL reuses one small buffer and sends as it reads.
+    return statement.where(*conditions).group_by(Property.zip)
 
 
 def load_candidates(
@@ -145,9 +148,9 @@ def score_candidates(
     inputs: ScoringInputs, must_have_mask: int, preference_vector: bytes, state: MatchState | None
 ) -> ScoreParts:
     """`state` supplies what the set has learned."""
-    fits = np.full(len(inputs.prices), NEUTRAL_FIT)
+    fits = Fits(np.full(len(inputs.prices), NEUTRAL_FIT, np.float32))
     if inputs.vectors:
-        fits[:] = get_services().fit_scorer.score_listings(preference_vector, inputs.vectors)
+        fits = get_services().fit_scorer.score_listings(preference_vector, inputs.vectors)
     learned_weights = np.full(len(inputs.prices), NEUTRAL_LEARNED_WEIGHT)
     if state and state.learned_coefficients:
         coefficients = np.frombuffer(state.learned_coefficients, np.float32)
@@ -155,7 +158,7 @@ def score_candidates(
             inputs.traits, coefficients, state.learned_intercept
         )
     shares = compute_must_have_shares(inputs.feature_masks, must_have_mask)
-    return ScoreParts(shares, fits, learned_weights)
+    return ScoreParts(shares, fits.values.astype(np.float64), learned_weights, fits.is_fallback)
 
 
 def rank_candidates(

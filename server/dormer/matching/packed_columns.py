@@ -48,10 +48,12 @@ def pack_column(binary_value: SQLColumnExpression[Any]) -> Function[bytes]:
 def fetch_packed_columns(
     statement: Select[*tuple[Any, ...]], parameters: Mapping[str, object]
 ) -> list[bytes]:
+    """Return each column's values, concatenated over the statement's groups."""
     result = db.session.connection().execute(
         statement, parameters, execution_options=BINARY_RESULTS
     )
-    return [value or b"" for value in result.one()]
+    column_count, rows = len(result.keys()), result.all()
+    return [b"".join(row[index] or b"" for row in rows) for index in range(column_count)]
 
 
 def unpack_integers(packed: bytes, byte_count: int) -> NDArray[np.int64]:

@@ -9,6 +9,7 @@ from sqlalchemy import bindparam, delete, func, select
 
 from dormer.core.database import db
 from dormer.core.services import get_now, get_services
+from dormer.fit.fallback import FALLBACK_MODEL_VERSION
 from dormer.listings.models import ListingChange, Property
 from dormer.matching.alerts import queue_alerts
 from dormer.matching.candidates import (
@@ -74,10 +75,11 @@ def match_saved_set(preference_set: PreferenceSet) -> int:
     """Match a set that its buyer has just saved, and return the match count. Sends no alert."""
     state = _lock_state(preference_set.id)
     _encode_note(preference_set, state)
+    rows = _rematch_set(preference_set, state)
     if state.fit_model_version != get_services().fit_scorer.model_version:
         # The model failed, so the set scores as neutral until one more try in the background.
         add_rematch_requests([preference_set.id])
-    return len(_rematch_set(preference_set, state))
+    return len(rows)
 
 
 def refresh_matches(set_id: UUID) -> None:
@@ -161,6 +163,9 @@ def _rematch_set(preference_set: PreferenceSet, state: MatchState) -> list[Match
     parts = score_candidates(
         candidates, preference_set.must_have_mask, state.preference_vector, state
     )
+    if parts.is_fit_fallback:
+        # As after a failed encoding, the nightly job then finds the set.
+        state.fit_model_version = FALLBACK_MODEL_VERSION
     indexes = rank_candidates(candidates, parts.scores, MAX_MATCH_COUNT)
     indexes = indexes[parts.scores[indexes] >= MIN_MATCH_SCORE]
     rows = [

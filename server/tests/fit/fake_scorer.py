@@ -9,6 +9,7 @@ from dormer.fit.scorer import (
     FULL_EVIDENCE,
     NORMAL_WEIGHT,
     VECTOR_SIZE,
+    Fits,
     ListingEncoding,
     NoteEncoding,
     unpack_vectors,
@@ -49,7 +50,7 @@ class FakeFitScorer:
     def score_pairs(self, preference_vectors, listing_vectors):
         weights = unpack_vectors(preference_vectors).astype(np.float32)
         agreement = (weights * unpack_vectors(listing_vectors)).sum(axis=1) / FULL_EVIDENCE
-        return 0.5 + 0.5 * agreement / np.maximum(np.abs(weights).sum(axis=1), NORMAL_WEIGHT)
+        return Fits(0.5 + 0.5 * agreement / np.maximum(np.abs(weights).sum(axis=1), NORMAL_WEIGHT))
 
     def _encode_description(self, description):
         vector = np.zeros(VECTOR_SIZE, np.int8)

@@ -14,7 +14,7 @@ def get_evidence(scorer, description, key, **facts):
 
 def compute_fit(scorer, note, description, **facts):
     (encoding,) = scorer.encode_listings([ListingInput(description, **facts)])
-    return float(scorer.score_listings(scorer.encode_note(note).vector, encoding.vector)[0])
+    return float(scorer.score_listings(scorer.encode_note(note).vector, encoding.vector).values[0])
 
 
 def build_explanation(scorer, note, description, **facts):

@@ -34,7 +34,7 @@ def test_an_error_gives_every_pair_a_neutral_fit(executor):
 
     fits = scorer.score_pairs(NEUTRAL_VECTOR * 2, NEUTRAL_VECTOR * 2)
 
-    assert fits.tolist() == [NEUTRAL_FIT] * 2
+    assert fits.values.tolist() == [NEUTRAL_FIT] * 2
 
 
 def test_a_failed_encoding_is_marked_as_outdated(executor):

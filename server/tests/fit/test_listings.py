@@ -87,11 +87,11 @@ def test_a_description_that_says_nothing_is_neutral(scorer):
 def test_an_unencoded_listing_is_neutral(scorer):
     preference_vector = scorer.encode_note("a fireplace").vector
 
-    assert scorer.score_listings(preference_vector, NEUTRAL_VECTOR).tolist() == [NEUTRAL_FIT]
+    assert scorer.score_listings(preference_vector, NEUTRAL_VECTOR).values.tolist() == [NEUTRAL_FIT]
 
 
 def test_scoring_no_listings_gives_no_fits(scorer):
-    assert scorer.score_listings(NEUTRAL_VECTOR, b"").size == 0
+    assert scorer.score_listings(NEUTRAL_VECTOR, b"").values.size == 0
 
 
 def test_pairs_score_as_they_do_one_by_one(scorer):
@@ -101,4 +101,4 @@ def test_pairs_score_as_they_do_one_by_one(scorer):
 
     fits = scorer.score_pairs(b"".join(preference_vectors), b"".join(e.vector for e in encodings))
 
-    np.testing.assert_array_equal(fits, [compute_fit(scorer, *pair) for pair in pairs])
+    np.testing.assert_array_equal(fits.values, [compute_fit(scorer, *pair) for pair in pairs])

@@ -52,7 +52,9 @@ def test_fits_match_the_vectors_shared_with_the_app(scorer):
     listing_vectors = b"".join(map(b64decode, SHARED_VECTORS["listingVectors"]))
 
     fits = [
-        scorer.score_listings(scorer.encode_note(case["note"]).vector, listing_vectors).tolist()
+        scorer.score_listings(
+            scorer.encode_note(case["note"]).vector, listing_vectors
+        ).values.tolist()
         for case in cases
     ]
 

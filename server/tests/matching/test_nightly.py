@@ -12,6 +12,11 @@ from tests.listings.factories import PropertyFactory
 from tests.matching.helpers import load_stored_scores, release_home, run_task
 
 
+class ScoringFailureFitScorer(FakeFitScorer):
+    def score_pairs(self, preference_vectors, listing_vectors):
+        raise RuntimeError("model failure")
+
+
 class NewerFitScorer(FakeFitScorer):
     model_version = "newer"
 
@@ -68,10 +73,26 @@ def test_sets_are_split_into_chunks(create_set, replace_services, monkeypatch):
     assert [len(chunk) for chunk in nightly.list_nightly_chunks()] == [2, 1]
 
 
-def test_set_saved_while_the_model_failed_is_scored_once_it_works(create_set, replace_services):
+@pytest.mark.parametrize("failing_scorer", [FailingFitScorer(), ScoringFailureFitScorer()])
+def test_set_saved_while_the_model_failed_is_scored_once_it_works(
+    create_set, replace_services, failing_scorer
+):
     home = PropertyFactory(description="A private pool.")
-    replace_services(fit_scorer=FallbackFitScorer(FailingFitScorer(), ThreadPoolExecutor(1)))
+    replace_services(fit_scorer=FallbackFitScorer(failing_scorer, ThreadPoolExecutor(1)))
     preference_set = create_set(lifestyle="private pool")
+    replace_services(fit_scorer=FakeFitScorer())
+
+    run_task(rematch_requested_sets)
+
+    assert load_stored_scores(preference_set) == {home.id: 93}
+
+
+def test_listing_matched_while_the_model_failed_is_scored_once_it_works(
+    create_set, replace_services
+):
+    preference_set = create_set(lifestyle="private pool")
+    replace_services(fit_scorer=FallbackFitScorer(ScoringFailureFitScorer(), ThreadPoolExecutor(1)))
+    home = release_home(description="A private pool.")
     replace_services(fit_scorer=FakeFitScorer())
 
     run_task(rematch_requested_sets)
