@@ -7,7 +7,8 @@ from uuid import UUID
 
 import numpy as np
 from numpy.typing import NDArray
-from sqlalchemy import Select, any_, bindparam, select
+from sqlalchemy import BigInteger, Select, any_, bindparam, cast, func, select
+from sqlalchemy.dialects.postgresql import BIT
 
 from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
@@ -40,11 +41,16 @@ MAX_PRICE_RAISE_SHARE = 0.1
 # A price suggestion is the smallest raise that admits this many homes, or all within reach.
 TARGET_ADDITIONAL_COUNT = 5
 
-_select_unlisted = select_candidates(
+_missed_mask = bindparam("must_have_mask", type_=BigInteger).bitwise_and(
+    Property.feature_mask.bitwise_not()
+)
+_select_near_misses = select_candidates(
     IS_CANDIDATE,
+    func.bit_count(cast(_missed_mask, BIT(64))) == 1,
     Property.id.not_in(select(Triage.property_id).where(Triage.buyer_id == bindparam("buyer_id"))),
     Property.id.not_in(select(Match.property_id).where(Match.set_id == bindparam("set_id"))),
 )
+_select_all = select_candidates(IS_CANDIDATE, IS_NOT_DISMISSED)
 _select_pricier = select_candidates(
     IS_CANDIDATE, IS_NOT_DISMISSED, Property.price > bindparam("old_limit")
 )
@@ -65,6 +71,7 @@ class DiscoveryFinder:
         self._parameters = bind_criteria(preference_set) | {
             "buyer_id": preference_set.buyer_id,
             "set_id": preference_set.id,
+            "must_have_mask": preference_set.must_have_mask,
         }
 
     def find_discoveries(self) -> Discoveries:
@@ -75,11 +82,10 @@ class DiscoveryFinder:
         if has_room:
             suggestions += self._suggest_wider_limits()
         if self._set.must_have_mask:
-            candidates, parts = self._score_homes(_select_unlisted, {})
-            near_misses = self._list_near_misses(candidates, parts)
+            near_misses = self._list_near_misses()
             if has_room:
-                suggestions += self._suggest_fewer_must_haves(candidates, parts)
-        useful_suggestions = [item for item in suggestions if item.additional_count]
+                suggestions += self._suggest_fewer_must_haves()
+        useful_suggestions = [item for item in suggestions if item.additional_count > 0]
         return Discoveries(
             worth_a_look=near_misses, suggestions=useful_suggestions[:MAX_SUGGESTION_COUNT]
         )
@@ -91,11 +97,10 @@ class DiscoveryFinder:
         homes = load_candidates(statement, {**self._parameters, **parameters}, vector)
         return homes, score_candidates(homes, self._set.must_have_mask, vector, self._state)
 
-    def _list_near_misses(self, candidates: Candidates, parts: ScoreParts) -> list[MatchItem]:
-        is_near_miss = np.bitwise_count(self._set.must_have_mask & ~candidates.feature_masks) == 1
-        scores = np.where(is_near_miss, parts.scores, -1)
-        indexes = rank_candidates(candidates, scores, WORTH_A_LOOK_COUNT)
-        homes = list_scored_homes(candidates, parts, indexes[is_near_miss[indexes]])
+    def _list_near_misses(self) -> list[MatchItem]:
+        candidates, parts = self._score_homes(_select_near_misses, {})
+        indexes = rank_candidates(candidates, parts.scores, WORTH_A_LOOK_COUNT)
+        homes = list_scored_homes(candidates, parts, indexes)
         parameters = {"buyer_id": self._set.buyer_id, "ids": [home.property_id for home in homes]}
         rows = {row.id: row for row in db.session.connection().execute(_select_homes, parameters)}
         return [self._explainer.build_item(rows[home.property_id], home) for home in homes]
@@ -128,16 +133,16 @@ class DiscoveryFinder:
             count = int((prices <= new_max).sum())
             yield Suggestion(field="priceMax", price_max=new_max, additional_count=count)
 
-    def _suggest_fewer_must_haves(
-        self, candidates: Candidates, parts: ScoreParts
-    ) -> Iterator[Suggestion]:
-        """Suggest the one removal that admits the most homes."""
+    def _suggest_fewer_must_haves(self) -> Iterator[Suggestion]:
+        """Suggest the removal with the best net gain: one that matches have can push them out."""
+        candidates, parts = self._score_homes(_select_all, {})
+        match_count = int((parts.scores >= MIN_MATCH_SCORE).sum())
         counts = {}
         for feature in self._set.must_haves:
             mask = self._set.must_have_mask & ~FEATURE_BITS[feature]
             shares = compute_must_have_shares(candidates.feature_masks, mask)
             scores = compute_scores(shares, parts.fits, parts.learned_weights)
-            counts[feature] = int((scores >= MIN_MATCH_SCORE).sum())
+            counts[feature] = int((scores >= MIN_MATCH_SCORE).sum()) - match_count
         feature = max(counts, key=counts.__getitem__)
         yield Suggestion(
             field="mustHaves", removed_must_have=feature, additional_count=counts[feature]

@@ -89,6 +89,17 @@ def test_must_have_whose_removal_adds_the_most_homes_is_suggested(get_discoverie
     ]
 
 
+def test_removal_that_would_lose_more_matches_than_it_adds_is_not_suggested(get_discoveries):
+    create_homes(3, features=[Feature.GARAGE, Feature.POOL])
+    create_homes(3, features=[Feature.GARAGE, Feature.YARD])
+    create_homes(3, features=[Feature.POOL, Feature.YARD])
+    PropertyFactory(features=[Feature.GARAGE, Feature.YARD], description="No porch.")
+
+    discoveries = get_discoveries(must_haves=[*MUST_HAVES, Feature.YARD], lifestyle="porch")
+
+    assert discoveries["suggestions"] == []
+
+
 def test_full_list_gets_no_suggestions(get_discoveries):
     create_homes(100)
     PropertyFactory(price=455_000)
