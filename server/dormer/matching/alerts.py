@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import DateTime, Row, any_, bindparam, func, select, update
+from sqlalchemy import DateTime, Row, any_, bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from dormer.core.bulk_rows import ID_ARRAY, bind_rows, configure_batch_planning
@@ -57,6 +57,7 @@ _claim_alerts = (
 _select_alerted_homes = (
     select_visible_matches(
         Match.set_id,
+        Match.property_id,
         PreferenceSet.buyer_id,
         PreferenceSet.name,
         Property.address,
@@ -70,6 +71,9 @@ _select_alerted_homes = (
         PreferenceSet.alerts_on,
     )
     .order_by(Match.score.desc())
+)
+_delete_alerts = delete(MatchAlert).where(
+    MatchAlert.set_id == MATCH_KEYS.c.set_id, MatchAlert.property_id == MATCH_KEYS.c.property_id
 )
 _set_last_alert_time = (
     update(MatchState).where(MatchState.set_id == any_(ID_ARRAY)).values(last_alert_at=_now)
@@ -96,8 +100,13 @@ def send_due_alerts(*, is_import_matched: bool) -> None:
     if not keys:
         return
     homes_by_set: dict[UUID, list[Row[*tuple[Any, ...]]]] = defaultdict(list)
+    dropped_keys = {MatchKey(*key) for key in keys}
     for home in connection.execute(_select_alerted_homes, bind_rows(keys)):
         homes_by_set[home.set_id].append(home)
+        dropped_keys.remove(MatchKey(home.set_id, home.property_id))
+    if dropped_keys:
+        # These were never announced, so they may alert if they match again.
+        connection.execute(_delete_alerts, bind_rows(list(dropped_keys)))
     connection.execute(_set_last_alert_time, {"ids": list(homes_by_set), "now": now})
     create_notifications([_build_notification(homes) for homes in homes_by_set.values()])
 

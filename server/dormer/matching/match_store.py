@@ -6,7 +6,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import all_, any_, bindparam, delete, func, select, tuple_
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 
 from dormer.core.bulk_rows import ID_ARRAY, bind_rows, declare_row_source
 from dormer.core.database import db
@@ -39,16 +39,23 @@ MATCH_KEYS = declare_row_source(Match.set_id, Match.property_id)
 _match_rows = declare_row_source(*(getattr(Match, name) for name in MatchRow._fields))
 _insert = insert(Match).from_select(MatchRow._fields, select(_match_rows))
 _value_names = [name for name in MatchRow._fields if name not in MatchKey._fields]
-_upsert = _insert.on_conflict_do_update(
-    index_elements=MatchKey._fields,
-    set_={name: _insert.excluded[name] for name in _value_names},
-    where=tuple_(*(getattr(Match, name) for name in _value_names))
-    != tuple_(*(_insert.excluded[name] for name in _value_names)),
-)
+
+
+def _build_upsert(updated_names: Sequence[str]) -> Insert:
+    return _insert.on_conflict_do_update(
+        index_elements=MatchKey._fields,
+        set_={name: _insert.excluded[name] for name in updated_names},
+        where=tuple_(*(getattr(Match, name) for name in updated_names))
+        != tuple_(*(_insert.excluded[name] for name in updated_names)),
+    )
+
+
+# A stored match keeps its label, which only a rematch can judge against the whole list.
+_upsert = _build_upsert([name for name in _value_names if name != "is_lifted"])
 _delete_others = delete(Match).where(
     Match.set_id == bindparam("own_set_id"), Match.property_id != all_(ID_ARRAY)
 )
-_replace = _upsert.add_cte(_delete_others.cte())
+_replace = _build_upsert(_value_names).add_cte(_delete_others.cte())
 
 
 def replace_matches(set_id: UUID, rows: Sequence[MatchRow]) -> None:

@@ -63,7 +63,7 @@ class MatchAlert(Base):
 
     set_id: Mapped[UUID] = _declare_key_column("match_states.set_id")
     property_id: Mapped[UUID] = mapped_column(primary_key=True)
-    # Null once the alert is sent or dropped.
+    # Null once the alert is sent.
     due_at: Mapped[datetime | None]
 
 

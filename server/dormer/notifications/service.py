@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, insert, select, update
+from sqlalchemy import delete, func, insert, select, update
 
 from dormer.core.database import db
 from dormer.core.events import emit_after_commit
@@ -64,6 +64,16 @@ def create_notifications(notifications: Sequence[NewNotification]) -> None:
         emit_after_commit(payload.user_id, "notification.new", payload)
     if any(notification.send_push for notification in notifications):
         enqueue_after_commit(send_due_pushes)
+
+
+def delete_notifications(user_id: UUID, kind: NotificationKind, ref_id: UUID) -> None:
+    db.session.execute(
+        delete(Notification).where(
+            Notification.user_id == user_id,
+            Notification.kind == kind,
+            Notification.ref_id == str(ref_id),
+        )
+    )
 
 
 def list_notifications(user_id: UUID, query: PageQuery) -> NotificationPage:

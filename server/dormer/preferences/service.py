@@ -13,6 +13,8 @@ from dormer.matching.filters import get_circle
 from dormer.matching.match_lists import count_matches
 from dormer.matching.match_store import lock_match_states
 from dormer.matching.rematch import match_saved_set
+from dormer.notifications.models import NotificationKind
+from dormer.notifications.service import delete_notifications
 from dormer.preferences.changes import record_change
 from dormer.preferences.lookup import get_preference_set
 from dormer.preferences.models import PreferenceSet
@@ -80,6 +82,7 @@ def delete_preference_set(buyer: User, set_id: UUID) -> None:
     # A batch locks the state before the agent link, and so must this, or the two can deadlock.
     lock_match_states([set_id])
     record_change(buyer, set_id, PreferenceValues.model_validate(preference_set), None)
+    delete_notifications(buyer.id, NotificationKind.NEW_MATCH, set_id)
     db.session.delete(preference_set)
 
 

@@ -143,6 +143,28 @@ def test_held_match_that_was_sold_meanwhile_is_not_announced(create_set, clock):
     assert len(list_notifications()) == 1
 
 
+def test_held_match_that_was_never_announced_alerts_when_it_returns(create_set, clock):
+    create_set()
+    release_home()
+    home = release_home()
+    change_home(home, status=PropertyStatus.PENDING)
+    clock.advance(hours=1)
+    run_task(send_held_alerts)
+
+    change_home(home, status=PropertyStatus.ACTIVE)
+
+    assert len(list_notifications()) == 2
+
+
+def test_deleting_a_set_removes_only_its_alerts_from_the_inbox(buyer_client, create_set):
+    deleted_set, kept_set = create_set(), create_set()
+    release_home()
+
+    buyer_client.delete(f"/preference-sets/{deleted_set.id}")
+
+    assert [item.ref_id for item in list_notifications()] == [str(kept_set.id)]
+
+
 def test_background_rematch_that_overtakes_the_batch_does_not_swallow_the_alert(
     buyer_client, create_set
 ):

@@ -6,11 +6,12 @@ from hypothesis import strategies as st
 from benchmarks.simulated_buyers import measure_mean_precision
 from dormer.core.database import db
 from dormer.listings.enums import Feature
+from dormer.listings.models import Property
 from dormer.matching.enums import InteractionKind
 from dormer.matching.interactions import record_interaction
 from dormer.matching.learning import build_trait_matrix, compute_learned_weights, fit_learned_model
 from tests.listings.factories import PropertyFactory
-from tests.matching.helpers import create_homes, load_stored_scores
+from tests.matching.helpers import change_home, create_homes, load_stored_scores
 from tests.preferences.factories import PreferenceSetFactory
 
 rated_homes = st.lists(
@@ -65,6 +66,19 @@ def test_only_the_unseen_home_that_learning_lifted_is_labelled(porch_set, get_ma
     (match,) = [match for match in get_matches(porch_set) if match["explanation"]["liftedBy"]]
 
     assert (match["triageState"], match["reasons"]) == (None, ["Has a porch, like homes you save"])
+
+
+def test_lifted_home_keeps_its_label_after_a_price_cut(porch_set, get_matches):
+    def list_lifted_ids():
+        matches = get_matches(porch_set)
+        return [match["property"]["id"] for match in matches if match["explanation"]["liftedBy"]]
+
+    (lifted_id,) = list_lifted_ids()
+    home = db.session.get(Property, lifted_id)
+
+    change_home(home, price=home.price - 1000)
+
+    assert list_lifted_ids() == [lifted_id]
 
 
 def test_buyer_sees_the_tendency(buyer_client, porch_set):
