@@ -22,10 +22,11 @@ function NearMissTile({ match, setId }: { match: Schemas['MatchItem']; setId: st
 export function Discoveries({ set }: { set: PreferenceSet }) {
   const { t } = useLingui();
   const { worthALook = [], suggestions = [] } = useDiscoveriesQuery(set.id).data ?? {};
+  const nearMisses = worthALook.filter((match) => match.triageState !== 'dismissed');
 
   return (
     <View>
-      {worthALook.length > 0 && (
+      {nearMisses.length > 0 && (
         <Section
           title={t`Worth a look`}
           subtitle={t`Each misses just one of your must-haves`}
@@ -37,7 +38,7 @@ export function Discoveries({ set }: { set: PreferenceSet }) {
             className="-mx-4"
             contentContainerClassName="gap-3 px-4 pb-2"
           >
-            {worthALook.map((match) => (
+            {nearMisses.map((match) => (
               <NearMissTile key={match.property.id} match={match} setId={set.id} />
             ))}
           </ScrollView>

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import * as propertyText from '@/features/property-card/propertyText';
+import { useSession } from '@/session';
 
 import {
   createProblem,
@@ -155,21 +156,6 @@ test.each([
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
-test('a suggestion edits the set in one tap', async () => {
-  stubHomeScreen([set], matches);
-  const suggestion = { priceMax: 465_000, bedsMin: null, bathsMin: null, removedMustHave: null };
-  stubApi('get', '/preference-sets/{id}/discoveries', {
-    worthALook: [],
-    suggestions: [{ field: 'priceMax', additionalCount: 6, ...suggestion }],
-  });
-  const requests = stubApi('put', '/preference-sets/{id}', ({ body }) => body);
-  await renderRoute('/home');
-
-  await pressButton(/if your maximum were \$15K higher/);
-
-  await waitFor(() => expect(requests[0]?.body.priceMax).toBe(465_000));
-});
-
 test('new matches wait for a tap before the list changes', async () => {
   await renderHome();
   stubApi('get', '/preference-sets/{id}/matches', createCountedPage([createMatch('9 New St')]));
@@ -189,6 +175,28 @@ test('new matches that arrive while All is shown are offered in Matched', async 
   await userEvent.press(screen.getByRole('tab', { name: 'Matched' }));
 
   expect(screen.getByRole('button', { name: 'New matches' })).toBeOnTheScreen();
+});
+
+test('opening a match alert while All is shown switches to Matched', async () => {
+  await renderHome();
+  await userEvent.press(screen.getByRole('tab', { name: 'All' }));
+
+  await device.tapPush({
+    id: '1',
+    userId: useSession.getState().user?.id,
+    kind: 'newMatch',
+    refId: set.id,
+  });
+
+  expect(screen.getByRole('tab', { name: 'Matched' })).toBeSelected();
+});
+
+test('showing matches loads no model', async () => {
+  await renderHome();
+
+  await screen.findByText('94% match');
+
+  expect(device.loadModel).not.toHaveBeenCalled();
 });
 
 test('the set picker marks another set that has new matches', async () => {

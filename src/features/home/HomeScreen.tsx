@@ -24,7 +24,9 @@ function SetResults({ sets, set }: { sets: PreferenceSet[]; set: PreferenceSet }
   const [mode, setMode] = useState<HomeMode>('matched');
   const [isNarrowed, setIsNarrowed] = useState(false);
   const [showsMap, setShowsMap] = useState(false);
-  const { alertedSetIds, clearAlert } = useMatchAlerts();
+  const { alertedSetIds, clearAlert, isOpeningAlert } = useMatchAlerts();
+  if (isOpeningAlert && mode !== 'matched') setMode('matched');
+  if (isOpeningAlert && showsMap) setShowsMap(false);
 
   const header = (
     <View className="gap-2 px-4 pb-1 pt-1.5">

@@ -68,7 +68,7 @@ export function useAreaQuery(setId: string, narrowed: boolean) {
 
 export function useDiscoveriesQuery(id: string) {
   return useQuery({
-    queryKey: [...setKeys.getSet(id), 'discoveries'],
+    queryKey: setKeys.getDiscoveries(id),
     queryFn: () =>
       unwrapResponse(api.GET('/preference-sets/{id}/discoveries', { params: { path: { id } } })),
     staleTime: STALE_TIME_MS,

@@ -30,5 +30,5 @@ export function useMatchAlerts() {
     router.setParams({ setId: undefined });
   }, [openedSetId]);
 
-  return { alertedSetIds, clearAlert };
+  return { alertedSetIds, clearAlert, isOpeningAlert: openedSetId !== undefined };
 }

@@ -95,7 +95,7 @@ export function EvidenceList({ explanation }: { explanation: Schemas['MatchExpla
       )}
       {lifestyle.length === 0 && (
         <Text variant="subhead" color="secondary">
-          {t`Add a note about how you live to this set, and we’ll quote what each listing says about it.`}
+          {t`Say in this set’s notes what you want from a home, and we’ll quote what each listing says about it.`}
         </Text>
       )}
     </View>

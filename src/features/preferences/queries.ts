@@ -15,6 +15,7 @@ export const setKeys = {
   list: ['preference-sets', 'list'],
   getSet: (setId: string) => ['preference-sets', setId],
   getMatches: (setId: string) => ['preference-sets', setId, 'matches'],
+  getDiscoveries: (setId: string) => ['preference-sets', setId, 'discoveries'],
   getLearning: (setId: string) => ['preference-sets', setId, 'learning'],
 };
 

@@ -1,6 +1,14 @@
 import { msg, t } from '@lingui/core/macro';
 
-import { api, queryClient, unwrapResponse, type ErrorMessages, type Schemas } from '@/api';
+import {
+  api,
+  invalidateQueryKeys,
+  queryClient,
+  unwrapResponse,
+  type ErrorMessages,
+  type Schemas,
+} from '@/api';
+import { NOTIFICATIONS_KEY } from '@/features/notifications/queries';
 import { defineWrite } from '@/offline';
 
 import { MAX_SET_COUNT, setKeys, type PreferenceSet } from './queries';
@@ -42,12 +50,20 @@ export const saveSetWrite = defineWrite<SetSave, Schemas['PreferenceSetResponse'
             headers,
           }),
     ),
-  applyToCache: ({ set }) => storeSet(set),
+  applyToCache({ set }) {
+    storeSet(set);
+    // They were computed from the criteria before this edit.
+    queryClient.setQueryData<Schemas['Discoveries']>(
+      setKeys.getDiscoveries(set.id),
+      (discoveries) => discoveries && { worthALook: [], suggestions: [] },
+    );
+  },
   onSent(set) {
     storeSet(set);
     // The cached lists belong to the earlier version, so they are not shown while refetching.
     void queryClient.resetQueries({ queryKey: setKeys.getSet(set.id) });
   },
+  onRefused: ({ set }) => void invalidateQueryKeys(setKeys.getDiscoveries(set.id)),
   getStaleKeys: () => [setKeys.list],
   describe: ({ set: { name } }) => t`Saving “${name}”`,
   errorMessages,
@@ -59,6 +75,6 @@ export const deleteSetWrite = defineWrite<Pick<PreferenceSet, 'id' | 'name'>>({
     unwrapResponse(api.DELETE('/preference-sets/{id}', { params: { path: { id } }, headers })),
   applyToCache: ({ id }) => updateSets((sets) => sets.filter((set) => set.id !== id)),
   onSent: (_result, { id }) => queryClient.removeQueries({ queryKey: setKeys.getSet(id) }),
-  getStaleKeys: () => [setKeys.list],
+  getStaleKeys: () => [setKeys.list, NOTIFICATIONS_KEY],
   describe: ({ name }) => t`Deleting “${name}”`,
 });

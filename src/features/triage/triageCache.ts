@@ -74,10 +74,27 @@ function updateMapPins({ property, state }: TriageChange): void {
   );
 }
 
+function updateWorthALook({ property, state }: TriageChange): void {
+  queryClient.setQueriesData<Schemas['Discoveries']>(
+    {
+      queryKey: ['preference-sets'],
+      predicate: ({ queryKey }) => queryKey.includes('discoveries'),
+    },
+    (discoveries) =>
+      discoveries && {
+        ...discoveries,
+        worthALook: discoveries.worthALook.map((item) =>
+          item.property.id === property.id ? { ...item, triageState: state } : item,
+        ),
+      },
+  );
+}
+
 export function applyTriageChange(change: TriageChange): void {
   const { property, state } = change;
   moveOnBoard(change);
   updateMapPins(change);
+  updateWorthALook(change);
   queryClient.setQueryData(triageKeys.getProperty(property.id), { state, rank: null });
   // Other items keep their identity, so that only this home's card renders again.
   updatePagedItems<Schemas['AreaItem']>(['preference-sets'], (items) =>

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import { View } from 'react-native';
 
 import { api, invalidateQueryKeys, unwrapResponse, useApiMutation } from '@/api';
-import { Button, confirmAction, Icon, showErrorToast, Text } from '@/ui';
+import { Button, confirmAction, Icon, showErrorToast, Skeleton, SkeletonPulse, Text } from '@/ui';
 
 import { setKeys, useLearningQuery } from '../queries';
 import { describeTendency } from '../tendencies';
@@ -10,7 +10,7 @@ import { EditorSection } from './EditorSection';
 
 export function LearningSection({ setId }: { setId: string }) {
   const { t } = useLingui();
-  const learning = useLearningQuery(setId).data;
+  const { data: learning, isError, refetch } = useLearningQuery(setId);
   const reset = useApiMutation({
     send: (_variables, headers) =>
       unwrapResponse(
@@ -19,7 +19,28 @@ export function LearningSection({ setId }: { setId: string }) {
     onSuccess: () => invalidateQueryKeys(setKeys.getSet(setId)),
     onError: (error) => showErrorToast(error),
   });
-  if (!learning) return null;
+
+  if (!learning && isError) {
+    return (
+      <EditorSection title={t`What we’ve learned`} subtitle={t`We couldn’t load this`}>
+        <Button
+          label={t`Try again`}
+          variant="secondary"
+          size="small"
+          onPress={() => void refetch()}
+        />
+      </EditorSection>
+    );
+  }
+  if (!learning) {
+    return (
+      <EditorSection title={t`What we’ve learned`}>
+        <SkeletonPulse>
+          <Skeleton className="h-4 w-3/4" />
+        </SkeletonPulse>
+      </EditorSection>
+    );
+  }
 
   async function confirmReset(): Promise<void> {
     const isConfirmed = await confirmAction({

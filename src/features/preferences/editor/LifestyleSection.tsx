@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
@@ -13,9 +13,10 @@ import { MAX_NOTE_LENGTH } from './setForm';
 interface LifestyleSectionProps {
   control: Control<SetValues>;
   preview: Schemas['Preview'] | undefined;
+  hasPreviewFailed: boolean;
 }
 
-export function LifestyleSection({ control, preview }: LifestyleSectionProps) {
+export function LifestyleSection({ control, preview, hasPreviewFailed }: LifestyleSectionProps) {
   const { t } = useLingui();
   const getAttributeLabel = useAttributeLabel();
   const { value: removedKeys, onChange: setRemovedKeys } = useController({
@@ -24,6 +25,7 @@ export function LifestyleSection({ control, preview }: LifestyleSectionProps) {
   }).field;
   const attributes = preview?.attributes.filter(({ key }) => !removedKeys.includes(key)) ?? [];
   const removedCount = removedKeys.length;
+  const hasNote = useWatch({ control, name: 'lifestyle', compute: (note) => note.trim() !== '' });
 
   return (
     <EditorSection
@@ -39,6 +41,12 @@ export function LifestyleSection({ control, preview }: LifestyleSectionProps) {
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
+      {hasNote && hasPreviewFailed && !preview && (
+        <Notice
+          tone="neutral"
+          message={t`We can’t show what we’ll look for right now. Your notes still count when you save.`}
+        />
+      )}
       {attributes.length > 0 && (
         <View className="gap-1">
           <Text variant="footnote" weight="medium" color="secondary">

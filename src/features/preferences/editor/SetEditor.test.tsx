@@ -139,6 +139,26 @@ test('an edit made offline shows at once and is sent on reconnect', async () => 
   await waitFor(() => expect(requests.map(({ body }) => body.name)).toEqual(['Renamed']));
 });
 
+test('a failed preview says that the notes still count', async () => {
+  stubApi('post', '/preference-previews', createProblem(500, 'internal_server_error'));
+  await renderEditor();
+
+  await fillFields({ 'Lifestyle notes': 'a sauna' });
+
+  expect(await screen.findByText(/Your notes still count when you save/)).toBeOnTheScreen();
+});
+
+test('what was learned loads on a retry', async () => {
+  stubApi('get', '/preference-sets/{id}/learning', createProblem(500, 'internal_server_error'));
+  await renderEditor();
+  await screen.findByText('We couldn’t load this');
+  stubApi('get', '/preference-sets/{id}/learning', { homeCount: 0, tendencies: [] });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText(/^Nothing yet/)).toBeOnTheScreen();
+});
+
 test('resetting what was learned asks first', async () => {
   stubApi('get', '/preference-sets/{id}/learning', { homeCount: 3, tendencies: [] });
   const requests = stubApi('delete', '/preference-sets/{id}/learning');

@@ -49,7 +49,7 @@ export function SetEditor({ title, initialValues, set }: SetEditorProps) {
   const { allowLeave } = useDiscardGuard(isDirty);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const placeText = useRef('');
-  const preview = useDraftPreview(control, set?.id);
+  const { data: preview, isError: hasPreviewFailed } = useDraftPreview(control, set?.id);
 
   function leaveEditor(): void {
     allowLeave();
@@ -117,7 +117,7 @@ export function SetEditor({ title, initialValues, set }: SetEditorProps) {
         hasNoListings={preview?.hasArea === true && preview.areaCount === 0}
         onPlaceTextChange={changePlaceText}
       />
-      <LifestyleSection control={control} preview={preview} />
+      <LifestyleSection control={control} preview={preview} hasPreviewFailed={hasPreviewFailed} />
       <BasicsSection control={control} />
       <MustHavesSection control={control} />
       <NameSection control={control} />

@@ -13,5 +13,5 @@ export function useDraftPreview(control: Control<SetValues>, setId: string | und
   });
   const [draft] = useDebounce(criteria, DEBOUNCE_MS);
   const hasValidPrices = !Number.isNaN(draft.priceMin) && !Number.isNaN(draft.priceMax);
-  return usePreviewQuery(hasValidPrices ? { ...draft, setId } : null).data;
+  return usePreviewQuery(hasValidPrices ? { ...draft, setId } : null);
 }
