@@ -56,6 +56,25 @@ declareScreen({
   interact: (page) => page.getByText('Great kitchen').scrollIntoViewIfNeeded(),
 });
 declareScreen({
+  name: 'set-editor-learning',
+  account: 'buyer',
+  path: getSetPath,
+  states: ['loaded', 'loading', 'error'],
+  dataRoutes: /\/learning$/,
+  interact: (page) => page.getByText('Delete this set').scrollIntoViewIfNeeded(),
+});
+declareScreen({
+  name: 'set-editor-preview-failed',
+  account: 'buyer',
+  path: getSetPath,
+  states: ['loaded'],
+  async interact(page) {
+    await page.route('**/preference-previews', (route) => route.abort());
+    await page.getByLabel('Lifestyle notes').fill('A porch, and a quiet room to work in');
+    await page.getByText(/^We can’t show/).scrollIntoViewIfNeeded();
+  },
+});
+declareScreen({
   name: 'set-editor-invalid',
   account: 'buyer',
   path: '/sets/new',
