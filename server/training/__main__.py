@@ -16,6 +16,7 @@ from training.concepts import Side, load_catalog
 from training.embeddings import QuantizedEmbeddings, TrainableEmbeddings
 from training.examples import ExampleGenerator
 from training.graph import export_model
+from training.guard import train_guard
 from training.network import Network
 from training.optimization import configure_process, train_network
 from training.shared_vectors import write_shared_vectors
@@ -31,6 +32,7 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m training", description=__doc__)
     parser.add_argument("--seed", type=int, default=0)
     parser.add_argument("--steps", type=int, default=11000, help="for the notes' network")
+    parser.add_argument("--guard-steps", type=int, default=10000)
     parser.add_argument("--output-directory", type=Path, default=MODEL_DIRECTORY)
     return parser.parse_args()
 
@@ -64,8 +66,10 @@ def main() -> None:
             side: executor.submit(train_side, side, arguments.seed, round(arguments.steps * share))
             for side, share in STEP_SHARES.items()
         }
+        # Starts when the listings' network is done.
+        guard_future = executor.submit(train_guard, arguments.seed, arguments.guard_steps)
         networks = {side: future.result() for side, future in futures.items()}
-    export_model(networks, catalog, vocabulary, arguments.output_directory)
+    export_model(networks, guard_future.result(), catalog, vocabulary, arguments.output_directory)
     write_shared_vectors(arguments.output_directory)
     logger.info("Wrote the model to %s", arguments.output_directory)
 

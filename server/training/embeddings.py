@@ -20,13 +20,13 @@ class TrainableEmbeddings(nn.Module):
     stem_ids: Tensor
     word_vectors: Tensor
 
-    def __init__(self, vocabulary: Vocabulary) -> None:
+    def __init__(self, vocabulary: Vocabulary, size: int = EMBEDDING_SIZE) -> None:
         super().__init__()
         self.register_buffer("stem_ids", torch.tensor(vocabulary.stem_ids))
         word_vectors = torch.from_numpy(load_word_vectors(vocabulary.words))
         self.register_buffer("word_vectors", PRETRAINED_SCALE * word_vectors)
-        self.projection = nn.Linear(WORD_VECTOR_SIZE, EMBEDDING_SIZE)
-        self.stems = nn.Embedding(len(vocabulary.words), EMBEDDING_SIZE)
+        self.projection = nn.Linear(WORD_VECTOR_SIZE, size)
+        self.stems = nn.Embedding(len(vocabulary.words), size)
         nn.init.normal_(self.stems.weight, std=0.05)
 
     def forward(self, token_ids: Tensor) -> Tensor:

@@ -55,7 +55,7 @@ class ExampleGenerator:
         length = 1
         previous_is_heading = False
         for _ in range(MAX_CLAUSE_ATTEMPTS):
-            clause = self._deferred_clause or self._generate_clause(previous_is_heading)
+            clause = self._deferred_clause or self.generate_clause(previous_is_heading)
             self._deferred_clause = []
             is_heading = any(":" in segment.words for segment in clause)
             join = self._random.choice(CLAUSE_JOINS[self.side])
@@ -77,7 +77,7 @@ class ExampleGenerator:
         segments.append(Segment((".",) * (max_length - length)))
         return [segment for segment in segments if segment.words]
 
-    def _generate_clause(self, follows_heading: bool) -> list[Segment]:
+    def generate_clause(self, follows_heading: bool = False) -> list[Segment]:
         # A heading ends the reach of the one before it.
         if follows_heading and self._flip_coin(NEXT_HEADING_SHARE):
             return self._fill_carrier(*self._headings.choose_item(self._random))

@@ -33,6 +33,7 @@ from dormer.fit.onnx_scorer import (
 from dormer.fit.scorer import ATTRIBUTE_COUNT, VECTOR_SIZE
 from training.concepts import Catalog, Side
 from training.fit_graph import FitGraph
+from training.guard import Guard
 from training.listing_encoder import ListingEncoder
 from training.network import Network
 from training.note_encoder import NoteEncoder
@@ -50,13 +51,17 @@ DYNAMIC_AXES = {
 
 
 def export_model(
-    networks: dict[Side, Network], catalog: Catalog, vocabulary: Vocabulary, directory: Path
+    networks: dict[Side, Network],
+    guard: Guard,
+    catalog: Catalog,
+    vocabulary: Vocabulary,
+    directory: Path,
 ) -> None:
     directory.mkdir(parents=True, exist_ok=True)
     # The tracer would treat an axis of length 1 as broadcast.
     token_ids = torch.ones(7, dtype=torch.int32)
     _export_graph(
-        NoteEncoder(networks[Side.NOTE], vocabulary.words),
+        NoteEncoder(networks[Side.NOTE], guard, vocabulary.words),
         directory / NOTE_FILE_NAME,
         {"token_ids": token_ids, "attribute_mask": torch.ones(ATTRIBUTE_COUNT)},
         ["preference_vector", "has_ignored_text"],

@@ -1,5 +1,6 @@
 """The graph that turns a note into a preference vector."""
 
+from functools import partial
 from typing import NamedTuple
 
 import torch
@@ -10,6 +11,7 @@ from dormer.fit.tokenizer import UNKNOWN_ID
 from training.carriers import STRENGTHS
 from training.concepts import RESIDENTS
 from training.details import DetailEncoder
+from training.guard import Guard, Topic
 from training.labels import DETECTOR_INDEXES, SIGNED_KEYS
 from training.network import Network
 from training.note_filter import NoteFilter
@@ -41,13 +43,17 @@ SENTENCE_THRESHOLD = Threshold(probability=0.5, share_of_best=0.6, floor=0.2)
 # In a note without one, the best detection has it, down to MIN_FULL_PROBABILITY.
 CERTAIN_PROBABILITY = 0.85
 MIN_FULL_PROBABILITY = 0.4
-MIN_RESIDENT_PROBABILITY = 0.35
-# A clause about residents is kept only for a need above both this probability and this share of the
-# clause's resident probability.
-MIN_OVERRIDING_PROBABILITY = 0.5
-OVERRIDING_SHARE = 0.9
-# Replaces both beside a group's name, which alone makes a clause read as about residents.
-MIN_GROUP_OVERRIDING_PROBABILITY = 0.6
+# The guard decides on a clause by the mean probability of a Topic over its words.
+MIN_TOPIC_PROBABILITY = 0.5
+# The guard can read a need as part of the remark beside it. The clause stays if the notes' network
+# is sure of a need and sees no residents, unless the guard is surer.
+MIN_SURE_PROBABILITY = 0.8
+MAX_SURE_RESIDENT_PROBABILITY = 0.2
+MIN_SURE_TOPIC_PROBABILITY = 0.03
+# A clause without a need above this probability is context. A note's context counts only if it
+# moves a weight by MIN_CONTEXT_EFFECT, as "that's a must" does and "I'm a widow" does not.
+MIN_CLAUSE_PROBABILITY = 0.2
+MIN_CONTEXT_EFFECT = 0.5
 STRENGTH_FACTORS = {Strength.NICE_TO_HAVE: 0.5, Strength.NORMAL: 1.0, Strength.ESSENTIAL: 2.0}
 # Avoiding these would stand in for avoiding people with disabilities or with children.
 FORBIDDEN_KEYS = {"-accessible", "-near_school"}
@@ -59,9 +65,10 @@ class NoteEncoder(nn.Module):
     is_allowed: Tensor
     strength_factors: Tensor
 
-    def __init__(self, network: Network, words: list[str]) -> None:
+    def __init__(self, network: Network, guard: Guard, words: list[str]) -> None:
         super().__init__()
         self.network = network
+        self.guard = guard
         self.note_filter = NoteFilter(words)
         self.detail_encoder = DetailEncoder(words)
         self.group_id = words.index(GROUP_WORD)
@@ -71,47 +78,49 @@ class NoteEncoder(nn.Module):
         self.register_buffer("strength_factors", torch.tensor(factors))
 
     def forward(self, token_ids: Tensor, attribute_mask: Tensor) -> tuple[Tensor, Tensor]:
-        token_ids = token_ids.long()
-        resident_probabilities = self._read_note(token_ids).resident_probabilities
-        is_about_residents = resident_probabilities > MIN_RESIDENT_PROBABILITY
+        kept_ids, has_ignored_text = self._apply_guard(token_ids.long())
         # Needs never depend on a group's name: "a quiet Catholic street" is a quiet street.
-        masked_ids = token_ids.masked_fill(token_ids == self.group_id, UNKNOWN_ID)
-        masked = self._read_note(masked_ids)
-        best_probabilities = masked.need_probabilities.amax(1)
-        kept_ids = self.note_filter(
-            token_ids,
-            is_about_residents,
-            is_counted=_find_counted(best_probabilities, SENTENCE_THRESHOLD),
-            is_certain=best_probabilities
-            > self._compute_overriding_probabilities(token_ids, masked),
-        )
-
         kept_ids = kept_ids[kept_ids != self.group_id]
-        reading = self._read_note(kept_ids)
-        probabilities, token_indexes = reading.need_probabilities.max(0)
-        full_probability = probabilities.amax(0).clamp(MIN_FULL_PROBABILITY, CERTAIN_PROBABILITY)
-        shares = (probabilities / full_probability).clamp(max=1)
-        weights = (
-            _find_counted(probabilities, NEED_THRESHOLD)
-            * shares
-            * reading.strength_factors[token_indexes]
-        )
-        # The more probable direction wins: "we have a dog, but no big yard" avoids big yards.
-        is_positive = probabilities[:ATTRIBUTE_COUNT] >= probabilities[ATTRIBUTE_COUNT:]
-        weight = torch.where(is_positive, weights[:ATTRIBUTE_COUNT], -weights[ATTRIBUTE_COUNT:])
-        weight = (NORMAL_WEIGHT * weight * attribute_mask).round()
-        details = self._encode_details(kept_ids, reading, is_requested=weight > 0)
-        vector = torch.cat([weight, details]).to(torch.int8)
-        return vector, is_about_residents.int().amax(0, keepdim=True)
+        probabilities = self._read_note(kept_ids).need_probabilities.amax(1)
+        is_need = _find_counted(probabilities, SENTENCE_THRESHOLD)
+        kept_ids = self.note_filter.select_sentences(kept_ids, is_need)
+        return self._encode_needs(kept_ids, attribute_mask).to(torch.int8), has_ignored_text
 
-    def _compute_overriding_probabilities(self, token_ids: Tensor, masked: Reading) -> Tensor:
-        compute_maxima = self.note_filter.compute_clause_maxima
-        resident_probabilities = compute_maxima(token_ids, masked.resident_probabilities)
-        return torch.where(
-            compute_maxima(token_ids, (token_ids == self.group_id).float()) > 0,
-            MIN_GROUP_OVERRIDING_PROBABILITY,
-            (OVERRIDING_SHARE * resident_probabilities).clamp(min=MIN_OVERRIDING_PROBABILITY),
+    def _apply_guard(self, token_ids: Tensor) -> tuple[Tensor, Tensor]:
+        """Return the clauses about needs, and whether any unused word is about residents."""
+        topic_probabilities = self.guard(token_ids[None])[0].softmax(1)
+        topics = self.note_filter.compute_clause_means(token_ids, topic_probabilities)
+        is_group = token_ids == self.group_id
+        masked = self._read_note(token_ids.masked_fill(is_group, UNKNOWN_ID))
+        compute_maxima = partial(self.note_filter.compute_clause_maxima, token_ids)
+        is_sure = (
+            (compute_maxima(masked.need_probabilities.amax(1)) > MIN_SURE_PROBABILITY)
+            & (compute_maxima(masked.resident_probabilities) < MAX_SURE_RESIDENT_PROBABILITY)
+            & (topics[:, Topic.NEED] > MIN_SURE_TOPIC_PROBABILITY)
         )
+        is_kept = is_sure | (topics[:, Topic.NEED] > MIN_TOPIC_PROBABILITY)
+        is_ignored = (~is_kept & (topics[:, Topic.RESIDENTS] > MIN_TOPIC_PROBABILITY)) | (
+            is_group & (topic_probabilities[:, Topic.RESIDENTS] > MIN_TOPIC_PROBABILITY)
+        )
+        kept_ids = self.note_filter.select_clauses(token_ids, is_kept)
+        return kept_ids, is_ignored.int().amax(0, keepdim=True)
+
+    def _encode_needs(self, token_ids: Tensor, attribute_mask: Tensor) -> Tensor:
+        """Read the note with and without its context, which would otherwise nudge every weight."""
+        full_reading = self._read_note(token_ids)
+        is_need = full_reading.need_probabilities.amax(1) > MIN_CLAUSE_PROBABILITY
+        need_ids = self.note_filter.select_clauses(token_ids, is_need)
+        need_reading = self._read_note(need_ids)
+        full_weights, need_weights = _compute_weights(full_reading), _compute_weights(need_reading)
+        return torch.where(
+            (full_weights - need_weights).abs().amax(0) >= MIN_CONTEXT_EFFECT,
+            self._build_vector(token_ids, full_reading, full_weights * attribute_mask),
+            self._build_vector(need_ids, need_reading, need_weights * attribute_mask),
+        )
+
+    def _build_vector(self, token_ids: Tensor, reading: Reading, weights: Tensor) -> Tensor:
+        weights = (NORMAL_WEIGHT * weights).round()
+        return torch.cat([weights, self._encode_details(token_ids, reading, weights > 0)])
 
     def _encode_details(self, token_ids: Tensor, reading: Reading, is_requested: Tensor) -> Tensor:
         """Only a clause that asks for an attribute has details, so its chip removes them too."""
@@ -130,6 +139,21 @@ class NoteEncoder(nn.Module):
             self.strength_factors[logits.strength[0].argmax(1)],
             logits.is_negated[0],
         )
+
+
+def _compute_weights(reading: Reading) -> Tensor:
+    """Return a signed weight per attribute, where a plain preference has 1."""
+    probabilities, token_indexes = reading.need_probabilities.max(0)
+    full_probability = probabilities.amax(0).clamp(MIN_FULL_PROBABILITY, CERTAIN_PROBABILITY)
+    shares = (probabilities / full_probability).clamp(max=1)
+    weights = (
+        _find_counted(probabilities, NEED_THRESHOLD)
+        * shares
+        * reading.strength_factors[token_indexes]
+    )
+    # The more probable direction wins: "we have a dog, but no big yard" avoids big yards.
+    is_positive = probabilities[:ATTRIBUTE_COUNT] >= probabilities[ATTRIBUTE_COUNT:]
+    return torch.where(is_positive, weights[:ATTRIBUTE_COUNT], -weights[ATTRIBUTE_COUNT:])
 
 
 def _find_counted(probabilities: Tensor, threshold: Threshold) -> Tensor:

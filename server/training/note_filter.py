@@ -6,8 +6,6 @@ A note with "no kids next door" or "we're Jewish" added then has the same tokens
 import torch
 from torch import Tensor, nn
 
-from training.vocabulary import GROUP_WORD
-
 # Weakest first. Of those that end up side by side, only the strongest stays.
 SEPARATORS = ["and", ",", "but", "\n", "."]
 HEADING_MARK = ":"
@@ -22,35 +20,38 @@ class NoteFilter(nn.Module):
         super().__init__()
         ranks = [SEPARATORS.index(word) + 1 if word in SEPARATORS else 0 for word in words]
         self.register_buffer("separator_ranks", torch.tensor(ranks, dtype=torch.int32))
-        self.group_id = words.index(GROUP_WORD)
         self.heading_id = words.index(HEADING_MARK)
         self.age_limit_id = words.index(AGE_LIMIT_WORD)
 
-    def forward(
-        self, token_ids: Tensor, is_about_residents: Tensor, is_counted: Tensor, is_certain: Tensor
-    ) -> Tensor:
-        """Return the remaining token ids. is_counted and is_certain mark the tokens of needs."""
-        ranks = self._rank_separators(token_ids)
-        is_word = ranks == 0
-        in_sentence = _compare_groups(ranks == len(SEPARATORS))
-        in_clause = self._compare_clauses(token_ids)
-        is_resident_clause = _spread_flags(is_about_residents & is_word, in_clause)
-        is_group_clause = _spread_flags(token_ids == self.group_id, in_clause)
-        is_removed = (
-            ~_spread_flags(is_counted, in_sentence)
-            | (is_group_clause & ~_spread_flags(is_counted, in_clause))
-            | (is_resident_clause & ~_spread_flags(is_certain, in_clause))
-        )
-        is_kept_word = is_word & ~is_removed
+    def select_sentences(self, token_ids: Tensor, is_need: Tensor) -> Tensor:
+        """Return the token ids of the sentences with a token in is_need."""
+        in_sentence = _compare_groups(self._rank_separators(token_ids) == len(SEPARATORS))
+        return self._remove_words(token_ids, ~_spread_flags(is_need, in_sentence))
 
-        positions = torch.ones_like(ranks).cumsum(0)
-        priorities = (ranks * positions.amax(0) + positions).float()
-        is_strongest = priorities == (_compare_groups(is_kept_word) * priorities).amax(1)
-        return token_ids[is_kept_word | (is_strongest & ~is_word)]
+    def select_clauses(self, token_ids: Tensor, is_need: Tensor) -> Tensor:
+        """Return the token ids of the headings, and of the clauses with a word in is_need."""
+        is_marked = is_need & (self._rank_separators(token_ids) == 0)
+        is_marked = is_marked | (token_ids == self.heading_id)
+        is_kept = _spread_flags(is_marked, self._compare_clauses(token_ids))
+        return self._remove_words(token_ids, ~is_kept)
 
     def compute_clause_maxima(self, token_ids: Tensor, probabilities: Tensor) -> Tensor:
         """Return, per token, the highest probability in its clause."""
         return (self._compare_clauses(token_ids) * probabilities).amax(1)
+
+    def compute_clause_means(self, token_ids: Tensor, values: Tensor) -> Tensor:
+        """Return, per token, the mean of the rows of values over the words of its clause."""
+        is_member = self._compare_clauses(token_ids) * (self._rank_separators(token_ids) == 0)
+        return is_member @ values / is_member.sum(1, keepdim=True).clamp(min=1)
+
+    def _remove_words(self, token_ids: Tensor, is_removed: Tensor) -> Tensor:
+        ranks = self._rank_separators(token_ids)
+        is_word = ranks == 0
+        is_kept_word = is_word & ~is_removed
+        positions = torch.ones_like(ranks).cumsum(0)
+        priorities = (ranks * positions.amax(0) + positions).float()
+        is_strongest = priorities == (_compare_groups(is_kept_word) * priorities).amax(1)
+        return token_ids[is_kept_word | (is_strongest & ~is_word)]
 
     def _rank_separators(self, token_ids: Tensor) -> Tensor:
         ranks = self.separator_ranks[token_ids].long()

@@ -1,11 +1,12 @@
 """The training loop."""
 
 import logging
+from collections.abc import Callable
 from dataclasses import dataclass
 
 import numpy as np
 import torch
-from torch import Tensor
+from torch import Tensor, nn
 from torch.nn import functional
 
 from dormer.fit.tokenizer import UNKNOWN_ID
@@ -36,6 +37,18 @@ def train_network(
     network: Network, generator: ExampleGenerator, words: list[str], step_count: int
 ) -> None:
     word_ids = {word: index for index, word in enumerate(words)}
+
+    def compute_batch_losses() -> Tensor:
+        texts = [generator.generate_text(TEXT_LENGTH) for _ in range(TEXT_COUNT)]
+        return _compute_losses(network, _build_batch(texts, word_ids))
+
+    minimize_losses(generator.side.value, network, compute_batch_losses, step_count)
+
+
+def minimize_losses(
+    name: str, network: nn.Module, compute_batch_losses: Callable[[], Tensor], step_count: int
+) -> None:
+    """network.embeddings must be a TrainableEmbeddings. name labels the log lines."""
     parameters = dict(network.named_parameters())
     embeddings = [parameters.pop("embeddings.stems.weight")]
     layers = list(parameters.values())
@@ -47,9 +60,7 @@ def train_network(
     )
     recent_losses = []
     for step in range(1, step_count + 1):
-        texts = [generator.generate_text(TEXT_LENGTH) for _ in range(TEXT_COUNT)]
-        batch = _build_batch(texts, word_ids)
-        losses = _compute_losses(network, batch)
+        losses = compute_batch_losses()
         optimizer.zero_grad()
         losses.sum().backward()
         torch.nn.utils.clip_grad_norm_(network.parameters(), 1)
@@ -57,12 +68,8 @@ def train_network(
         schedule.step()
         recent_losses.append(losses.detach())
         if step % 1000 == 0:
-            logger.info(
-                "%s step %d: detector %.3f, negation %.3f, strength %.3f",
-                generator.side.value,
-                step,
-                *torch.stack(recent_losses).mean(0).tolist(),
-            )
+            mean_losses = torch.stack(recent_losses).mean(0).numpy().round(3)
+            logger.info("%s step %d: losses %s", name, step, mean_losses)
             recent_losses.clear()
 
 
@@ -89,6 +96,7 @@ def _build_batch(texts: list[list[Segment]], word_ids: dict[str, int]) -> Batch:
 
 
 def _compute_losses(network: Network, batch: Batch) -> Tensor:
+    """Return the losses of the detectors, the negation and the strength."""
     logits = network(batch.token_ids)
 
     def compute_token_loss(class_logits: Tensor, classes: Tensor) -> Tensor:

@@ -50,6 +50,8 @@ def test_a_description_gives_every_attribute_the_right_sign(scorer, template, si
         ("our apartment has no laundry room", "laundry", 1),
         ("my place has no pantry", "pantry", 1),
         ("our house has no stairs and we love it", "single_level", 1),
+        ("HOA, no way", "hoa", -1),
+        ("carpet, absolutely not", "hard_floors", 1),
         ("we don't need a basement", "basement", 0),
         ("we don't golf", "golf", 0),
     ],
