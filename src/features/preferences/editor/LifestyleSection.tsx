@@ -41,7 +41,7 @@ export function LifestyleSection({ control, preview, hasPreviewFailed }: Lifesty
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
-      {hasNote && hasPreviewFailed && !preview && (
+      {hasNote && hasPreviewFailed && (
         <Notice
           tone="neutral"
           message={t`We can’t show what we’ll look for right now. Your notes still count when you save.`}

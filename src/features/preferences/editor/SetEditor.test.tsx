@@ -148,6 +148,19 @@ test('a failed preview says that the notes still count', async () => {
   expect(await screen.findByText(/Your notes still count when you save/)).toBeOnTheScreen();
 });
 
+test('the chips return once a preview succeeds again', async () => {
+  stubApi('post', '/preference-previews', createProblem(500, 'internal_server_error'));
+  await renderEditor();
+  await fillFields({ 'Lifestyle notes': 'a sau' });
+  await screen.findByText(/Your notes still count when you save/);
+  stubPreview({ attributes: [{ key: 'new_key', label: 'Sauna', sign: 1, strength: 'normal' }] });
+
+  await fillFields({ 'Lifestyle notes': 'a sauna' });
+
+  expect(await screen.findByRole('button', { name: 'Remove Sauna' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Your notes still count when you save/)).toBeNull();
+});
+
 test('what was learned loads on a retry', async () => {
   stubApi('get', '/preference-sets/{id}/learning', createProblem(500, 'internal_server_error'));
   await renderEditor();

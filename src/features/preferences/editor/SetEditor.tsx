@@ -49,7 +49,7 @@ export function SetEditor({ title, initialValues, set }: SetEditorProps) {
   const { allowLeave } = useDiscardGuard(isDirty);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const placeText = useRef('');
-  const { data: preview, isError: hasPreviewFailed } = useDraftPreview(control, set?.id);
+  const { preview, hasPreviewFailed } = useDraftPreview(control, set?.id);
 
   function leaveEditor(): void {
     allowLeave();

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
 
@@ -13,5 +14,10 @@ export function useDraftPreview(control: Control<SetValues>, setId: string | und
   });
   const [draft] = useDebounce(criteria, DEBOUNCE_MS);
   const hasValidPrices = !Number.isNaN(draft.priceMin) && !Number.isNaN(draft.priceMax);
-  return usePreviewQuery(hasValidPrices ? { ...draft, setId } : null);
+  const query = usePreviewQuery(hasValidPrices ? { ...draft, setId } : null);
+
+  // A failure lasts until a later draft is answered, or its notice would blink at every pause.
+  const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
+  if (!query.isFetching && query.isError !== hasPreviewFailed) setHasPreviewFailed(query.isError);
+  return { preview: hasPreviewFailed ? undefined : query.data, hasPreviewFailed };
 }
