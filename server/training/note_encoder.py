@@ -46,10 +46,10 @@ MIN_FULL_PROBABILITY = 0.4
 # The guard decides on a clause by the mean probability of a Topic over its words.
 MIN_TOPIC_PROBABILITY = 0.5
 # The guard can read a need as part of the remark beside it. The clause stays if the notes' network
-# is sure of a need and sees no residents, unless the guard is surer.
-MIN_SURE_PROBABILITY = 0.8
-MAX_SURE_RESIDENT_PROBABILITY = 0.2
-MIN_SURE_TOPIC_PROBABILITY = 0.03
+# is confident of a need and of no residents, unless the guard's NEED probability is near 0.
+MIN_CONFIDENT_PROBABILITY = 0.8
+MAX_CONFIDENT_RESIDENT_PROBABILITY = 0.2
+MIN_CONFIDENT_TOPIC_PROBABILITY = 0.03
 # A clause without a need above this probability is context. A note's context counts only if it
 # moves a weight by MIN_CONTEXT_EFFECT, as "that's a must" does and "I'm a widow" does not.
 MIN_CLAUSE_PROBABILITY = 0.2
@@ -93,12 +93,12 @@ class NoteEncoder(nn.Module):
         is_group = token_ids == self.group_id
         masked = self._read_note(token_ids.masked_fill(is_group, UNKNOWN_ID))
         compute_maxima = partial(self.note_filter.compute_clause_maxima, token_ids)
-        is_sure = (
-            (compute_maxima(masked.need_probabilities.amax(1)) > MIN_SURE_PROBABILITY)
-            & (compute_maxima(masked.resident_probabilities) < MAX_SURE_RESIDENT_PROBABILITY)
-            & (topics[:, Topic.NEED] > MIN_SURE_TOPIC_PROBABILITY)
+        is_confident = (
+            (compute_maxima(masked.need_probabilities.amax(1)) > MIN_CONFIDENT_PROBABILITY)
+            & (compute_maxima(masked.resident_probabilities) < MAX_CONFIDENT_RESIDENT_PROBABILITY)
+            & (topics[:, Topic.NEED] > MIN_CONFIDENT_TOPIC_PROBABILITY)
         )
-        is_kept = is_sure | (topics[:, Topic.NEED] > MIN_TOPIC_PROBABILITY)
+        is_kept = is_confident | (topics[:, Topic.NEED] > MIN_TOPIC_PROBABILITY)
         is_ignored = (~is_kept & (topics[:, Topic.RESIDENTS] > MIN_TOPIC_PROBABILITY)) | (
             is_group & (topic_probabilities[:, Topic.RESIDENTS] > MIN_TOPIC_PROBABILITY)
         )

@@ -24,6 +24,7 @@ from dormer.core.services import get_services
 from dormer.fit.scorer import NEUTRAL_FIT, NEUTRAL_VECTOR, VECTOR_SIZE, Fits
 from dormer.listings.models import Property
 from dormer.matching import packed_columns
+from dormer.matching.filters import IS_CANDIDATE
 from dormer.matching.learning import (
     NEUTRAL_LEARNED_WEIGHT,
     build_trait_matrix,
@@ -124,6 +125,9 @@ def select_candidates(*conditions: ColumnElement[bool]) -> Select[*tuple[Any, ..
     )
     # The index is in ZIP order, so PostgreSQL reuses one small buffer and sends as it reads.
     return statement.where(*conditions).group_by(Property.zip)
+
+
+SELECT_SET_CANDIDATES = select_candidates(IS_CANDIDATE, IS_NOT_DISMISSED)
 
 
 def load_candidates(

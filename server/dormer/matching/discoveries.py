@@ -16,6 +16,7 @@ from dormer.listings.features import FEATURE_BITS
 from dormer.listings.models import Property
 from dormer.matching.candidates import (
     IS_NOT_DISMISSED,
+    SELECT_SET_CANDIDATES,
     Candidates,
     ScoreParts,
     list_scored_homes,
@@ -50,7 +51,6 @@ _select_near_misses = select_candidates(
     Property.id.not_in(select(Triage.property_id).where(Triage.buyer_id == bindparam("buyer_id"))),
     Property.id.not_in(select(Match.property_id).where(Match.set_id == bindparam("set_id"))),
 )
-_select_all = select_candidates(IS_CANDIDATE, IS_NOT_DISMISSED)
 _select_pricier = select_candidates(
     IS_CANDIDATE, IS_NOT_DISMISSED, Property.price > bindparam("old_limit")
 )
@@ -134,8 +134,8 @@ class DiscoveryFinder:
             yield Suggestion(field="priceMax", price_max=new_max, additional_count=count)
 
     def _suggest_fewer_must_haves(self) -> Iterator[Suggestion]:
-        """Suggest the removal with the best net gain: one that matches have can push them out."""
-        candidates, parts = self._score_homes(_select_all, {})
+        """Suggest the removal with the highest net gain; a removal can also lower scores."""
+        candidates, parts = self._score_homes(SELECT_SET_CANDIDATES, {})
         match_count = int((parts.scores >= MIN_MATCH_SCORE).sum())
         counts = {}
         for feature in self._set.must_haves:

@@ -13,17 +13,16 @@ from dormer.fit.fallback import FALLBACK_MODEL_VERSION
 from dormer.listings.models import ListingChange, Property
 from dormer.matching.alerts import queue_alerts
 from dormer.matching.candidates import (
-    IS_NOT_DISMISSED,
+    SELECT_SET_CANDIDATES,
     Candidates,
     ScoreParts,
     list_scored_homes,
     load_candidates,
     rank_candidates,
     score_candidates,
-    select_candidates,
 )
 from dormer.matching.enums import REWARDS
-from dormer.matching.filters import IS_CANDIDATE, bind_criteria
+from dormer.matching.filters import bind_criteria
 from dormer.matching.learning import build_trait_matrix, fit_learned_model
 from dormer.matching.match_store import (
     REMATCH_LOCK_KEY,
@@ -39,8 +38,6 @@ from dormer.preferences.models import PreferenceSet
 
 # Learning has lifted a home if it put the home among this many first matches.
 LIFTED_TOP_COUNT = 10
-
-_select_candidates = select_candidates(IS_CANDIDATE, IS_NOT_DISMISSED)
 
 _acquire_rematch_lock = select(func.pg_advisory_xact_lock_shared(REMATCH_LOCK_KEY))
 _select_locked_state = (
@@ -157,7 +154,7 @@ def _rematch_set(preference_set: PreferenceSet, state: MatchState) -> list[Match
     state.matched_at = get_now()
     rated_homes = _load_rated_homes(preference_set.id)
     parameters = bind_criteria(preference_set) | {"buyer_id": preference_set.buyer_id}
-    candidates = load_candidates(_select_candidates, parameters, state.preference_vector)
+    candidates = load_candidates(SELECT_SET_CANDIDATES, parameters, state.preference_vector)
     _update_learning(state, list(rated_homes.values()), candidates)
 
     parts = score_candidates(
