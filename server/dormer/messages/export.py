@@ -18,7 +18,7 @@ def export_user_data(user_id: UUID) -> dict[str, object]:
     links = db.session.scalars(
         select(AgentLink).where(is_visible).order_by(AgentLink.since, AgentLink.id)
     )
-    thread_ids = {link.id: format_thread_id(link) for link in links}
+    thread_ids = {str(link.id): format_thread_id(link) for link in links}
     messages = fetch_records(
         select(Message.__table__)
         .join(AgentLink)
