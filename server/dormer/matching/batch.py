@@ -112,7 +112,10 @@ def _update_matches(property_ids: Sequence[UUID]) -> None:
     _request_refills({key.set_id for key in lost_keys})
     upsert_matches([pair.match for pair in current_pairs.values()])
     trimmed_keys = _trim_matches({key.set_id for key in added_keys})
-    queue_alerts([key for key in added_keys if pairs[key].alerts_on and key not in trimmed_keys])
+    new_keys = [key for key in added_keys if key not in trimmed_keys]
+    queue_alerts([key for key in new_keys if pairs[key].alerts_on])
+    # Only a rematch can tell whether learning is what put a home at the top of its list.
+    add_rematch_requests({key.set_id for key in new_keys if pairs[key].is_raised_by_learning})
 
 
 def _request_refills(set_ids: Collection[UUID]) -> None:

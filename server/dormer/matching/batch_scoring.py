@@ -30,6 +30,7 @@ class QualifyingPair(NamedTuple):
     # The MatchState.revision that the score was computed from.
     revision: int
     alerts_on: bool
+    is_raised_by_learning: bool
 
 
 _sets = (
@@ -114,6 +115,7 @@ def list_qualifying_pairs(property_ids: Collection[UUID]) -> list[QualifyingPair
         cutoff = (pair.cutoff_score, pair.cutoff_listed_at)
         if pair.cutoff_score is not None and (score, listing.listed_at) < cutoff:
             continue
+        unlearned_score = int(parts.scores_without_learning[index])
         match = MatchRow(
             set_id=pair.set_id,
             property_id=listing.id,
@@ -122,9 +124,11 @@ def list_qualifying_pairs(property_ids: Collection[UUID]) -> list[QualifyingPair
             must_have_share=float(parts.must_have_shares[index]),
             fit=float(parts.fits[index]),
             learned_weight=float(parts.learned_weights[index]),
-            is_lifted=bool(parts.scores_without_learning[index] < MIN_MATCH_SCORE),
+            is_lifted=unlearned_score < MIN_MATCH_SCORE,
         )
-        qualifying_pairs.append(QualifyingPair(match, pair.revision, pair.alerts_on))
+        qualifying_pairs.append(
+            QualifyingPair(match, pair.revision, pair.alerts_on, score > unlearned_score)
+        )
     return qualifying_pairs
 
 

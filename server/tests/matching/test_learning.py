@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import numpy as np
 import pytest
 from hypothesis import given
@@ -5,13 +7,21 @@ from hypothesis import strategies as st
 
 from benchmarks.simulated_buyers import measure_mean_precision
 from dormer.core.database import db
+from dormer.core.services import get_now
 from dormer.listings.enums import Feature
 from dormer.listings.models import Property
 from dormer.matching.enums import InteractionKind
 from dormer.matching.interactions import record_interaction
 from dormer.matching.learning import build_trait_matrix, compute_learned_weights, fit_learned_model
+from dormer.matching.tasks import rematch_requested_sets
 from tests.listings.factories import PropertyFactory
-from tests.matching.helpers import change_home, create_homes, load_stored_scores
+from tests.matching.helpers import (
+    change_home,
+    create_homes,
+    load_stored_scores,
+    release_home,
+    run_task,
+)
 from tests.preferences.factories import PreferenceSetFactory
 
 rated_homes = st.lists(
@@ -79,6 +89,15 @@ def test_lifted_home_keeps_its_label_after_a_price_cut(porch_set, get_matches):
     change_home(home, price=home.price - 1000)
 
     assert list_lifted_ids() == [lifted_id]
+
+
+def test_new_listing_that_learning_lifts_to_the_top_is_labelled(porch_set, get_matches):
+    home = release_home(features=[Feature.PORCH], listed_at=get_now() - timedelta(days=30))
+
+    run_task(rematch_requested_sets)
+
+    (match,) = [item for item in get_matches(porch_set) if item["property"]["id"] == str(home.id)]
+    assert match["explanation"]["liftedBy"]["feature"] == "porch"
 
 
 def test_buyer_sees_the_tendency(buyer_client, porch_set):
