@@ -62,6 +62,8 @@ def create_celery(app: Flask, settings: Settings, task_modules: Iterable[str]) -
         beat_scheduler="celery.beat:Scheduler",
         task_ignore_result=True,
         worker_hijack_root_logger=False,
+        # A priority applies only in the broker, so an urgent task waits for every reserved one.
+        worker_prefetch_multiplier=1,
     )
     celery.set_default()
     return celery
