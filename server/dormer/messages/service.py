@@ -127,13 +127,12 @@ def _announce_message(message: MessageResponse, sender: User, link: AgentLink) -
 def mark_thread_read(reader: User, thread_id: str, through_sequence: int) -> None:
     link = require_thread_link(reader, thread_id, lock=True)
     unread_conditions = (Message.link_id == link.id, is_unread_by(reader))
-    read_ids = db.session.scalars(
+    result = db.session.connection().execute(
         update(Message)
         .where(*unread_conditions, Message.sequence <= through_sequence)
         .values(read_at=get_now())
-        .returning(Message.id)
-    ).all()
-    if not read_ids:
+    )
+    if result.rowcount == 0:
         return
     if not db.session.scalar(select(exists().where(*unread_conditions))):
         mark_notifications_read(reader.id, ReadNotificationsRequest(ref_id=thread_id))

@@ -97,4 +97,5 @@ def mark_notifications_read(user_id: UUID, selection: ReadNotificationsRequest) 
         statement = statement.where(Notification.ref_id == selection.ref_id)
     if selection.until is not None:
         statement = statement.where(Notification.at <= selection.until)
-    db.session.execute(statement.values(read=True))
+    # Through the session, the statement would return the id of every row.
+    db.session.connection().execute(statement.values(read=True))

@@ -6,6 +6,7 @@ from dormer.deals.unlinking import close_link_deals, preview_unlink
 from dormer.letters.models import LetterState
 from dormer.offers.models import OfferState
 from dormer.showings.models import ShowingState
+from tests.accounts.factories import PASSWORD
 from tests.agents.factories import AgentFactory, AgentLinkFactory
 from tests.crm.factories import CrmConnectionFactory
 from tests.letters.factories import ApprovalLetterFactory
@@ -58,6 +59,16 @@ def test_unlinking_resets_the_letters_verification(buyer, agent, link):
     end_link(link)
 
     assert (letter.review_state, letter.verified_by) == ("uploaded", None)
+
+
+def test_deleting_an_agent_cancels_the_showings_of_their_clients_only(agent, agent_client, link):
+    links = [link, AgentLinkFactory(agent_id=agent.id), AgentLinkFactory()]
+    showings = [ShowingFactory(link=item) for item in links]
+
+    agent_client.delete("/me", {"password": PASSWORD})
+
+    db.session.expire_all()
+    assert [showing.state for showing in showings] == ["cancelled", "cancelled", "requested"]
 
 
 def test_unlinking_drops_undelivered_events(agent, agent_client, link, receiver):
