@@ -51,6 +51,13 @@ export function stubApi<Verb extends Method, Path extends PathsWithMethod<ApiPat
   return requests;
 }
 
+/** Leaves every later request pending, whatever its route. */
+export function holdAllRequests(): void {
+  for (const method of ['GET', 'POST', 'PUT', 'PATCH', 'DELETE']) {
+    routes.unshift({ method, pattern: /.*/, handler: () => new Promise(() => {}), requests: [] });
+  }
+}
+
 export function createProblem(status: number, code: string, extra: object = {}) {
   return Response.json({ status, code, errors: [], requestId: 'request-1', ...extra }, { status });
 }

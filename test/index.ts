@@ -1,4 +1,4 @@
-export { createPage, createProblem, stubApi, type StubRequest } from './apiStub';
+export { createPage, createProblem, holdAllRequests, stubApi, type StubRequest } from './apiStub';
 export { device, QueryProvider, renderRoute, signInAs, startApp, stopApp } from './app';
 export { createUser } from './factories';
 export { createProperty } from './propertyFactory';

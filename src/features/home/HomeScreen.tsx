@@ -14,7 +14,7 @@ import { EmptyState, IconButton, QueryView, Screen, ScrollBody, SegmentedControl
 import { AllList } from './AllList';
 import { MapResults } from './MapResults';
 import { MatchedList } from './MatchedList';
-import { prefetchSetLists, type HomeMode } from './queries';
+import { prefetchDiscoveries, prefetchSetLists, type HomeMode } from './queries';
 import { openSetEditor } from './setActions';
 import { SetPicker } from './SetPicker';
 import { useMatchAlerts } from './useMatchAlerts';
@@ -22,11 +22,15 @@ import { useMatchAlerts } from './useMatchAlerts';
 function SetResults({ sets, set }: { sets: PreferenceSet[]; set: PreferenceSet }) {
   const { t } = useLingui();
   const [mode, setMode] = useState<HomeMode>('matched');
-  const [isNarrowed, setIsNarrowed] = useState(false);
+  const [narrowedSetId, setNarrowedSetId] = useState<string | null>(null);
   const [showsMap, setShowsMap] = useState(false);
   const { alertedSetIds, clearAlert, isOpeningAlert } = useMatchAlerts();
   if (isOpeningAlert && mode !== 'matched') setMode('matched');
   if (isOpeningAlert && showsMap) setShowsMap(false);
+
+  // Narrowing applies to one set, so another set opens on its prefetched list.
+  const isNarrowed = narrowedSetId === set.id;
+  const setIsNarrowed = (narrowed: boolean) => setNarrowedSetId(narrowed ? set.id : null);
 
   const header = (
     <View className="gap-2 px-4 pb-1 pt-1.5">
@@ -97,6 +101,13 @@ export function HomeScreen() {
 
   useEffect(prefetchTriageLists, []);
   useEffect(() => sets?.forEach((set) => prefetchSetLists(set.id)), [sets]);
+  useEffect(() => {
+    if (!sets || !activeSet) return;
+    const controller = new AbortController();
+    const setIds = [activeSet, ...sets.filter((set) => set !== activeSet)].map((set) => set.id);
+    void prefetchDiscoveries(setIds, controller.signal);
+    return () => controller.abort();
+  }, [sets, activeSet]);
 
   if (sets && activeSet) return <SetResults sets={sets} set={activeSet} />;
   return (

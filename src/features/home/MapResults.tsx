@@ -13,7 +13,7 @@ interface MapResultsProps {
   onClearNarrowing: () => void;
 }
 
-/** Hands the map the cached list, which is what it shows while offline. */
+/** Hands the map the cached list, which All shows while its own pins load and while offline. */
 export function MapResults({ set, mode, isNarrowed, onClearNarrowing }: MapResultsProps) {
   const { t } = useLingui();
   const matchesQuery = useMatchesQuery(set.id);

@@ -45,6 +45,15 @@ function getAreaOptions(id: string, narrowed: boolean) {
   };
 }
 
+function getDiscoveriesOptions(id: string) {
+  return {
+    queryKey: setKeys.getDiscoveries(id),
+    queryFn: () =>
+      unwrapResponse(api.GET('/preference-sets/{id}/discoveries', { params: { path: { id } } })),
+    staleTime: STALE_TIME_MS,
+  };
+}
+
 /** A dismissed home stays in the cache until the next fetch, so that undo restores its position. */
 export function useMatchesQuery(setId: string) {
   const query = usePagedQuery(getMatchesOptions(setId));
@@ -66,13 +75,8 @@ export function useAreaQuery(setId: string, narrowed: boolean) {
   return usePagedQuery(getAreaOptions(setId, narrowed));
 }
 
-export function useDiscoveriesQuery(id: string) {
-  return useQuery({
-    queryKey: setKeys.getDiscoveries(id),
-    queryFn: () =>
-      unwrapResponse(api.GET('/preference-sets/{id}/discoveries', { params: { path: { id } } })),
-    staleTime: STALE_TIME_MS,
-  });
+export function useDiscoveriesQuery(setId: string) {
+  return useQuery(getDiscoveriesOptions(setId));
 }
 
 /** Caches the first page of both lists, so that switching set or mode waits for no request. */
@@ -85,4 +89,12 @@ export function prefetchSetLists(setId: string): void {
   void queryClient.prefetchInfiniteQuery(
     createPagedQueryOptions({ ...getAreaOptions(setId, false), staleTime }),
   );
+}
+
+/** Caches missing or invalidated discoveries one set at a time, since each request is costly. */
+export async function prefetchDiscoveries(setIds: string[], signal: AbortSignal): Promise<void> {
+  for (const setId of setIds) {
+    if (signal.aborted) return;
+    await queryClient.prefetchQuery({ ...getDiscoveriesOptions(setId), staleTime: Infinity });
+  }
 }

@@ -52,11 +52,10 @@ export function HomeMap({
   const { focus, areaBounds } = useAreaFocus(preferenceSet, list.data);
   const areaView = useAreaView({ setId, narrowed, viewport, enabled: !isMatched });
 
-  // All falls back to the list's cached homes when its own view cannot load.
+  // All falls back to the list's cached homes while its own view is loading or has failed.
   const { data, error, refetch } = isMatched ? list : areaView;
   const view = isMatched ? undefined : areaView.data;
-  const showsList = isMatched || (!view && Boolean(error));
-  const pins = showsList ? createListPins(list.data ?? []) : createPins(view?.pins ?? []);
+  const pins = view ? createPins(view.pins) : createListPins(list.data ?? []);
   const selectedPin = pins.find(({ id }) => id === selectedId);
   useAndroidBack(selectedPin && (() => setSelectedId(null)));
   const homeCount = view?.totalCount ?? pins.length;
