@@ -1,5 +1,4 @@
 import { queryClient, type Schemas } from '@/api';
-import { MODEL_VERSION } from '@/features/ranking/lifestyleModel';
 import type { Match, RankingCriteria } from '@/features/ranking/matchScore';
 
 import config from '../server/dormer/fit/model/tokenizer.json';
@@ -39,7 +38,7 @@ export function createEncodedMatch(
     reasons: ['In your search area'],
     explanation: createExplanation(),
     fitVector: Buffer.concat([Buffer.from(evidence)], config.vectorSize).toString('base64'),
-    fitModelVersion: MODEL_VERSION,
+    fitModelVersion: config.modelVersion,
   };
 }
 

@@ -2,11 +2,8 @@ import { getDevice, type ModelSession, type ModelTensor } from '@/device';
 
 import fitAsset from '../../../server/dormer/fit/model/fit.onnx';
 import noteAsset from '../../../server/dormer/fit/model/note.onnx';
-import config from '../../../server/dormer/fit/model/tokenizer.json';
+import type tokenizerConfig from '../../../server/dormer/fit/model/tokenizer.json';
 import { createNoteTokenizer } from './tokenizer';
-
-export const MODEL_VERSION = config.modelVersion;
-const VECTOR_SIZE = config.vectorSize;
 
 export interface NoteScores {
   /** The sign of each attribute that the note asks for (1) or rules out (-1). */
@@ -23,12 +20,22 @@ interface LoadedModel {
 
 let loadedModel: LoadedModel | undefined;
 
+function loadConfig(): typeof tokenizerConfig {
+  // Required here so that startup does not evaluate the vocabulary.
+  return require('../../../server/dormer/fit/model/tokenizer.json');
+}
+
+export function getModelVersion(): string {
+  return loadConfig().modelVersion;
+}
+
 /** `listingVectors` are in base64, as matches carry them. Rejects if the runtime fails. */
 export async function scoreNote(
   note: string,
   removedKeys: readonly string[],
   listingVectors: readonly string[],
 ): Promise<NoteScores> {
+  const config = loadConfig();
   loadedModel ??= {
     noteSession: await getDevice().loadModel(noteAsset),
     fitSession: await getDevice().loadModel(fitAsset),
@@ -42,11 +49,15 @@ export async function scoreNote(
     attribute_mask: createFloatTensor(mask),
   });
   const fits = await computeOutput(fitSession, 'fits', {
-    preference_vectors: { type: 'int8', data: Int8Array.from(weights), dims: [1, VECTOR_SIZE] },
+    preference_vectors: {
+      type: 'int8',
+      data: Int8Array.from(weights),
+      dims: [1, config.vectorSize],
+    },
     listing_vectors: {
       type: 'int8',
       data: Int8Array.from(listingVectors.map(atob).join(''), (byte) => byte.charCodeAt(0)),
-      dims: [1, listingVectors.length, VECTOR_SIZE],
+      dims: [1, listingVectors.length, config.vectorSize],
     },
   });
 

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 
-import { MODEL_VERSION, scoreNote } from './lifestyleModel';
+import { getModelVersion, scoreNote } from './lifestyleModel';
 import {
   compareMatches,
   computeScore,
@@ -17,9 +17,10 @@ import {
 export async function rerankMatches(matches: Match[], criteria: RankingCriteria): Promise<Match[]> {
   const candidates = matches.filter(({ property }) => passesFilters(property, criteria));
   if (candidates.length === 0) return [];
-  const otherVersion = candidates.find((match) => match.fitModelVersion !== MODEL_VERSION);
+  const modelVersion = getModelVersion();
+  const otherVersion = candidates.find((match) => match.fitModelVersion !== modelVersion);
   if (otherVersion) {
-    throw new Error(`fitModelVersion is ${otherVersion.fitModelVersion}, not ${MODEL_VERSION}`);
+    throw new Error(`fitModelVersion is ${otherVersion.fitModelVersion}, not ${modelVersion}`);
   }
 
   const vectors = candidates.map((match) => match.fitVector);
