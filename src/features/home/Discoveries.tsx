@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Schemas } from '@/api';
@@ -11,12 +12,17 @@ import { useDiscoveriesQuery } from './queries';
 import { applySetChange } from './setActions';
 import { describeSuggestion } from './suggestions';
 
-function NearMissTile({ match, setId }: { match: Schemas['MatchItem']; setId: string }) {
+interface NearMissTileProps {
+  match: Schemas['MatchItem'];
+  setId: string;
+}
+
+const NearMissTile = memo(function NearMissTile({ match, setId }: NearMissTileProps) {
   const { t } = useLingui();
   const features = match.explanation.mustHavesMissed.map((feature) => t(featureLabels[feature]));
   const missing = features.join(', ');
   return <PropertyTile property={match.property} setId={setId} note={t`Missing: ${missing}`} />;
-}
+});
 
 /** Homes that miss one must-have, and edits of the set that would find more. */
 export function Discoveries({ set }: { set: PreferenceSet }) {

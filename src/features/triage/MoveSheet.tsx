@@ -36,7 +36,7 @@ export function MoveSheet({ item, items, onClosed }: MoveSheetProps) {
     }),
   );
   if (previousState === 'viewFirst' && index > 0) {
-    const moveItem = () => moveViewFirstItem(items, index, 0);
+    const moveItem = () => moveViewFirstItem(property.id, 0);
     options.unshift({ icon: 'arrow-up', title: t`Move to top`, moveItem });
   }
   options.push({

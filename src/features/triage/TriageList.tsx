@@ -1,7 +1,7 @@
 import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Schemas } from '@/api';
 import { PropertyRowSkeletons } from '@/features/property-card';
@@ -39,10 +39,13 @@ export function TriageList({ state, selection, onOpenMenu }: TriageListProps) {
   const query = useTriageListQuery(state);
   const [menuItem, setMenuItem] = useState<Schemas['TriageItem']>();
 
-  function openMenu(item: Schemas['TriageItem']): void {
-    setMenuItem(item);
-    onOpenMenu();
-  }
+  const openMenu = useCallback(
+    (item: Schemas['TriageItem']) => {
+      setMenuItem(item);
+      onOpenMenu();
+    },
+    [onOpenMenu],
+  );
 
   const rowProps = { selection, onOpenMenu: openMenu };
 

@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api';
@@ -22,7 +23,15 @@ interface TriageRowProps extends Omit<TouchableProps, 'children'> {
   dragHandle?: ReactNode;
 }
 
-export function TriageRow({
+/**
+ * The `memo` comparator of a row. It compares by value, because the query cache shares objects by
+ * index, so an insertion gives every later item a new identity.
+ */
+export function areRowPropsEqual(previousProps: object, nextProps: object): boolean {
+  return replaceEqualDeep(previousProps, nextProps) === previousProps;
+}
+
+export const TriageRow = memo(function TriageRow({
   item,
   selection,
   onOpenMenu,
@@ -78,4 +87,4 @@ export function TriageRow({
       )}
     </View>
   );
-}
+}, areRowPropsEqual);

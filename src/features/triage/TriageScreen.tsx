@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { MAX_COMPARED_COUNT, MIN_COMPARED_COUNT } from '@/features/compare/limits';
 import {
@@ -48,6 +48,8 @@ export function TriageScreen() {
   const state = chosenState ?? (viewFirstCount === 0 && savedCount > 0 ? 'saved' : 'viewFirst');
   const counts = { viewFirst: viewFirstCount, saved: savedCount, dismissed: 0 };
   useAndroidBack(selectedIds ? () => setSelectedIds(null) : undefined);
+  // Moving a home changes the counts, which must not switch the list.
+  const keepListOpen = useCallback(() => setChosenState(state), [state]);
 
   function toggleProperty(propertyId: string): void {
     const propertyIds = toggleItem(selectedIds ?? [], propertyId);
@@ -83,8 +85,7 @@ export function TriageScreen() {
         key={state}
         state={state}
         selection={selectedIds && { propertyIds: selectedIds, toggleProperty }}
-        // Moving a home changes the counts, which must not switch the list.
-        onOpenMenu={() => setChosenState(state)}
+        onOpenMenu={keepListOpen}
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import * as Haptics from 'expo-haptics';
-import { useMemo, type ComponentProps } from 'react';
+import { memo, useMemo, type ComponentProps } from 'react';
 import { Pressable, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
@@ -11,7 +11,7 @@ import { SCREEN_MARGIN } from '@/theme';
 import { Icon, Text, useBottomClearance } from '@/ui';
 
 import { moveViewFirstItem } from './actions';
-import { TriageRow } from './TriageRow';
+import { areRowPropsEqual, TriageRow } from './TriageRow';
 
 type RowProps = Pick<ComponentProps<typeof TriageRow>, 'selection' | 'onOpenMenu'>;
 
@@ -21,18 +21,23 @@ interface ViewFirstListProps extends RowProps {
 }
 
 interface DraggableRowProps extends RowProps {
-  items: Schemas['TriageItem'][];
   item: Schemas['TriageItem'];
   index: number;
+  isLast: boolean;
   isTouchActive: SharedValue<boolean>;
 }
 
-function DraggableRow({ items, index, isTouchActive, ...props }: DraggableRowProps) {
+const DraggableRow = memo(function DraggableRow({
+  index,
+  isLast,
+  isTouchActive,
+  ...props
+}: DraggableRowProps) {
   const { t } = useLingui();
   const beginDrag = useReorderableDrag();
   const moveActions = [
     ...(index > 0 ? [{ name: 'moveUp', label: t`Move up` }] : []),
-    ...(index < items.length - 1 ? [{ name: 'moveDown', label: t`Move down` }] : []),
+    ...(isLast ? [] : [{ name: 'moveDown', label: t`Move down` }]),
   ];
 
   function startDrag(): void {
@@ -50,7 +55,7 @@ function DraggableRow({ items, index, isTouchActive, ...props }: DraggableRowPro
         onLongPress={startDrag}
         accessibilityActions={moveActions}
         onAccessibilityAction={({ nativeEvent: { actionName } }) =>
-          moveViewFirstItem(items, index, actionName === 'moveUp' ? index - 1 : index + 1)
+          moveViewFirstItem(props.item.property.id, actionName === 'moveUp' ? index - 1 : index + 1)
         }
         dragHandle={
           <Pressable
@@ -65,7 +70,7 @@ function DraggableRow({ items, index, isTouchActive, ...props }: DraggableRowPro
       />
     </View>
   );
-}
+}, areRowPropsEqual);
 
 export function ViewFirstList({ items, onEndReached, ...rowProps }: ViewFirstListProps) {
   const { t } = useLingui();
@@ -88,14 +93,14 @@ export function ViewFirstList({ items, onEndReached, ...rowProps }: ViewFirstLis
       keyExtractor={(item) => item.property.id}
       renderItem={({ item, index }) => (
         <DraggableRow
-          items={items}
           item={item}
           index={index}
+          isLast={index === items.length - 1}
           isTouchActive={isTouchActive}
           {...rowProps}
         />
       )}
-      onReorder={({ from, to }) => moveViewFirstItem(items, from, to)}
+      onReorder={({ from, to }) => moveViewFirstItem(items[from]!.property.id, to)}
       onEndReached={onEndReached}
       contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom }}
       ListFooterComponent={

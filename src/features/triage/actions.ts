@@ -6,7 +6,7 @@ import type { Schemas } from '@/api';
 import { showToast } from '@/ui';
 
 import type { TriageState } from './labels';
-import { findCachedTriage } from './queries';
+import { findCachedTriage, listCachedItems } from './queries';
 import { reorderWrite, triageWrite } from './queuedWrites';
 
 const RESULT_MESSAGES = {
@@ -43,12 +43,10 @@ export function setTriageState(
   showToast({ message: i18n._(message), action: { label: t`Undo`, onPress: undoChange } });
 }
 
-export function moveViewFirstItem(
-  items: Schemas['TriageItem'][],
-  fromIndex: number,
-  toIndex: number,
-): void {
-  const propertyIds = items.map((item) => item.property.id);
-  propertyIds.splice(toIndex, 0, ...propertyIds.splice(fromIndex, 1));
+export function moveViewFirstItem(propertyId: string, toIndex: number): void {
+  const propertyIds = listCachedItems('viewFirst')
+    .map((item) => item.property.id)
+    .filter((id) => id !== propertyId);
+  propertyIds.splice(toIndex, 0, propertyId);
   reorderWrite.enqueue({ propertyIds });
 }

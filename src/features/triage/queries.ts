@@ -48,10 +48,12 @@ export function useTriageState(propertyId: string): TriageState | null {
   return data?.state ?? null;
 }
 
+export function listCachedItems(state: TriageState) {
+  const { queryKey } = createPagedQueryOptions(getListOptions(state));
+  return queryClient.getQueryData(queryKey)?.pages.flatMap((page) => page.items) ?? [];
+}
+
 /** The home's position on the cached board, if it is there. */
 export function findCachedTriage(propertyId: string) {
-  return TRIAGE_STATES.flatMap((state) => {
-    const { queryKey } = createPagedQueryOptions(getListOptions(state));
-    return queryClient.getQueryData(queryKey)?.pages.flatMap((page) => page.items) ?? [];
-  }).find((item) => item.property.id === propertyId);
+  return TRIAGE_STATES.flatMap(listCachedItems).find((item) => item.property.id === propertyId);
 }
