@@ -11,7 +11,7 @@ from dormer.core.database import db
 def fetch_records(statement: Select[*tuple[Any, ...]]) -> list[dict[str, Any]]:
     """Return the rows of `statement`, keyed by the camelCase names of its columns.
 
-    Ids are text: creating UUID objects and writing them as JSON would double the time.
+    Ids are text, because creating UUID objects would take a quarter of the time.
     """
     columns = [
         cast(column, Text).label(name) if isinstance(column.type, Uuid) else column
