@@ -28,9 +28,10 @@ def match_changed_listings() -> None:
             db.session.commit()
 
 
-@periodic_task(timedelta(seconds=5))
+@periodic_task(timedelta(seconds=1))
 def send_held_alerts() -> None:
-    send_due_alerts(is_import_matched=False)
+    """Also send those that a batch skipped because a rematch held the lock of their set."""
+    send_due_alerts(is_import_matched=not has_queued_changes())
 
 
 @shared_task

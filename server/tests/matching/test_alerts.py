@@ -4,6 +4,7 @@ from dormer.core.database import db
 from dormer.fit.scorer import NEUTRAL_VECTOR
 from dormer.listings.enums import PropertyStatus
 from dormer.listings.models import ListingChange
+from dormer.matching.batch import match_listing_batch
 from dormer.matching.tasks import match_changed_listings, send_held_alerts
 from dormer.triage.models import TriageState
 from tests.listings.factories import PropertyFactory
@@ -70,6 +71,16 @@ def test_alert_does_not_wait_for_the_end_of_a_long_import(create_set, clock):
     release_home(fit_vector=None)
     release_home()
     clock.advance(seconds=10)
+
+    run_task(send_held_alerts)
+
+    assert len(list_notifications()) == 1
+
+
+def test_alert_that_a_finished_import_left_unsent_does_not_wait(create_set):
+    create_set()
+    db.session.add(ListingChange(property_id=PropertyFactory().id))
+    run_task(match_listing_batch)
 
     run_task(send_held_alerts)
 
