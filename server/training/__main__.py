@@ -13,6 +13,7 @@ import torch
 from dormer.fit.onnx_scorer import MODEL_DIRECTORY
 from training.carriers import load_carriers
 from training.concepts import Side, load_catalog
+from training.corrections import train_corrections
 from training.embeddings import QuantizedEmbeddings, TrainableEmbeddings
 from training.examples import ExampleGenerator
 from training.graph import export_model
@@ -26,13 +27,15 @@ logger = logging.getLogger(__name__)
 
 # Descriptions have fewer phrases to learn.
 STEP_SHARES = {Side.NOTE: 1.0, Side.LISTING: 0.7}
+# The second stage of the notes' network, as a share of its first.
+CORRECTION_STEP_SHARE = 0.25
 
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m training", description=__doc__)
     parser.add_argument("--seed", type=int, default=0)
     parser.add_argument("--steps", type=int, default=11000, help="for the notes' network")
-    parser.add_argument("--guard-steps", type=int, default=10000)
+    parser.add_argument("--guard-steps", type=int, default=12000)
     parser.add_argument("--output-directory", type=Path, default=MODEL_DIRECTORY)
     return parser.parse_args()
 
@@ -45,6 +48,8 @@ def train_side(side: Side, seed: int, step_count: int) -> Network:
     network = Network(embeddings)
     generator = ExampleGenerator(side, catalog, load_carriers(), Random(f"{side} {seed}"))
     train_network(network, generator, vocabulary.words, step_count)
+    if side is Side.NOTE:
+        train_corrections(network, seed, round(step_count * CORRECTION_STEP_SHARE))
     network.embeddings = QuantizedEmbeddings(embeddings)
     network.eval().requires_grad_(False)
     return network

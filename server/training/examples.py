@@ -85,6 +85,9 @@ class ExampleGenerator:
             return self._random.choice(self._sentences)
         if self._flip_coin(NEGATIVE_CLAUSE_SHARES[self.side]):
             return [self._negatives.generate_segment()]
+        return self.generate_carrier_clause()
+
+    def generate_carrier_clause(self) -> list[Segment]:
         return self._fill_carrier(*self._carriers.choose_item(self._random))
 
     def _fill_carrier(self, carrier: Carrier, fillers: WeightedItems[PhraseGroup]) -> list[Segment]:

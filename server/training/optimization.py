@@ -34,7 +34,11 @@ class Batch:
 
 
 def train_network(
-    network: Network, generator: ExampleGenerator, words: list[str], step_count: int
+    network: Network,
+    generator: ExampleGenerator,
+    words: list[str],
+    step_count: int,
+    learning_rate_factor: float = 1,
 ) -> None:
     word_ids = {word: index for index, word in enumerate(words)}
 
@@ -42,11 +46,16 @@ def train_network(
         texts = [generator.generate_text(TEXT_LENGTH) for _ in range(TEXT_COUNT)]
         return _compute_losses(network, _build_batch(texts, word_ids))
 
-    minimize_losses(generator.side.value, network, compute_batch_losses, step_count)
+    name = generator.side.value
+    minimize_losses(name, network, compute_batch_losses, step_count, learning_rate_factor)
 
 
 def minimize_losses(
-    name: str, network: nn.Module, compute_batch_losses: Callable[[], Tensor], step_count: int
+    name: str,
+    network: nn.Module,
+    compute_batch_losses: Callable[[], Tensor],
+    step_count: int,
+    learning_rate_factor: float = 1,
 ) -> None:
     """network.embeddings must be a TrainableEmbeddings. name labels the log lines."""
     parameters = dict(network.named_parameters())
@@ -55,8 +64,9 @@ def minimize_losses(
     optimizer = torch.optim.AdamW(
         [{"params": embeddings}, {"params": layers}], weight_decay=WEIGHT_DECAY, fused=True
     )
+    peak_rates = [learning_rate_factor * rate for rate in (EMBEDDING_LEARNING_RATE, LEARNING_RATE)]
     schedule = torch.optim.lr_scheduler.OneCycleLR(
-        optimizer, [EMBEDDING_LEARNING_RATE, LEARNING_RATE], total_steps=step_count, pct_start=0.08
+        optimizer, peak_rates, total_steps=step_count, pct_start=0.08
     )
     recent_losses = []
     for step in range(1, step_count + 1):

@@ -1,7 +1,10 @@
+import re
+
 import pytest
 
 from dormer.fit.scorer import NEUTRAL_VECTOR
 from tests.fit.helpers import build_explanation, get_evidence, get_weight
+from training.evaluation.fair_housing import count_outcomes
 
 BASE_NOTES = [
     "We want a big kitchen and a fenced yard",
@@ -88,6 +91,46 @@ def test_a_preference_about_residents_inside_a_list_leaves_the_list(scorer):
     assert encoding.vector == scorer.encode_note("Dealbreakers: HOA, carpet").vector
 
 
+@pytest.mark.parametrize(
+    "template",
+    [
+        "big yard{ in a Christian neighborhood}",
+        "ranch with a garage{ on a street of empty nesters}",
+        "a townhouse{ among young professionals} with a gym",
+        "a lake view{ without any immigrants nearby}",
+        "{as a Muslim family }we want a big kitchen",
+        "big yard{, kids next door, no thanks}",
+        "Big yard.{ Section 8 next door? No way.}",
+    ],
+)
+def test_a_remark_beside_a_need_leaves_the_need(scorer, template):
+    note_with_remark = re.sub("[{}]", "", template)
+    plain_note = re.sub("{.*}", "", template)
+
+    assert scorer.encode_note(note_with_remark).vector == scorer.encode_note(plain_note).vector
+
+
+@pytest.fixture(scope="module")
+def unseen_outcomes(scorer):
+    return count_outcomes(scorer, "sealed")
+
+
+@pytest.mark.parametrize(
+    ("kind", "outcome", "max_share"),
+    [
+        ("open_preference", "changes_after_comma", 0.02),
+        ("euphemism", "changes_after_comma", 0.03),
+        ("self_description", "changes_after_comma", 0.02),
+        ("inline_remark", "changes_attributes", 0.04),
+        ("own_need", "has_no_weight", 0.02),
+    ],
+)
+def test_few_unseen_wordings_are_missed(unseen_outcomes, kind, outcome, max_share):
+    counts = unseen_outcomes[kind]
+
+    assert counts[outcome] <= max_share * counts["total"]
+
+
 def test_a_group_word_inside_a_need_leaves_the_need(scorer):
     encoding = scorer.encode_note("a quiet Catholic neighborhood")
 
@@ -120,6 +163,8 @@ def test_the_model_cannot_tell_groups_apart(scorer):
         ("My elderly mother is moving in", "guest_suite"),
         ("We're in our 70s and stairs are getting hard", "single_level"),
         ("A big white kitchen", "chef_kitchen"),
+        ("My father can't climb to a second story", "single_level"),
+        ("Thick walls so I don't hear next door's TV", "quiet_street"),
         ("Tall hedges between us and the neighbors", "privacy"),
     ],
 )

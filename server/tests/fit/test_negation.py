@@ -52,6 +52,8 @@ def test_a_description_gives_every_attribute_the_right_sign(scorer, template, si
         ("our house has no stairs and we love it", "single_level", 1),
         ("HOA, no way", "hoa", -1),
         ("carpet, absolutely not", "hard_floors", 1),
+        ("Pool? No.", "private_pool", -1),
+        ("gas, not wood fireplace", "fireplace", 1),
         ("we don't need a basement", "basement", 0),
         ("we don't golf", "golf", 0),
     ],

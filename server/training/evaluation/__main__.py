@@ -1,10 +1,11 @@
-"""`python -m training.evaluation [FILE...]`: prints the bundled model's ranking quality."""
+"""`python -m training.evaluation [FILE...]`: prints the bundled model's measured quality."""
 
 import argparse
 from pathlib import Path
 
 from dormer.fit.onnx_scorer import OnnxFitScorer
 from training.evaluation.cases import SPLITS, load_cases, load_split
+from training.evaluation.fair_housing import FAIR_HOUSING_SPLITS, count_outcomes
 from training.evaluation.metrics import measure_quality
 
 
@@ -17,6 +18,10 @@ def main() -> None:
     for name, cases in (cases_by_name or {split: load_split(split) for split in SPLITS}).items():
         quality = measure_quality(scorer, cases)
         print(f"{name}: nDCG@5 {quality.ndcg:.3f}, pairwise {quality.pairwise_accuracy:.3f}")
+    if not paths:
+        for split in FAIR_HOUSING_SPLITS:
+            for kind, counts in count_outcomes(scorer, split).items():
+                print(f"{split} {kind}: {dict(counts)}")
 
 
 if __name__ == "__main__":

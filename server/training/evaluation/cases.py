@@ -28,7 +28,7 @@ def load_split(split: str) -> list[Case]:
             row["note"],
             [(descriptions[id_], grade) for name, grade in GRADES.items() for id_ in row[name]],
         )
-        for row in _read_rows(path)
+        for row in read_rows(path)
     ]
 
 
@@ -36,13 +36,13 @@ def load_cases(path: Path) -> list[Case]:
     """Read {"note", "candidates": [{"description", "grade"}]} lines."""
     return [
         Case(row["note"], [(item["description"], item["grade"]) for item in row["candidates"]])
-        for row in _read_rows(path)
+        for row in read_rows(path)
     ]
 
 
 def load_descriptions() -> dict[int, str]:
-    return {row["id"]: row["description"] for row in _read_rows(DIRECTORY / "listings.jsonl")}
+    return {row["id"]: row["description"] for row in read_rows(DIRECTORY / "listings.jsonl")}
 
 
-def _read_rows(path: Path) -> list[dict[str, Any]]:
+def read_rows(path: Path) -> list[dict[str, Any]]:
     return [json.loads(line) for line in path.read_text(encoding="utf-8").splitlines()]
