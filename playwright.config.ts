@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+import { TIME_ZONE } from './e2e/support/timeZone';
+
 export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
@@ -12,7 +14,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    timezoneId: 'America/Chicago',
+    timezoneId: TIME_ZONE,
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },

@@ -1,17 +1,19 @@
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 
 import { unwrapResponse, type Account } from './accounts';
+import { TIME_ZONE } from './timeZone';
 
 /** A 1x1 white PNG. */
 const IMAGE_DATA =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGP4DwABAQEAsTj2FAAAAABJRU5ErkJggg==';
 
 export function getDateAhead(dayCount: number): string {
-  return format(addDays(new Date(), dayCount), 'yyyy-MM-dd');
+  return format(addDays(toZonedTime(new Date(), TIME_ZONE), dayCount), 'yyyy-MM-dd');
 }
 
 /** Returns a home for sale in the area of the buyer's first set. */
