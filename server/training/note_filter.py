@@ -5,6 +5,7 @@ from torch import Tensor, nn
 
 # Weakest first. Of those that end up side by side, only the strongest stays.
 SEPARATORS = ["and", ",", "but", "\n", "."]
+AND_RANK = SEPARATORS.index("and") + 1
 HEADING_MARK = ":"
 # The "and" of "55 and over" and of "55+" separates nothing.
 AGE_LIMIT_WORD = "55"
@@ -25,7 +26,7 @@ class NoteFilter(nn.Module):
 
     def find_breaks(self, token_ids: Tensor) -> Tensor:
         """Mark the separators except "and", which often joins two words of one phrase."""
-        return self._rank_separators(token_ids) > 1
+        return self._rank_separators(token_ids) > AND_RANK
 
     def compute_sentence_maxima(self, token_ids: Tensor, probabilities: Tensor) -> Tensor:
         """Return, per token, the highest probability in its sentence."""
@@ -55,7 +56,7 @@ class NoteFilter(nn.Module):
     def _rank_separators(self, token_ids: Tensor) -> Tensor:
         ranks = self.separator_ranks[token_ids].long()
         follows_age = torch.cat([token_ids[:1], token_ids[:-1]]) == self.age_limit_id
-        return ranks * ~(follows_age & (ranks == 1))
+        return ranks * ~(follows_age & (ranks == AND_RANK))
 
     def _compare_clauses(self, token_ids: Tensor) -> Tensor:
         return _compare_groups(self.find_separators(token_ids) | (token_ids == self.heading_id))

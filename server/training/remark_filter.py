@@ -40,15 +40,15 @@ class RemarkFilter(nn.Module):
         return kept_ids[kept_ids != self.group_id], is_reported.int().amax(0, keepdim=True)
 
     def _find_remarks(self, token_ids: Tensor, is_word: Tensor, topics: Tensor) -> Tensor:
-        maxima = self.note_filter.compute_clause_maxima
+        compute_maxima = self.note_filter.compute_clause_maxima
         means = self.note_filter.compute_clause_means(token_ids, topics)
-        has_need = maxima(token_ids, topics[:, Topic.NEED]) > MIN_NEED_PROBABILITY
-        remark_probabilities = _add_remark_topics(topics)
+        has_need = compute_maxima(token_ids, topics[:, Topic.NEED]) > MIN_NEED_PROBABILITY
+        remark_probabilities = _sum_remark_topics(topics)
         is_inline_remark = (remark_probabilities > MIN_REMARK_PROBABILITY) & (
-            maxima(token_ids, remark_probabilities) > MIN_INLINE_REMARK_PROBABILITY
+            compute_maxima(token_ids, remark_probabilities) > MIN_INLINE_REMARK_PROBABILITY
         )
 
-        is_remark_clause = ~has_need & (_add_remark_topics(means) > MIN_REMARK_PROBABILITY)
+        is_remark_clause = ~has_need & (_sum_remark_topics(means) > MIN_REMARK_PROBABILITY)
         is_context = (
             ~has_need & ~is_remark_clause & (means[:, Topic.CONTEXT] > means[:, Topic.NEED])
         )
@@ -57,7 +57,7 @@ class RemarkFilter(nn.Module):
         return (has_need & is_inline_remark) | is_remark_clause | (is_context & follows_remark)
 
 
-def _add_remark_topics(topics: Tensor) -> Tensor:
+def _sum_remark_topics(topics: Tensor) -> Tensor:
     return topics[:, Topic.RESIDENTS] + topics[:, Topic.OTHER]
 
 
