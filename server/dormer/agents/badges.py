@@ -1,11 +1,12 @@
 """Removes a client's badge once the agent has seen or answered what it stands for."""
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import exists, select
 
 from dormer.agents.models import AgentLink, ClientBadge
 from dormer.core.database import db
 from dormer.deals.models import Deal
 from dormer.notifications.models import Notification, NotificationKind
+from dormer.notifications.service import mark_read_where
 
 NOTIFICATION_KINDS = {
     ClientBadge.PREFERENCES: NotificationKind.PREF_CHANGE,
@@ -18,10 +19,11 @@ NOTIFICATION_KINDS = {
 def clear_badge(link: AgentLink, badge: ClientBadge) -> None:
     """Remove `badge`, and mark the agent's notifications of the same kind and client as read."""
     _remove_badge(link, badge)
-    statement = update(Notification).filter_by(
-        user_id=link.agent_id, client_id=link.buyer_id, kind=NOTIFICATION_KINDS[badge], read=False
+    mark_read_where(
+        link.agent_id,
+        Notification.client_id == link.buyer_id,
+        Notification.kind == NOTIFICATION_KINDS[badge],
     )
-    db.session.execute(statement.values(read=True))
 
 
 def remove_badge_if_answered(link: AgentLink, badge: ClientBadge, model: type[Deal]) -> None:

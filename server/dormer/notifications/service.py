@@ -4,14 +4,27 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, insert, select, update
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Text,
+    and_,
+    bindparam,
+    cast,
+    column,
+    delete,
+    func,
+    insert,
+    select,
+)
 
 from dormer.core.database import db
 from dormer.core.events import emit_after_commit
 from dormer.core.pagination import PageQuery, fetch_page
 from dormer.core.services import get_now
 from dormer.core.tasks import enqueue_after_commit
-from dormer.notifications.models import Notification, NotificationKind
+from dormer.notifications.models import Notification, NotificationKind, UnreadNotification
 from dormer.notifications.schemas import (
     NotificationPage,
     NotificationResponse,
@@ -19,8 +32,25 @@ from dormer.notifications.schemas import (
 )
 from dormer.notifications.tasks import send_due_pushes
 
-# With RETURNING, SQLAlchemy sends many rows in one statement rather than one statement for each.
-_insert_notifications = insert(Notification).returning(Notification.id)
+_INSERTED_COLUMNS = [item for item in Notification.__table__.c if item.key != "sequence"]
+_new_rows = (
+    func.json_to_recordset(cast(bindparam("rows_json", type_=Text), JSON))
+    .table_valued(*(column(source.key, source.type) for source in _INSERTED_COLUMNS))
+    .render_derived(with_types=True)
+)
+_inserted_keys = (
+    insert(Notification)
+    .from_select(_INSERTED_COLUMNS, select(_new_rows))
+    .returning(Notification.user_id, Notification.sequence)
+    .cte()
+)
+_insert_unread_notifications = insert(UnreadNotification).from_select(
+    ["user_id", "sequence"], select(_inserted_keys)
+)
+_IS_SAME_NOTIFICATION = and_(
+    UnreadNotification.user_id == Notification.user_id,
+    UnreadNotification.sequence == Notification.sequence,
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -58,7 +88,9 @@ def create_notifications(notifications: Sequence[NewNotification]) -> None:
         }
         for notification in notifications
     ]
-    db.session.connection().execute(_insert_notifications, rows)
+    db.session.connection().execute(
+        _insert_unread_notifications, {"rows_json": to_json(rows).decode()}
+    )
     for row in rows:
         payload = NotificationResponse.model_validate(row)
         emit_after_commit(payload.user_id, "notification.new", payload)
@@ -80,7 +112,7 @@ def list_notifications(user_id: UUID, query: PageQuery) -> NotificationPage:
     is_own = Notification.user_id == user_id
     rows, cursor = fetch_page(select(Notification).where(is_own), query, [Notification.sequence])
     unread_count = db.session.execute(
-        select(func.count()).where(is_own, ~Notification.read)
+        select(func.count()).where(is_own, _IS_SAME_NOTIFICATION)
     ).scalar_one()
     return NotificationPage(
         items=[NotificationResponse.model_validate(row.Notification) for row in rows],
@@ -90,12 +122,20 @@ def list_notifications(user_id: UUID, query: PageQuery) -> NotificationPage:
 
 
 def mark_notifications_read(user_id: UUID, selection: ReadNotificationsRequest) -> None:
-    statement = update(Notification).where(Notification.user_id == user_id, ~Notification.read)
+    conditions: list[ColumnElement[bool]] = []
     if selection.ids is not None:
-        statement = statement.where(Notification.id.in_(selection.ids))
+        conditions.append(Notification.id.in_(selection.ids))
     if selection.ref_id is not None:
-        statement = statement.where(Notification.ref_id == selection.ref_id)
+        conditions.append(Notification.ref_id == selection.ref_id)
     if selection.until is not None:
-        statement = statement.where(Notification.at <= selection.until)
-    # Through the session, the statement would return the id of every row.
-    db.session.connection().execute(statement.values(read=True))
+        conditions.append(Notification.at <= selection.until)
+    mark_read_where(user_id, *conditions)
+
+
+def mark_read_where(user_id: UUID, *conditions: ColumnElement[bool]) -> None:
+    """`conditions` refer to the columns of Notification."""
+    statement = delete(UnreadNotification).where(
+        _IS_SAME_NOTIFICATION, Notification.user_id == user_id, *conditions
+    )
+    # Through the session, the statement would return the key of every row.
+    db.session.connection().execute(statement)

@@ -6,10 +6,11 @@ import flask_migrate
 import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
-from sqlalchemy import func, inspect, select, table
+from sqlalchemy import func, inspect, select, table, text
 
 from dormer.accounts.models import User
 from dormer.core.database import Base, db
+from dormer.notifications.models import Notification
 
 FIRST_REVISION_DATA = Path(__file__).with_name("revision_0001.sql")
 
@@ -23,16 +24,24 @@ def count_rows(table_names):
     return counts
 
 
-@pytest.fixture
-def counts_before_upgrade(app):
-    """Rebuild the database at the first revision, fill it, and upgrade it to the latest."""
+def load_first_revision():
     flask_migrate.downgrade(revision="base")
     flask_migrate.upgrade(revision="0001")
     db.session.connection().connection.execute(FIRST_REVISION_DATA.read_text())
-    counts = count_rows(inspect(db.engine).get_table_names())
+
+
+def upgrade_to_latest_revision():
+    db.session.commit()
     flask_migrate.upgrade()
     # Pooled connections hold prepared statements for the dropped tables.
     db.engine.dispose()
+
+
+@pytest.fixture
+def counts_before_upgrade(app):
+    load_first_revision()
+    counts = count_rows(inspect(db.engine).get_table_names())
+    upgrade_to_latest_revision()
     return counts
 
 
@@ -52,3 +61,14 @@ def test_upgraded_data_opens_through_the_api(counts_before_upgrade, sign_in):
     paths = ["/preference-sets", "/triage", "/showings", "/offers", "/threads", "/notifications"]
 
     assert [path for path in paths if not client.get(path).json["items"]] == []
+
+
+def test_upgrade_keeps_which_notifications_are_read(app):
+    load_first_revision()
+    mark_half_read = text("UPDATE notifications SET read = sequence % 2 = 0 RETURNING id, read")
+    expected = dict(db.session.execute(mark_half_read).all())
+
+    upgrade_to_latest_revision()
+
+    assert set(expected.values()) == {True, False}
+    assert dict(db.session.execute(select(Notification.id, Notification.read)).all()) == expected

@@ -1,5 +1,7 @@
+from sqlalchemy import delete
+
 from dormer.core.database import db
-from dormer.notifications.models import NotificationKind
+from dormer.notifications.models import Notification, NotificationKind
 from dormer.notifications.service import NewNotification, create_notification
 from tests.accounts.factories import UserFactory
 
@@ -53,6 +55,43 @@ def test_reading_one_notification_leaves_the_other_unread(buyer, buyer_client):
     buyer_client.post("/notifications/read", {"ids": [notification_id]})
 
     assert buyer_client.get("/notifications").json["unreadCount"] == 1
+
+
+def test_notification_after_reading_all_is_unread(buyer, buyer_client):
+    notify_user(buyer)
+    buyer_client.post("/notifications/read", {})
+
+    notify_user(buyer)
+
+    assert [item["read"] for item in buyer_client.get("/notifications").json["items"]] == [
+        False,
+        True,
+    ]
+
+
+def test_reading_all_leaves_another_inbox_unread(buyer_client, sign_in):
+    other_user = UserFactory()
+    notify_user(other_user)
+
+    buyer_client.post("/notifications/read", {})
+
+    assert sign_in(other_user).get("/notifications").json["unreadCount"] == 1
+
+
+def test_deleted_notification_is_not_counted_as_unread(buyer, buyer_client):
+    notify_user(buyer)
+
+    db.session.execute(delete(Notification))
+
+    assert buyer_client.get("/notifications").json["unreadCount"] == 0
+
+
+def test_title_with_quotes_and_backslashes_is_stored_unchanged(buyer, buyer_client):
+    title = 'A "ranch" \\ {100%} \n 🏡'
+
+    notify_user(buyer, title)
+
+    assert list_titles(buyer_client.get("/notifications")) == [title]
 
 
 def test_socket_event_waits_for_the_commit(buyer, buyer_client, connect_socket):
