@@ -80,6 +80,8 @@ def extract_quote(description: str, span: Span, max_length: int) -> str | None:
     """Return the span's sentence, cut at word boundaries to max_length around its phrase."""
     if span == NO_SENTENCE:
         return None
+    if span.end - span.start <= max_length:
+        return _trim_quote(description[span.start : span.end])
     lead_length = min(max_length // 2, max_length - MAX_PHRASE_LENGTH)
     start = max(span.start, min(span.focus - lead_length, span.end - max_length))
     end = min(span.end, start + max_length)
@@ -88,8 +90,12 @@ def extract_quote(description: str, span: Span, max_length: int) -> str | None:
         start = _align_quote_start(description, start, span.focus)
     if is_end_cut:
         end = _align_quote_end(description, end, span)
-    text = " ".join(description[start:end].split()).strip(" ,;:-/")
+    text = _trim_quote(description[start:end])
     return f"{'…' if is_start_cut else ''}{text}{'…' if is_end_cut else ''}"
+
+
+def _trim_quote(text: str) -> str:
+    return " ".join(text.split()).strip(" ,;:-/")
 
 
 def _align_quote_start(description: str, start: int, focus: int) -> int:

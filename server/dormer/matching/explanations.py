@@ -45,7 +45,7 @@ _SCORE_SLICE = slice(_EXPLANATION_SLICE.stop, _EXPLANATION_SLICE.stop + len(STOR
 
 def read_stored_score(row: Row[*tuple[Any, ...]]) -> ScoredHome:
     """`row` holds the columns of SELECT_EXPLAINED_HOMES, then STORED_SCORE_COLUMNS."""
-    return ScoredHome(row.id, *row[_SCORE_SLICE])
+    return ScoredHome(row[0], *row[_SCORE_SLICE])
 
 
 def _convert_evidence(evidence: Evidence) -> LifestyleEvidence:

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import and_, any_, bindparam, func
+from sqlalchemy import and_, any_, bindparam, func, select
 
 from dormer.core.bulk_rows import ID_ARRAY
 from dormer.core.database import db
@@ -30,20 +30,20 @@ from dormer.matching.match_store import MATCH_ORDER
 from dormer.matching.models import Match, MatchState
 from dormer.matching.packed_columns import BINARY_RESULTS
 from dormer.matching.schemas import MatchPage, PropertyMatch
-from dormer.matching.visibility import select_visible_matches
+from dormer.matching.visibility import is_match_visible, select_visible_matches
 from dormer.preferences.lookup import get_set_with_state
 from dormer.preferences.models import PreferenceSet
 from dormer.triage.models import TriageState
 
 # Sorted before the join, which then reads only the listings of one page.
 _matches = (
-    select_visible_matches(
+    select(
         Match.property_id,
         Match.listed_at,
         *STORED_SCORE_COLUMNS,
         func.count().over().label("total_count"),
     )
-    .where(Match.set_id == bindparam("set_id"))
+    .where(Match.set_id == bindparam("set_id"), is_match_visible(bindparam("buyer_id")))
     .order_by(*(column.desc() for column in MATCH_ORDER))
     .subquery()
 )

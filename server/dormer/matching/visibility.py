@@ -4,8 +4,9 @@ Background jobs remove a match a moment after its home is sold or dismissed; rea
 """
 
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
 
 from dormer.listings.models import Property
 from dormer.matching.filters import IS_MATCHABLE
@@ -13,21 +14,24 @@ from dormer.matching.models import Match
 from dormer.preferences.models import PreferenceSet
 from dormer.triage.models import Triage, TriageState
 
-# Each is one index lookup per match. As NOT EXISTS, a low row estimate makes PostgreSQL compare
-# every match with every unmatchable listing and every dismissal.
-# ix_properties_unmatchable answers the first, so counting matches reads no listing.
-_unmatchable_id = (
-    select(Property.id)
-    .where(Property.id == Match.property_id, ~IS_MATCHABLE)
-    .correlate(Match)
-    .scalar_subquery()
-)
-_triage_state = (
-    select(Triage.state)
-    .where(Triage.buyer_id == PreferenceSet.buyer_id, Triage.property_id == Match.property_id)
-    .correlate(Match, PreferenceSet)
-    .scalar_subquery()
-)
+
+def is_match_visible(buyer_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    # Each is one index lookup per match. As NOT EXISTS, a low row estimate makes PostgreSQL compare
+    # every match with every unmatchable listing and every dismissal.
+    # ix_properties_unmatchable answers the first, so counting matches reads no listing.
+    unmatchable_id = (
+        select(Property.id)
+        .where(Property.id == Match.property_id, ~IS_MATCHABLE)
+        .correlate_except(Property)
+        .scalar_subquery()
+    )
+    triage_state = (
+        select(Triage.state)
+        .where(Triage.buyer_id == buyer_id, Triage.property_id == Match.property_id)
+        .correlate_except(Triage)
+        .scalar_subquery()
+    )
+    return unmatchable_id.is_(None) & triage_state.is_distinct_from(TriageState.DISMISSED)
 
 
 def select_visible_matches(*columns: SQLColumnExpression[Any]) -> Select[*tuple[Any, ...]]:
@@ -36,5 +40,5 @@ def select_visible_matches(*columns: SQLColumnExpression[Any]) -> Select[*tuple[
         select(*columns)
         .select_from(Match)
         .join(PreferenceSet, PreferenceSet.id == Match.set_id)
-        .where(_unmatchable_id.is_(None), _triage_state.is_distinct_from(TriageState.DISMISSED))
+        .where(is_match_visible(PreferenceSet.buyer_id))
     )
