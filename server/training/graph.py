@@ -19,7 +19,10 @@ import json
 import warnings
 from pathlib import Path
 
+import numpy as np
+import onnx
 import torch
+from onnx import numpy_helper
 from torch import Tensor, nn
 
 from dormer.fit.attributes import ATTRIBUTE_INDEXES
@@ -31,16 +34,14 @@ from dormer.fit.onnx_scorer import (
     TOKENIZER_FILE_NAME,
 )
 from dormer.fit.scorer import ATTRIBUTE_COUNT, VECTOR_SIZE
-from training.concepts import Catalog, Side
 from training.fit_graph import FitGraph
-from training.guard import Guard
 from training.listing_encoder import ListingEncoder
-from training.network import Network
 from training.note_encoder import NoteEncoder
 from training.statements import build_statement_config
 from training.text_rules import load_rules
 from training.vocabulary import Vocabulary
 
+MIN_FLOAT16_TENSOR_SIZE = 10_000
 DYNAMIC_AXES = {
     "token_ids": {0: "tokens"},
     "is_about_residents": {0: "tokens"},
@@ -51,9 +52,8 @@ DYNAMIC_AXES = {
 
 
 def export_model(
-    networks: dict[Side, Network],
-    guard: Guard,
-    catalog: Catalog,
+    note_encoder: NoteEncoder,
+    listing_encoder: ListingEncoder,
     vocabulary: Vocabulary,
     directory: Path,
 ) -> None:
@@ -61,13 +61,13 @@ def export_model(
     # The tracer would treat an axis of length 1 as broadcast.
     token_ids = torch.ones(7, dtype=torch.int32)
     _export_graph(
-        NoteEncoder(networks[Side.NOTE], guard, vocabulary.words),
+        note_encoder,
         directory / NOTE_FILE_NAME,
         {"token_ids": token_ids, "attribute_mask": torch.ones(ATTRIBUTE_COUNT)},
         ["preference_vector", "has_ignored_text"],
     )
     _export_graph(
-        ListingEncoder(networks[Side.LISTING], catalog, vocabulary.words),
+        listing_encoder,
         directory / LISTING_FILE_NAME,
         {
             "token_ids": token_ids,
@@ -104,6 +104,20 @@ def _export_graph(
         opset_version=17,
         dynamo=False,
     )
+    _store_weights_as_float16(path)
+
+
+def _store_weights_as_float16(path: Path) -> None:
+    """Halve the large float32 tensors. A runtime casts them back once, when it loads the graph."""
+    model = onnx.load(path)
+    for tensor in model.graph.initializer:
+        values = numpy_helper.to_array(tensor)
+        if values.dtype == np.float32 and values.size >= MIN_FLOAT16_TENSOR_SIZE:
+            name, stored_name = tensor.name, f"{tensor.name}.float16"
+            tensor.CopyFrom(numpy_helper.from_array(values.astype(np.float16), stored_name))
+            cast = onnx.helper.make_node("Cast", [stored_name], [name], to=onnx.TensorProto.FLOAT)
+            model.graph.node.insert(0, cast)
+    onnx.save(model, path)
 
 
 def _write_text_rules(vocabulary: Vocabulary, directory: Path) -> None:

@@ -57,7 +57,7 @@ class GuardExampleGenerator:
         self._random = random
         self._notes = ExampleGenerator(Side.NOTE, catalog, load_carriers(), random)
         self._note_sentences = list(map(_convert_sentence, catalog.sentences[Side.NOTE]))
-        own_sentences = [*read_sentences("guard"), *read_sentences("corrections")]
+        own_sentences = [*read_sentences("guard"), *read_sentences("corrections/note")]
         self._own_sentences = list(map(_convert_sentence, own_sentences))
         mixed = [spans for spans in self._own_sentences if _has_need(spans)]
         self._opening_remarks = [spans[0] for spans in mixed if _is_remark(spans[0])]

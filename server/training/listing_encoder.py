@@ -1,10 +1,13 @@
 """The graph that turns a description and structured facts into evidence."""
 
+from typing import NamedTuple
+
 import torch
 from torch import Tensor, nn
 
 from dormer.fit.scorer import ATTRIBUTE_COUNT, FULL_EVIDENCE
 from dormer.fit.statements import STATEMENT_WEIGHTS, PhraseKind
+from training.associations import Associations
 from training.concepts import RESIDENTS, UNQUALIFIED_POOL, Catalog
 from training.details import DetailEncoder
 from training.labels import DETECTOR_INDEXES, SIGNED_KEYS
@@ -32,6 +35,15 @@ LENGTH_EXPONENT = 0.35
 MIN_RESIDENT_PROBABILITY = 0.3
 
 
+class ListingReading(NamedTuple):
+    # Per attribute, from -1 to 1, before the associations.
+    evidence: Tensor
+    # From 0 to 1, and lower in a long description.
+    concepts: Tensor
+    # Per attribute: how surely the network or a fact states it (1) or its opposite (-1).
+    certainty: Tensor
+
+
 class ListingEncoder(nn.Module):
     """Vectors of concepts are in the order of DETECTOR_INDEXES."""
 
@@ -42,6 +54,7 @@ class ListingEncoder(nn.Module):
         super().__init__()
         self.network = network
         self.detail_encoder = DetailEncoder(words)
+        self.associations = Associations()
         sources: dict[str, list[tuple[int, float]]] = {key: [] for key in SIGNED_KEYS}
         for source_key, index in DETECTOR_INDEXES.items():
             for key, weight in catalog.concepts[source_key].implications.items():
@@ -59,8 +72,22 @@ class ListingEncoder(nn.Module):
         token_logits = logits.detectors[0]
         resident_logits = token_logits[:, DETECTOR_INDEXES[RESIDENTS]]
         is_about_residents = resident_logits.sigmoid() > MIN_RESIDENT_PROBABILITY
-        probabilities = token_logits.amax(0).sigmoid()
 
+        reading = self.read_listing(token_logits, facts, statement_counts)
+        evidence = self.associations(reading.evidence, reading.concepts)
+        certainty = reading.certainty
+        is_stated = (certainty.abs() >= MIN_STATED_CONFIDENCE) & (certainty * evidence > 0)
+        details = self.detail_encoder(token_ids.long(), ~logits.is_negated[0])
+        return (
+            torch.cat([(FULL_EVIDENCE * evidence).round(), details]).to(torch.int8),
+            (certainty.sign() * is_stated).int(),
+            is_about_residents.int(),
+        )
+
+    def read_listing(
+        self, token_logits: Tensor, facts: Tensor, statement_counts: Tensor
+    ) -> ListingReading:
+        probabilities = token_logits.amax(0).sigmoid()
         padding = torch.zeros(len(DETECTOR_INDEXES) - len(SIGNED_KEYS))
         listed = torch.cat([facts.relu(), (-facts).relu(), padding])
         detected, counts = _resolve_pool(
@@ -70,7 +97,7 @@ class ListingEncoder(nn.Module):
         )
         described = torch.maximum(
             detected * torch.where(counts > 0, 1, UNCONFIRMED_SHARE),
-            (counts >= 1) * UNCONFIRMED_SHARE,
+            (counts >= 1) * torch.where(detected >= MIN_STATED_CONFIDENCE, 1, UNCONFIRMED_SHARE),
         )
         concepts = torch.maximum(described, listed)
         stated = _resolve_contradictions(concepts)
@@ -79,18 +106,13 @@ class ListingEncoder(nn.Module):
         excellence = _stretch_values(probabilities, *OUTSTANDING_RANGE)
         extra_counts = (((counts - 1).relu() + excellence) * detected)[: len(SIGNED_KEYS)]
         support = 1 - absence * (1 - STATEMENT_SUPPORT) ** extra_counts
-        token_count = torch.ones_like(token_ids).sum()
+        token_count = torch.ones_like(token_logits[:, 0]).sum()
         length_factor = (TYPICAL_TOKEN_COUNT / token_count).clamp(max=1) ** LENGTH_EXPONENT
         inferred = INFERRED_EVIDENCE * length_factor * _subtract_opposites(support)
-        evidence = STATED_EVIDENCE * stated + (1 - STATED_EVIDENCE * stated.abs()) * inferred
-
-        certainty = _subtract_opposites(torch.maximum(detected, listed.floor()))
-        is_stated = (certainty.abs() >= MIN_STATED_CONFIDENCE) & (certainty * evidence > 0)
-        details = self.detail_encoder(token_ids.long(), ~logits.is_negated[0])
-        return (
-            torch.cat([(FULL_EVIDENCE * evidence).round(), details]).to(torch.int8),
-            (certainty.sign() * is_stated).int(),
-            is_about_residents.int(),
+        return ListingReading(
+            evidence=STATED_EVIDENCE * stated + (1 - STATED_EVIDENCE * stated.abs()) * inferred,
+            concepts=length_factor * concepts,
+            certainty=_subtract_opposites(torch.maximum(detected, listed.floor())),
         )
 
 

@@ -39,6 +39,9 @@ SENTENCE_THRESHOLD = Threshold(probability=0.5, share_of_best=0.6, floor=0.2)
 # In a note without one, the best detection has it, down to MIN_FULL_PROBABILITY.
 CERTAIN_PROBABILITY = 0.85
 MIN_FULL_PROBABILITY = 0.4
+# A detection loses this share of its opposite's probability on the same token. A token that reads
+# both ways then yields to a clearer one, as "second story" does to "can't climb".
+OPPOSITE_DISCOUNT = 0.6
 # A clause without a need above this probability is context. A note's context counts only if it
 # moves a weight by MIN_CONTEXT_EFFECT, as "that's a must" does and "I'm a widow" does not.
 MIN_CLAUSE_PROBABILITY = 0.2
@@ -106,8 +109,11 @@ class NoteEncoder(nn.Module):
 
     def _read_note(self, token_ids: Tensor) -> Reading:
         logits = self.network(token_ids[None])
+        probabilities = logits.detectors[0, :, : len(SIGNED_KEYS)].sigmoid()
+        requested, avoided = probabilities.split(ATTRIBUTE_COUNT, 1)
+        opposites = torch.cat([avoided, requested], 1)
         return Reading(
-            logits.detectors[0, :, : len(SIGNED_KEYS)].sigmoid() * self.is_allowed,
+            (probabilities - OPPOSITE_DISCOUNT * opposites).relu() * self.is_allowed,
             self.strength_factors[logits.strength[0].argmax(1)],
             logits.is_negated[0],
         )

@@ -39,12 +39,14 @@ def train_network(
     words: list[str],
     step_count: int,
     learning_rate_factor: float = 1,
+    compute_extra_loss: Callable[[], Tensor] | None = None,
 ) -> None:
     word_ids = {word: index for index, word in enumerate(words)}
 
     def compute_batch_losses() -> Tensor:
         texts = [generator.generate_text(TEXT_LENGTH) for _ in range(TEXT_COUNT)]
-        return _compute_losses(network, _build_batch(texts, word_ids))
+        losses = _compute_losses(network, _build_batch(texts, word_ids))
+        return torch.cat([losses, compute_extra_loss()[None]]) if compute_extra_loss else losses
 
     name = generator.side.value
     minimize_losses(name, network, compute_batch_losses, step_count, learning_rate_factor)

@@ -12,11 +12,11 @@ from sqlalchemy import (
     and_,
     bindparam,
     cast,
-    column,
     delete,
     func,
     insert,
     select,
+    sql,
 )
 
 from dormer.core.database import db
@@ -32,10 +32,11 @@ from dormer.notifications.schemas import (
 )
 from dormer.notifications.tasks import send_due_pushes
 
-_INSERTED_COLUMNS = [item for item in Notification.__table__.c if item.key != "sequence"]
+_INSERTED_COLUMNS = [column for column in Notification.__table__.c if column.key != "sequence"]
+# One statement inserts any number of notifications and their rows in unread_notifications.
 _new_rows = (
     func.json_to_recordset(cast(bindparam("rows_json", type_=Text), JSON))
-    .table_valued(*(column(source.key, source.type) for source in _INSERTED_COLUMNS))
+    .table_valued(*(sql.column(column.key, column.type) for column in _INSERTED_COLUMNS))
     .render_derived(with_types=True)
 )
 _inserted_keys = (

@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 
 from dormer.fit.facts import FEATURE_EVIDENCE, TYPE_EVIDENCE
-from dormer.fit.scorer import NEUTRAL_FIT, NEUTRAL_VECTOR, ListingInput
+from dormer.fit.scorer import NEUTRAL_FIT, NEUTRAL_VECTOR, ListingInput, unpack_vectors
 from dormer.listings.enums import Feature, PropertyType
 from tests.fit.attribute_names import ATTRIBUTE_NAMES
 from tests.fit.helpers import build_explanation, compute_fit, get_evidence
@@ -102,3 +102,17 @@ def test_pairs_score_as_they_do_one_by_one(scorer):
     fits = scorer.score_pairs(b"".join(preference_vectors), b"".join(e.vector for e in encodings))
 
     np.testing.assert_array_equal(fits.values, [compute_fit(scorer, *pair) for pair in pairs])
+
+
+def test_associated_features_raise_the_fit_of_an_unmentioned_attribute(scorer):
+    note = "we want to walk everywhere"
+
+    city_fit = compute_fit(scorer, note, "Loft with exposed brick and a roof deck.")
+
+    assert city_fit > compute_fit(scorer, note, "Colonial with a three-car garage and a shed.")
+
+
+def test_the_accessible_feature_gives_no_negative_evidence(scorer):
+    (encoding,) = scorer.encode_listings([ListingInput("", features=[Feature.ACCESSIBLE])])
+
+    assert unpack_vectors(encoding.vector).min() == 0

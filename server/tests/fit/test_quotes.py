@@ -95,3 +95,9 @@ def test_the_bundled_statements_match_their_source():
     bundled = json.loads((MODEL_DIRECTORY / STATEMENTS_FILE_NAME).read_text(encoding="utf-8"))
 
     assert bundled == build_statement_config()
+
+
+def test_a_water_supply_is_not_quoted_as_being_near_the_water(scorer):
+    explanation = build_explanation(scorer, "lake access", "A tank ensures reliable water access.")
+
+    assert explanation.reason is None

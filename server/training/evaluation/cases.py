@@ -22,7 +22,12 @@ def load_split(split: str) -> list[Case]:
     path = DIRECTORY / f"{split}.jsonl"
     if split == INDEPENDENT_SPLIT:
         return load_cases(path)
-    descriptions = load_descriptions()
+    return load_graded_notes(path)
+
+
+def load_graded_notes(path: Path) -> list[Case]:
+    """Read {"note", "good", "partial", "poor"} lines of ids in the listings.jsonl beside path."""
+    descriptions = load_descriptions(path.parent)
     return [
         Case(
             row["note"],
@@ -40,8 +45,8 @@ def load_cases(path: Path) -> list[Case]:
     ]
 
 
-def load_descriptions() -> dict[int, str]:
-    return {row["id"]: row["description"] for row in read_rows(DIRECTORY / "listings.jsonl")}
+def load_descriptions(directory: Path = DIRECTORY) -> dict[int, str]:
+    return {row["id"]: row["description"] for row in read_rows(directory / "listings.jsonl")}
 
 
 def read_rows(path: Path) -> list[dict[str, Any]]:
