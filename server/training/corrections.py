@@ -52,11 +52,10 @@ class CorrectionGenerator(ExampleGenerator):
         return super().generate_clause(follows_heading)
 
 
-@torch.no_grad()
 def _is_reversed(network: Network, tokenizer: Tokenizer, segments: list[Segment]) -> bool:
     note = " ".join(word for segment in segments for word in segment.words)
     token_ids = torch.tensor([tokenizer.tokenize_note(note).ids])
-    logits = network(token_ids).detectors[0, :, : len(SIGNED_KEYS)].amax(0)
+    logits = network(token_ids).detectors[0, :, : len(SIGNED_KEYS)].detach().amax(0)
     is_weaker = logits < logits.roll(ATTRIBUTE_COUNT)
     return any(
         target == 1 and index < len(SIGNED_KEYS) and is_weaker[index]
